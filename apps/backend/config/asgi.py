@@ -1,0 +1,16 @@
+from channels.routing import ProtocolTypeRouter, URLRouter
+from django.core.asgi import get_asgi_application
+
+
+def create_application() -> ProtocolTypeRouter:
+    django_application = get_asgi_application()
+
+    # These modules import models, which requires the app registry that the line above loads.
+    from calls.live.routing import websocket_urlpatterns
+    from calls.live.warmup import warm_up_models
+    from config.http_router import HttpRouter
+
+    warm_up_models()
+    return ProtocolTypeRouter(
+        {"http": HttpRouter(django_application), "websocket": URLRouter(websocket_urlpatterns)}
+    )

@@ -1,0 +1,13 @@
+from django.urls import include, path
+
+urlpatterns = [
+    path("", include("accounts.urls")),
+    path("", include("memberships.urls")),
+    path("", include("commissions.urls")),
+    path("", include("calls.urls")),
+    path("", include("daily_paths.urls")),
+]
+
+handler400 = "config.errors.render_bad_request"
+handler404 = "config.errors.render_not_found"
+handler500 = "config.errors.render_server_error"

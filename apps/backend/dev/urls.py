@@ -1,0 +1,14 @@
+from django.urls import path
+
+from config import urls as production_urls
+from dev.views import IdTokenView, StorePurchaseView
+
+urlpatterns = [
+    *production_urls.urlpatterns,
+    path("dev/id-token", IdTokenView.as_view()),
+    path("dev/store/purchases", StorePurchaseView.as_view()),
+]
+
+handler400 = production_urls.handler400
+handler404 = production_urls.handler404
+handler500 = production_urls.handler500
