@@ -51,6 +51,7 @@ class Product(FrozenModel):
     id: str
     sector_id: str
     title: str
+    noun: str | None = Field(default=None, description="What a buyer calls it: truck, condo")
     list_price: PositiveInt
     floor_price: PositiveInt
     facts: tuple[ProductFact, ...] = Field(min_length=1)

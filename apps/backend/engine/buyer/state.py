@@ -1,0 +1,112 @@
+"""What the buyer remembers between turns. Prices are integer cents."""
+
+from enum import StrEnum
+
+from pydantic import BaseModel, ConfigDict
+
+from engine.labels import Topic
+
+
+class MutableModel(BaseModel):
+    """A turn changes only its own deep copy, so the engine's entry points stay pure."""
+
+    model_config = ConfigDict(extra="forbid")
+
+
+class ConcernStatus(StrEnum):
+    UNDISCLOSED = "undisclosed"
+    DISCLOSED = "disclosed"
+    ADDRESSED = "addressed"
+
+
+class ConcernState(MutableModel):
+    status: ConcernStatus = ConcernStatus.UNDISCLOSED
+    disclosure_turn_number: int = 0
+    # The buyer brought the concern up without being asked.
+    is_volunteered: bool = False
+    is_reflected: bool = False
+    is_detailed: bool = False
+
+
+class HiddenFactStatus(StrEnum):
+    HIDDEN = "hidden"
+    HINTED = "hinted"
+    FOUND = "found"
+    USED = "used"
+
+
+class ObjectionStatus(StrEnum):
+    RAISED = "raised"
+    EXPLORED = "explored"
+    RESOLVED = "resolved"
+
+
+class FocusKind(StrEnum):
+    """The comment on a member names the focus's `subject`, where it has one."""
+
+    TOPIC = "topic"  # Topic
+    CONCERN = "concern"  # Concern id
+    HINT = "hint"
+    HIDDEN_FACT = "hidden_fact"
+    OBJECTION = "objection"  # Objection kind
+    PRODUCT_QUESTION = "product_question"  # Index in persona.product_questions
+    PRICE_QUESTION = "price_question"
+    BID = "bid"
+    BUYING_SIGNAL = "buying_signal"
+    CONFIRMATION = "confirmation"
+    FAREWELL = "farewell"
+
+
+class Focus(MutableModel):
+    """The buyer's last remark or pending question, which the seller's next line responds to."""
+
+    kind: FocusKind
+    subject: str = ""
+
+
+class BuyerState(MutableModel):
+    seed: int
+    # Number of user turns so far.
+    turn_number: int = 0
+    trust: float
+    # The most that the buyer would pay now.
+    reservation_price: int
+
+    concerns: dict[str, ConcernState]
+    hidden_fact_status: HiddenFactStatus = HiddenFactStatus.HIDDEN
+    objections: dict[str, ObjectionStatus] = {}
+    # Number of lines given from each of persona.answers.
+    answer_counts: dict[Topic, int] = {}
+    asked_question_count: int = 0
+    focus: Focus | None = None
+    last_initiative_turn_number: int = 0
+
+    seller_offer: int | None = None
+    buyer_offer: int | None = None
+    add_on_ids: list[str] = []
+    refusal_count: int = 0
+    hard_push_count: int = 0
+    # The seller has earned something since the last bid, so the next bid can be higher.
+    has_reason_to_concede: bool = False
+
+    cited_fact_ids: list[str] = []
+    # Occurrences of each effect kind and one-time event, which caps what a repeated move earns.
+    event_counts: dict[str, int] = {}
+    # Normalized text of each user turn.
+    user_lines: list[str] = []
+    spoken_line_hashes: list[int] = []
+    last_sentences: list[str] = []
+    # The state before the last user turn, kept while a price in that turn can be corrected.
+    restore_point: "BuyerState | None" = None
+
+    @property
+    def is_hidden_fact_found(self) -> bool:
+        return self.hidden_fact_status in (HiddenFactStatus.FOUND, HiddenFactStatus.USED)
+
+    @property
+    def is_ready_to_buy(self) -> bool:
+        """Price alone never closes: the buyer needs one concern addressed."""
+        return bool(self.get_concern_ids(ConcernStatus.ADDRESSED))
+
+    def get_concern_ids(self, status: ConcernStatus) -> list[str]:
+        return [concern_id for concern_id, item in self.concerns.items() if item.status == status]
