@@ -70,6 +70,9 @@ REST_FRAMEWORK = {
     "DEFAULT_THROTTLE_RATES": {
         "sign_in": "60/minute",
         "purchase": "20/minute",
+        "call_start": "20/minute",
+        "drill_attempt": "30/minute",
+        "share_image": "20/minute",
     },
     "EXCEPTION_HANDLER": "config.errors.handle_api_exception",
     # uvicorn resolves the client address from trusted proxies; other headers are not trusted.
@@ -84,18 +87,24 @@ SPECTACULAR_SETTINGS = {
     "OAS_VERSION": "3.1.0",
     "CAMELIZE_NAMES": True,
     "COMPONENT_SPLIT_REQUEST": True,
-    "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_SUFFIX": "",
     "ENUM_NAME_OVERRIDES": {
         "IdentityProvider": "accounts.identity.IdentityProvider",
         "MembershipPlan": "memberships.models.Plan",
         "MembershipStatus": "memberships.models.Status",
+        "DrillGrade": "scenarios.choices.DRILL_GRADE_CHOICES",
+        "DrillReason": "daily_paths.models.DrillReason",
+        "EndCallOutcome": "calls.serializers.END_CALL_OUTCOME_CHOICES",
+        "Outcome": "scenarios.choices.OUTCOME_CHOICES",
+        "PathStatus": "daily_paths.models.PathStatus",
+        "Situation": "scenarios.choices.SITUATION_CHOICES",
     },
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.hooks.postprocess_schema_enums",
         "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields",
         "config.openapi.remove_int64_formats",
+        "calls.live.openapi.add_socket_event_schemas",
     ],
 }
 

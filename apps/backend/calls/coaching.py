@@ -1,0 +1,38 @@
+import traceback
+
+import structlog
+from django.db import transaction
+
+from calls.engine_records import Conversation
+from calls.models import Call, Coaching, SkillRating
+from engine.coaching.report import CoachingReport
+from engine.labels import Outcome
+
+logger = structlog.get_logger(__name__)
+
+
+def create_coaching(call: Call, conversation: Conversation, outcome: Outcome) -> None:
+    """Evaluate the call and store the report. A failure leaves the call without coaching."""
+    try:
+        from engine.coaching.evaluation import evaluate_call
+
+        # The savepoint keeps a failed insert from rolling back the deal and its commission.
+        with transaction.atomic():
+            report = evaluate_call(conversation.scenario, conversation.exchanges, outcome)
+            if report:
+                store_coaching(call, report)
+    except Exception as error:
+        # The exception's message is left out because it can quote the transcript.
+        logger.error(
+            "coaching_failed",
+            call_id=str(call.id),
+            error_type=type(error).__name__,
+            frames="".join(traceback.format_tb(error.__traceback__)),
+        )
+
+
+def store_coaching(call: Call, report: CoachingReport) -> None:
+    fields = report.model_dump(mode="json")
+    skills = fields.pop("skills")
+    coaching = Coaching.objects.create(call_id=call.id, **fields)
+    SkillRating.objects.bulk_create(SkillRating(coaching=coaching, **skill) for skill in skills)
