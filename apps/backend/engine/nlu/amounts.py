@@ -1,0 +1,201 @@
+"""The role of each number in an utterance, and the price that the seller now asks."""
+
+from dataclasses import dataclass
+from enum import IntEnum
+
+from engine.nlu import amount_cues as cues
+from engine.nlu.amount_cues import NumberContext
+from engine.nlu.analysis import AmountRole, AnalysisContext
+from engine.nlu.cardinals import HOMOPHONE_DIGITS, get_token
+from engine.nlu.numbers import NumberPhrase, find_number_phrases, is_followed_by_unit
+from engine.nlu.price_readings import PriceReading, read_discount, read_price
+from engine.nlu.tokens import SENTENCE_MARKS, Tokens
+
+_CONTEXT_TOKEN_COUNT = 12
+_MODEL_YEARS = range(1900, 2040)
+_MIN_MONEY_DOLLARS = 100
+_MAX_DISCOUNT_PERCENT = 60
+
+
+class OfferEvidence(IntEnum):
+    NONE = 0
+    LIST_PRICE = 1
+    MAGNITUDE = 2
+    WORDING = 3
+
+
+@dataclass(frozen=True)
+class AmountMention:
+    phrase: NumberPhrase
+    role: AmountRole
+    cents: int
+    evidence: OfferEvidence = OfferEvidence.NONE
+    # True for a discount that applies to the standing offer: "another five hundred off".
+    is_increment: bool = False
+
+
+def find_amounts(tokens: Tokens, context: AnalysisContext) -> list[AmountMention]:
+    phrases = find_number_phrases(tokens)
+    masked = list(tokens)
+    for phrase in phrases:
+        masked[phrase.start : phrase.end] = ["#"] + [""] * (phrase.end - phrase.start - 1)
+    return [
+        _classify_number(tokens, phrase, _get_number_context(masked, phrase), context)
+        for phrase in phrases
+    ]
+
+
+def resolve_offer_price(
+    tokens: Tokens, mentions: list[AmountMention], context: AnalysisContext
+) -> int | None:
+    """Return the price asked. Among equals the last one counts, which covers self-corrections."""
+    offers = [mention for mention in mentions if mention.role is AmountRole.OFFER]
+    discounts = [mention for mention in mentions if mention.role is AmountRole.DISCOUNT]
+    offer = max(reversed(offers), key=lambda mention: mention.evidence, default=None)
+    standing_offer = context.seller_offer or context.list_price
+    if offer and offer.cents not in (context.list_price, standing_offer):
+        return offer.cents
+    if discounts and standing_offer:
+        return _apply_discount(discounts[-1], context.list_price or standing_offer, standing_offer)
+    if standing_offer and context.buyer_offer and proposes_split(tokens):
+        return round((standing_offer + context.buyer_offer) / 200) * 100
+    return offer.cents if offer else None
+
+
+def proposes_split(tokens: Tokens) -> bool:
+    text = " ".join(tokens)
+    match = cues.SPLIT_PATTERN.search(text)
+    return match is not None and not cues.REFUSAL_PATTERN.search(text[: match.start()])
+
+
+def _apply_discount(discount: AmountMention, list_price: int, standing_offer: int) -> int | None:
+    price = list_price - discount.cents
+    if discount.is_increment or price > standing_offer:
+        price = standing_offer - discount.cents
+    return price if price > 0 else None
+
+
+def _get_number_context(masked: list[str], phrase: NumberPhrase) -> NumberContext:
+    before: list[str] = []
+    for token in reversed(masked[max(0, phrase.start - _CONTEXT_TOKEN_COUNT) : phrase.start]):
+        if token in SENTENCE_MARKS:
+            break
+        before.insert(0, token)
+        if token == "but":
+            break
+    after: list[str] = []
+    for token in masked[phrase.end : phrase.end + _CONTEXT_TOKEN_COUNT]:
+        # An echoed bid is rejected in the next sentence: "Twenty-one? That is too low."
+        if token in SENTENCE_MARKS and (after or token != "?"):
+            break
+        after.append(token)
+    return NumberContext(" ".join(filter(None, before)), " ".join(filter(None, after)))
+
+
+def _classify_number(
+    tokens: Tokens, phrase: NumberPhrase, words: NumberContext, context: AnalysisContext
+) -> AmountMention:
+    reference_cents = context.list_price or context.seller_offer or context.buyer_offer
+    reference = reference_cents / 100 if reference_cents else None
+    homophone_digit = HOMOPHONE_DIGITS.get(get_token(tokens, phrase.start - 1))
+    price = read_price(phrase, reference, homophone_digit)
+    literal_cents = round(phrase.value * 100)
+
+    if _is_measurement(tokens, phrase, words):
+        return AmountMention(phrase, AmountRole.NOT_MONEY, literal_cents)
+    is_literal_price = reference is not None and price is not None and price.dollars == phrase.value
+    if (role := _find_side_amount_role(phrase, words, is_literal_price)) is not None:
+        is_thousands = role is AmountRole.TRADE_IN and phrase.value < _MIN_MONEY_DOLLARS
+        return AmountMention(phrase, role, literal_cents * (1_000 if is_thousands else 1))
+    if _is_discount(phrase, words, price if reference else None):
+        return _classify_discount(phrase, words, reference)
+    if price is None:
+        is_money = phrase.is_currency or (
+            phrase.value >= _MIN_MONEY_DOLLARS and not phrase.is_percent
+        )
+        role = AmountRole.OTHER_MONEY if is_money else AmountRole.NOT_MONEY
+        return AmountMention(phrase, role, literal_cents)
+    cents = round(price.dollars * 100)
+    if (role := _find_quoted_price_role(words, cents, context)) is not None:
+        return AmountMention(phrase, role, cents)
+    evidence = _get_offer_evidence(words, price)
+    if evidence is OfferEvidence.NONE:
+        role = AmountRole.OTHER_MONEY if phrase.is_currency else AmountRole.NOT_MONEY
+        return AmountMention(phrase, role, literal_cents)
+    if cents == context.buyer_offer and evidence is not OfferEvidence.WORDING:
+        return AmountMention(phrase, AmountRole.BUYER_BID, cents)
+    return AmountMention(phrase, AmountRole.OFFER, cents, evidence)
+
+
+def _is_measurement(tokens: Tokens, phrase: NumberPhrase, words: NumberContext) -> bool:
+    if phrase.is_currency:
+        return False
+    if is_followed_by_unit(tokens, phrase.end) or cues.MEASUREMENT.matches(words):
+        return True
+    is_year_shaped = phrase.value in _MODEL_YEARS and not phrase.has_scale
+    previous = get_token(tokens, phrase.start - 1)
+    return is_year_shaped and previous in ("a", "this", "in", "of", "your", "year", "that")
+
+
+def _find_side_amount_role(
+    phrase: NumberPhrase, words: NumberContext, is_literal_price: bool
+) -> AmountRole | None:
+    """Find the role of money that is not a price for the product."""
+    if phrase.is_percent:
+        return None
+    # A rent is a monthly amount of the size of the list price.
+    if cues.MONTHLY.matches(words) and not is_literal_price:
+        return AmountRole.MONTHLY_PAYMENT
+    if cues.TRADE_IN.matches_after(words) or (
+        cues.TRADE_IN.matches(words) and not is_literal_price
+    ):
+        return AmountRole.TRADE_IN
+    return None
+
+
+def _is_discount(phrase: NumberPhrase, words: NumberContext, price: PriceReading | None) -> bool:
+    if phrase.is_percent and phrase.value > _MAX_DISCOUNT_PERCENT:
+        return False
+    if cues.DISCOUNT.matches_after(words):
+        return True
+    is_price = price is not None and price.is_evident
+    return cues.DISCOUNT.matches_before(words) and not is_price and "rate" not in words.before
+
+
+def _classify_discount(
+    phrase: NumberPhrase, words: NumberContext, reference_dollars: float | None
+) -> AmountMention:
+    cents = round(read_discount(phrase, reference_dollars)) * 100
+    if cues.REJECTED.matches(words) or cues.DESCRIBED_DIFFERENCE.matches(words):
+        return AmountMention(phrase, AmountRole.OTHER_MONEY, cents)
+    return AmountMention(
+        phrase, AmountRole.DISCOUNT, cents, is_increment=cues.INCREMENT.matches(words)
+    )
+
+
+def _find_quoted_price_role(
+    words: NumberContext, cents: int, context: AnalysisContext
+) -> AmountRole | None:
+    """Find the role of a price that the seller mentions without asking it."""
+    if cues.MINIMUM.matches(words):
+        return None
+    if cues.REJECTED.matches(words) or cues.BUYER_BID.matches(words):
+        return AmountRole.BUYER_BID
+    if cues.RIVAL.matches(words):
+        return AmountRole.RIVAL_PRICE
+    is_above_offer = context.seller_offer is not None and cents > context.seller_offer
+    is_superseded = is_above_offer and cues.LIST_PRICE.matches(words)
+    if is_superseded or cues.OTHER_MONEY.matches(words) or cues.FORMER_PRICE.matches(words):
+        return AmountRole.OTHER_MONEY
+    return None
+
+
+def _get_offer_evidence(words: NumberContext, price: PriceReading) -> OfferEvidence:
+    if cues.LIST_PRICE.matches(words):
+        return OfferEvidence.LIST_PRICE
+    if cues.OFFER.matches(words) or cues.MINIMUM.matches(words):
+        return OfferEvidence.WORDING
+    is_phrase_final = words.after.split(" ", 1)[0] in ("", ",", "?", "and", "but", "then", "with")
+    if price.is_evident or (is_phrase_final and cues.WEAK_OFFER.matches(words)):
+        return OfferEvidence.MAGNITUDE
+    return OfferEvidence.NONE

@@ -1,0 +1,42 @@
+"""The first step of a buyer's turn: what the seller's utterance means."""
+
+from engine.nlu.act_selection import select_acts
+from engine.nlu.amounts import find_amounts, proposes_split, resolve_offer_price
+from engine.nlu.analysis import Amount, AmountRole, AnalysisContext, UtteranceAnalysis
+from engine.nlu.classifier import load_classifier
+from engine.nlu.prediction import predict_labels
+from engine.nlu.product_claims import ProductClaims, find_product_claims
+from engine.nlu.tokens import tokenize_text
+from engine.nlu.training import Classifier
+from engine.nlu.yes_no import detect_yes_no
+
+
+def analyze_utterance(
+    text: str, context: AnalysisContext, classifier: Classifier | None = None
+) -> UtteranceAnalysis:
+    """Analyze typed or recognized `text`. `classifier` defaults to the one for the whole corpus."""
+    tokens = tokenize_text(text)
+    prediction = predict_labels(classifier or load_classifier(), tokens)
+    mentions = find_amounts(tokens, context)
+    roles = {mention.role for mention in mentions}
+    offer_price = resolve_offer_price(tokens, mentions, context)
+    claims = find_product_claims(tokens, context.product) if context.product else ProductClaims()
+    return UtteranceAnalysis(
+        text=text,
+        word_count=len(text.split()),
+        acts=select_acts(
+            prediction.act_probabilities,
+            names_price=offer_price is not None or AmountRole.DISCOUNT in roles,
+            mentions_money=bool(roles - {AmountRole.NOT_MONEY}) or proposes_split(tokens),
+        ),
+        act_probabilities=prediction.act_probabilities,
+        question_topics=prediction.question_topics,
+        statement_topics=prediction.statement_topics,
+        amounts=tuple(Amount(role=mention.role, cents=mention.cents) for mention in mentions),
+        offer_price=offer_price,
+        cited_fact_ids=tuple(claims.cited_fact_ids),
+        contradicted_ids=tuple(claims.contradicted_ids),
+        admitted_limitation_ids=tuple(claims.admitted_limitation_ids),
+        add_on_ids=tuple(claims.add_on_ids),
+        yes_no_answer=detect_yes_no(tokens),
+    )

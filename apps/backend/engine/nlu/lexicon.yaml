@@ -1,0 +1,263 @@
+# Each concept lists phrases, separated by commas, that match in any inflection.
+# The classifier learns what a concept signals; the names need not be labels.
+needs: >-
+  looking for, shopping for, searching for, in the market for, hoping to find, use it for, using it
+  for, be using, need it for, need it to do, ideal, wish list, kind of car, kind of vehicle, kind of
+  home, kind of place, type of vehicle, type of home, dream, requirements, your needs, after
+priorities: >-
+  most important, matters most, matter most, priority, must have, deal breaker, dealbreaker, non
+  negotiable, can't live without, top of your list, top three, care most, criteria, compromise,
+  rank, essential, nice to have, number one, most valuable
+motivation: >-
+  brings you, brought you, why now, prompted, what changed, what's changed, motivating, motivation,
+  made you decide, got you looking, got you thinking, has you looking, sparked, triggered, reason
+  for, why are you, why move, occasion, behind the move, driving the
+timeline: >-
+  timeline, time frame, timeframe, timing, how soon, how quickly, how fast, deadline, hurry, rush,
+  urgent, urgency, by when, move in date, closing date, delivery, when do you need, when are you
+  hoping, when would you, when were you, asap, target date
+budget: >-
+  budget, price range, price point, spend, afford, ballpark, ceiling, max, maximum, top end, set
+  aside, invest, upper limit, looking to pay, hoping to pay, willing to pay, range you
+monthly_payment: >-
+  monthly, a month, per month, each month, every month, payment
+financing: >-
+  finance, financing, loan, cash, credit, credit union, lender, bank, apr, interest rate, rate, down
+  payment, put down, money down, pre approved, preapproved, pre approval, preapproval, pre
+  qualified, prequalified, mortgage, leasing, fha, va loan, conventional, pay for it, paying for it,
+  cosigner, co signer
+decision_makers: >-
+  decision, decide, anyone else, anybody else, who else, sign off, weigh in, final say, a say,
+  spouse, partner, wife, husband, run it by, run this by, talk it over, check with, involved, other
+  half, better half, approval, consult, on board
+alternatives: >-
+  other dealer, other dealership, other cars, other homes, other houses, other places, other models,
+  other options, other properties, other listings, elsewhere, anywhere else, shopping around, shop
+  around, compare, comparing, comparison, competitor, competition, quote, what else have you, looked
+  at, test driven, toured, comps, comparable, across town, shortlist, short list, alternatives,
+  considering
+past_experience: >-
+  last time, experience, bought before, burned, first time, previous purchase, last purchase, last
+  dealer, last agent, last salesperson, in the past, ever bought, ever owned, went wrong, first car,
+  first home, first house, lemon
+concerns: >-
+  concern, worry, worried, hesitate, hesitation, hesitant, holding you back, hold you back, stopping
+  you, nervous, afraid, fear, doubt, reservation, bothering, bother, uneasy, on the fence, in the
+  way, gives you pause, up at night, unsure, scares, anxious, red flag, sticking point, on your mind
+impression: >-
+  what do you think, impression, how do you like, like about, your thoughts, stands out, stood out,
+  caught your eye, how does it feel, how did it feel, your take, reaction, so far, see yourself,
+  picture yourself, gut, drew you, attracted
+follow_up: >-
+  tell me more, say more, go on, elaborate, how so, how come, why is that, what do you mean, what
+  happened, expand on, more about that, makes you say, in what way, for example, such as, the story,
+  unpack, dig into, explain
+family: >-
+  family, kid, kiddo, child, children, son, daughter, baby, toddler, twins, teen, teenager, little
+  one, grandkid, grandchildren, grandson, granddaughter, mom, mother, dad, father, parent, married,
+  household, newborn, pregnant, expecting, boys, girls, sister, brother, in laws, wife, husband,
+  live with, living with, at home with
+work: >-
+  job, for a living, for work, line of work, career, occupation, profession, employer, business,
+  company, shift, client, retired, at work, do you work, your work, job site, crew, boss, promotion,
+  self employed
+commute: >-
+  commute, commuting, drive to work, get to work, miles a day, miles a week, miles a year, how many
+  miles do you, how far, traffic, rush hour, highway, freeway, train, transit, bus, subway, station,
+  daily drive, each way, round trip, route, how much driving, much do you drive
+pets: >-
+  pet, dog, cat, puppy, pup, kitten, animal, furry, four legged, breed, retriever, lab, kennel,
+  crate, vet
+hobbies: >-
+  hobby, weekend, for fun, free time, spare time, camping, hiking, ski, skiing, fishing, golf, bike,
+  biking, kayak, surf, road trip, vacation, sport, outdoors, outdoorsy, hunting, travel, adventure,
+  days off
+future_plans: >-
+  future, long term, down the road, down the line, years from now, next few years, plan to keep,
+  plan on keeping, plan to stay, plan on staying, how long do you plan, forever home, horizon,
+  coming up, any changes, life changes, grow into, outgrow, retire, retirement, starter home
+running_costs: >-
+  insurance, insure, premium, tax, taxes, hoa, dues, fee, utility, utilities, bill, cost of
+  ownership, cost to own, running cost, operating cost, carrying cost, registration, heating, solar,
+  insulation, energy, association, ongoing cost
+safety: >-
+  safe, safety, safest, crash, airbag, collision, blind spot, lane, emergency braking, automatic
+  braking, star rating, five star, crime, security, secure, alarm, gated, protect, iihs, nhtsa,
+  driver assist
+condition: >-
+  condition, shape, inspection, inspected, inspector, accident, history, carfax, one owner, previous
+  owner, mileage, low miles, odometer, rust, dent, scratch, clean title, roof, foundation, furnace,
+  hvac, plumbing, wiring, water heater, leak, mold, flood, wear, certified, damage, termite, boiler,
+  new or used
+warranty: >-
+  warranty, guarantee, coverage, covered, powertrain, bumper to bumper, return policy, bring it
+  back, money back, roadside, service contract, protection plan
+maintenance: >-
+  maintenance, maintain, service, servicing, oil change, upkeep, repair, mechanic, tune up, parts,
+  mow, yard work, handy, brakes
+style: >-
+  color, colour, style, styling, design, sleek, sharp, gorgeous, beautiful, charm, character,
+  modern, traditional, natural light, sunlight, bright, view, curb appeal, paint, aesthetic,
+  hardwood, sunroof, moonroof, craftsman, colonial, architecture, looks, finishes, fireplace
+accessibility: >-
+  stairs, steps, mobility, wheelchair, walker, cane, knee, hip, back pain, bad back, your back,
+  health, getting in and out, get in and out, step in, single level, one level, single story, one
+  story, ground floor, main floor, elevator, ramp, accessible, accessibility, disability, arthritis,
+  surgery, grab bars, medical
+storage: >-
+  storage, cargo, trunk, closet, basement, attic, luggage, gear, stroller, groceries, cubic feet,
+  fold flat, fold down, shed, roof rack, carry, equipment, hatch, liftgate, stuff
+parking: >-
+  parking, park it, you park, to park, garage, driveway, carport, parallel, parking spot, tight
+  spot, tight spaces
+resale_value: >-
+  resale, resell, holds its value, hold its value, hold their value, hold value, depreciation,
+  depreciate, appreciation, equity, investment, property values, sell it later, retain, gone up
+current_vehicle: >-
+  driving now, drive now, currently drive, currently driving, driving currently, driving right now,
+  driving today, driving these days, current car, current vehicle, current truck, current ride, old
+  car, old truck, last car, your car, your truck, your van, get around, getting around, been driving
+trade_in: >-
+  trade, trade in, trading, appraise, appraisal, payoff, owe on
+reliability: >-
+  reliable, reliability, dependable, dependability, break down, breakdown, broke down, breaking
+  down, stranded, durable, durability, bulletproof, last forever, run forever, count on, rely on,
+  let you down, longevity, in the shop, recall
+fuel_economy: >-
+  gas, fuel, mpg, miles per gallon, miles to the gallon, gas mileage, hybrid, electric, ev, charge,
+  charging, charger, battery, pump, fill up, tank, efficient, efficiency, economy, diesel, plug in,
+  gallon
+seating: >-
+  seats, seating, passenger, third row, second row, back seat, backseat, legroom, leg room,
+  headroom, car seat, booster, carpool, how many people, riding with, ride with, latch, captains
+  chairs, riding along
+towing: >-
+  tow, towing, trailer, haul, hauling, hitch, boat, camper, payload, truck bed, pull a, rv, lumber,
+  heavy loads
+terrain: >-
+  snow, ice, icy, winter, rain, mud, gravel, dirt road, off road, all wheel, four wheel, awd, wheel
+  drive, traction, ground clearance, weather, hills, mountain, tires, terrain, slippery, potholes
+technology: >-
+  tech, technology, bluetooth, carplay, car play, android auto, navigation, gps, touchscreen,
+  screen, infotainment, stereo, sound system, speakers, audio, usb, wireless, camera, gadget, hands
+  free, remote start, smart home, cruise control, phone
+comfort: >-
+  comfort, comfy, heated seats, leather, lumbar, smooth ride, ride quality, climate control, air
+  conditioning, ventilated, cabin, suspension, plush, cushion, comfortable
+performance: >-
+  performance, horsepower, power, acceleration, accelerate, torque, turbo, engine, handling, sporty,
+  speed, v6, v8, fun to drive, merge, merging, zero to sixty, punch, cornering, manual, stick shift
+current_home: >-
+  live now, living now, currently live, currently living, living currently, current home, current
+  house, current place, current apartment, your place, your apartment, renting, rent or own, own or
+  rent, lease, landlord, living situation, moving from, where you live, where you are now
+home_sale: >-
+  sell your, selling your, home to sell, house to sell, place to sell, sell first, need to sell,
+  have to sell, contingent, contingency, listed your, under contract, bridge loan, two mortgages,
+  proceeds
+neighborhood: >-
+  neighborhood, neighbourhood, area, location, located, neighbor, community, walkable, walking
+  distance, downtown, shops, restaurants, part of town, side of town, cul de sac, suburb, amenities,
+  nearby, close to, park, grocery store
+schools: >-
+  school, district, elementary, kindergarten, daycare, preschool, teacher, education, grade, campus
+layout: >-
+  bedroom, bathroom, bath, beds, square feet, square foot, square footage, floor plan, floorplan,
+  layout, open concept, open plan, how much space, how much room, living room, primary suite,
+  master, en suite, ensuite, spacious
+kitchen: >-
+  kitchen, cook, cooking, bake, baking, chef, counter, countertop, appliance, island, stove, oven,
+  pantry, granite, quartz, cabinets, dishwasher, fridge
+outdoor_space: >-
+  yard, backyard, garden, gardening, patio, deck, porch, balcony, lawn, fence, fenced, pool, acre,
+  outdoor space, outside space, terrace, grill, barbecue, lot size, trees
+home_office: >-
+  office, home office, work from home, working from home, remote, remotely, study, den, workspace,
+  desk, zoom, video calls, internet, fiber, studio, wifi
+noise: >-
+  noise, noisy, quiet, loud, peaceful, peace and quiet, privacy, private, soundproof, light sleeper,
+  busy street, busy road, secluded, hear the
+renovation: >-
+  renovate, renovation, remodel, fixer, fixer upper, move in ready, turnkey, turn key, project, diy,
+  update, redo, redone, contractor, needs work, sweat equity, cosmetic, dated
+rental_income: >-
+  rent out, rent it out, renting out, renting it out, rental, tenant, income, airbnb, cash flow, cap
+  rate, duplex, investor, investment property, adu, roommate, yield, vacancy
+guests: >-
+  guest, visitor, visit, entertain, entertaining, host, hosting, party, people over, friends over,
+  company over, stay over, holidays, thanksgiving, gathering, dinner party
+greeting: >-
+  hi, hello, hey, howdy, hiya, good morning, good afternoon, good evening, welcome, nice to meet,
+  pleasure to meet, my name is, greetings, thanks for coming
+farewell: >-
+  bye, goodbye, take care, good luck, have a good, have a great, have a nice, have a wonderful, see
+  you, talk soon, so long, best of luck, doing business, thanks anyway, for your time, for your
+  interest, good night, drive safe
+paraphrase: >-
+  sounds like, seems like, what i'm hearing, i'm hearing, you're saying, you said, you mentioned,
+  you told me, if i understand, let me make sure, in other words, to recap, to sum up, summarize, so
+  you, i heard, you brought up, i gather, i sense
+empathy: >-
+  i understand, i get it, i get that, i hear you, i can understand, totally understand, completely
+  understand, do understand, understandable, sorry to hear, that must, i can imagine, can't imagine,
+  makes sense, don't blame you, i feel you, frustrating, stressful, that's rough, that's tough, been
+  there, i can see why, i can appreciate, i know how, sympathize, i respect, i realize, where you're
+  coming from, i appreciate your, i appreciate that
+praise: >-
+  great, excellent, perfect, amazing, wonderful, fantastic, awesome, beautiful, gorgeous, lovely,
+  pristine, immaculate, mint, spotless, flawless, superb, terrific, top notch, like new, brand new,
+  spacious, roomy, solid, sturdy, clean, well kept, well maintained, upgraded, updated, replaced,
+  quality, stunning, incredible, exceptional, rare
+low_bid: >-
+  too low, bit low, little low, pretty low, so low, that low, way low, kind of low, low for, low
+  side, bit lower than, little lower than, lowball, low ball, too little, not enough, unacceptable,
+  less than half, losing money, lose money, take a loss, at a loss, giving it away, give it away,
+  too much off, too far, worth more, bit more than, little more than, below my cost, big drop, too
+  steep
+minimum: >-
+  lowest, as low as, best i can, best i could, best we can, best price, bottom line, bottom dollar,
+  rock bottom, minimum, firm, my floor, any lower, go lower, go below, go under, no lower, no less,
+  not negotiable, stick with, stick to, stand by, budge, least i
+refusal: >-
+  can't do, can't go, can't take, can't accept, can't come, can't sell, can't let, couldn't do,
+  couldn't go, couldn't take, couldn't accept, won't work, doesn't work, not going to work, no way,
+  no can do, won't go, won't take, not willing, not able, unable, have to pass, decline
+number_request: >-
+  have in mind, your offer, best offer, make an offer, make me an offer, come up, go up, go higher,
+  any higher, bit higher, little higher, bump it, do better, your budget, willing to pay, looking to
+  pay, looking to spend, hoping to pay, you afford, you offer, your number, what price, what number,
+  how high, your max, price range, were you thinking, counter
+extra: >-
+  throw in, throwing in, threw in, toss in, include, for free, free, no charge, on the house, on me,
+  on us, waive, cover the, pay for the, pay the, deliver, sweeten, no extra cost, at no cost, fill
+  the tank, full tank
+condition_on_buyer: >-
+  if you can, if you pay, if you sign, if you pick, if you come, if you take, if you buy, if you
+  agree, if you commit, if you are willing, if you do, if you finance, if you close, if we close, as
+  long as, provided, in exchange, in return, on the condition, only if, assuming you, but you, you
+  would have to, you will have to
+agreement: >-
+  deal, it's a deal, you got a deal, have a deal, sold, agreed, i accept, i'll take it, i'll take
+  that, i can do that, that works, works for me, that will work, sounds good, sounds fair, sounds
+  great, sounds reasonable, fair enough, you got it, it's yours, done, acceptable, live with that
+closing: >-
+  do we have a deal, paperwork, write it up, write up, sign, ready to, move forward, go ahead, wrap
+  this up, wrap it up, shake on, earn your business, make it official, take it home, drive it home,
+  work for you, how does that sound, what do you say, lock it in, get this done, close this, seal
+  the deal, finalize, contract
+rival_buyer: >-
+  other buyers, another buyer, other offers, another offer, other people, someone else, somebody
+  else, another couple, another customer, another person, others interested, people interested, lot
+  of interest, lots of interest, multiple offers, coming to look, coming to see, coming later,
+  coming by, lined up, waiting list, bidding war, inquiries, interested parties, next buyer, next
+  person
+ultimatum: >-
+  final offer, last offer, take it or leave it, last chance, now or never, today only, only today,
+  only good, expires, won't last, go fast, go quick, going fast, be gone, act now, act fast, decide
+  now, right now, miss out, regret, running out, last one, off the table, first come, walk out, walk
+  away, price goes up
+abuse: >-
+  stupid, idiot, moron, dumb, cheap, cheapskate, broke, ridiculous, joke, joking, kidding, crazy,
+  insane, nuts, delusional, clueless, pathetic, loser, waste my time, wasting my time, waste of
+  time, shut up, get lost, get real, are you serious, insulting, insult, hell, damn, fuck, shit,
+  ass, bullshit, tire kicker, out of your mind, dreaming, absurd, laughable

@@ -1,0 +1,64 @@
+"""Acts and topics of a turn, combined from its clauses."""
+
+from dataclasses import dataclass
+
+import numpy as np
+
+from engine.labels import DialogueAct, Topic
+from engine.nlu.clauses import split_clauses
+from engine.nlu.features import extract_features, mask_amounts
+from engine.nlu.linear_model import FloatArray
+from engine.nlu.tokens import Tokens
+from engine.nlu.training import ACTS, TOPICS, Classifier
+
+# Chosen by cross-validation on the corpus.
+TOPIC_THRESHOLD = 0.3
+# A question is about something, so its best topic needs less support.
+BEST_QUESTION_TOPIC_THRESHOLD = 0.1
+_QUESTION_THRESHOLD = 0.45
+_CLAUSE_WEIGHT = 0.5
+_QUESTION_COLUMNS = [
+    ACTS.index(act)
+    for act in (DialogueAct.OPEN_QUESTION, DialogueAct.CLOSED_QUESTION, DialogueAct.PRICE_REQUEST)
+]
+
+
+@dataclass(frozen=True)
+class Prediction:
+    act_probabilities: dict[DialogueAct, float]
+    question_topics: tuple[Topic, ...]
+    statement_topics: tuple[Topic, ...]
+
+
+def predict_labels(classifier: Classifier, tokens: Tokens) -> Prediction:
+    masked_tokens = mask_amounts(tokens)
+    clause_features = [extract_features(clause) for clause in split_clauses(masked_tokens) or [()]]
+    clause_acts = np.array([classifier.act_model.predict_probabilities(f) for f in clause_features])
+    clause_topics = np.array(
+        [classifier.topic_model.predict_probabilities(f) for f in clause_features]
+    )
+    turn_acts = classifier.act_model.predict_probabilities(extract_features(masked_tokens))
+    acts = _CLAUSE_WEIGHT * clause_acts.max(axis=0) + (1 - _CLAUSE_WEIGHT) * turn_acts
+    is_question = _find_question_clauses(clause_acts)
+    return Prediction(
+        act_probabilities={
+            act: round(probability, 3) for act, probability in zip(ACTS, acts.tolist(), strict=True)
+        },
+        question_topics=_select_topics(clause_topics[is_question], BEST_QUESTION_TOPIC_THRESHOLD),
+        statement_topics=_select_topics(clause_topics[~is_question], TOPIC_THRESHOLD),
+    )
+
+
+def _find_question_clauses(clause_acts: FloatArray) -> np.typing.NDArray[np.bool_]:
+    is_likely = clause_acts[:, _QUESTION_COLUMNS].sum(axis=1) >= _QUESTION_THRESHOLD
+    return np.logical_or(is_likely, np.isin(clause_acts.argmax(axis=1), _QUESTION_COLUMNS))
+
+
+def _select_topics(clause_topics: FloatArray, best_topic_threshold: float) -> tuple[Topic, ...]:
+    probabilities = clause_topics.max(axis=0, initial=0)
+    ranked_indexes = np.argsort(-probabilities, kind="stable").tolist()
+    return tuple(
+        TOPICS[index]
+        for rank, index in enumerate(ranked_indexes)
+        if probabilities[index] >= (TOPIC_THRESHOLD if rank else best_topic_threshold)
+    )
