@@ -1,0 +1,42 @@
+import { applyMigrations } from './migrations'
+
+export type SqlValue = string | number | null
+
+/** The part of expo-sqlite's async API that the app uses. */
+export interface SqlConnection {
+  execAsync: (source: string) => Promise<void>
+  runAsync: (source: string, parameters: SqlValue[]) => Promise<unknown>
+  getAllAsync: <Row>(source: string, parameters: SqlValue[]) => Promise<Row[]>
+  withTransactionAsync: (task: () => Promise<void>) => Promise<void>
+}
+
+/**
+ * Opens and migrates the database on first use, then runs one task at a time: a transaction on a
+ * shared connection would otherwise include the statements of every concurrent task.
+ */
+export class LocalDatabase {
+  private connection: SqlConnection | undefined
+  private lastTask: Promise<unknown> = Promise.resolve()
+
+  constructor(private readonly openConnection: () => Promise<SqlConnection>) {}
+
+  read<Result>(task: (connection: SqlConnection) => Promise<Result>): Promise<Result> {
+    const result = this.lastTask.then(async () => task(await this.getConnection()))
+    this.lastTask = result.catch(() => undefined)
+    return result
+  }
+
+  write(task: (connection: SqlConnection) => Promise<void>): Promise<void> {
+    return this.read((connection) => connection.withTransactionAsync(() => task(connection)))
+  }
+
+  private async getConnection(): Promise<SqlConnection> {
+    if (this.connection) return this.connection
+    const connection = await this.openConnection()
+    // secure_delete overwrites a deleted transcript instead of leaving it in a free page.
+    await connection.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON')
+    await applyMigrations(connection)
+    this.connection = connection
+    return connection
+  }
+}

@@ -1,0 +1,43 @@
+const MS_PER_DAY = 86_400_000
+const dayFormat = new Intl.DateTimeFormat('en-US', {
+  weekday: 'long',
+  month: 'long',
+  day: 'numeric',
+})
+const dateFormat = new Intl.DateTimeFormat('en-US', {
+  month: 'long',
+  day: 'numeric',
+  year: 'numeric',
+})
+const timeFormat = new Intl.DateTimeFormat('en-US', { hour: 'numeric', minute: '2-digit' })
+
+/** `5:18`. */
+export function formatDuration(durationSec: number): string {
+  const wholeSeconds = Math.max(0, Math.floor(durationSec))
+  return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`
+}
+
+/** `January 8, 2027`. */
+export function formatDate(timestamp: string | Date): string {
+  return dateFormat.format(new Date(timestamp))
+}
+
+/** `3:05 PM`. */
+export function formatTime(timestamp: string | Date): string {
+  return timeFormat.format(new Date(timestamp))
+}
+
+/** Index of the local calendar day since the epoch, unaffected by daylight saving. */
+export function getLocalDayIndex(timestamp: string | Date): number {
+  const date = new Date(timestamp)
+  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / MS_PER_DAY
+}
+
+/** `Today`, `Yesterday`, `Friday, January 8`, or the full date for another year. */
+export function formatRelativeDay(timestamp: string | Date, now: Date = new Date()): string {
+  const elapsedDays = getLocalDayIndex(now) - getLocalDayIndex(timestamp)
+  if (elapsedDays === 0) return 'Today'
+  if (elapsedDays === 1) return 'Yesterday'
+  const date = new Date(timestamp)
+  return date.getFullYear() === now.getFullYear() ? dayFormat.format(date) : formatDate(date)
+}
