@@ -1,3 +1,4 @@
+import socket
 import uuid
 
 import pytest
@@ -5,6 +6,8 @@ from rest_framework.test import APIClient
 
 from accounts.models import User
 from accounts.sessions import create_session
+
+pytest_plugins = ["calls.tests.fixtures"]
 
 
 def create_api_client(access_token):
@@ -52,3 +55,11 @@ def anonymous_client(db):
     client = APIClient()
     client.default_format = "json"
     return client
+
+
+@pytest.fixture
+def closed_port():
+    """A loopback port that is reserved for the test and refuses connections."""
+    with socket.socket() as reserved_socket:
+        reserved_socket.bind(("127.0.0.1", 0))
+        yield reserved_socket.getsockname()[1]

@@ -5,6 +5,7 @@ urlpatterns = [
     path("", include("memberships.urls")),
     path("", include("commissions.urls")),
     path("", include("calls.urls")),
+    path("", include("calls.live.urls")),
     path("", include("daily_paths.urls")),
 ]
 

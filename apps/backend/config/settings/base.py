@@ -46,6 +46,8 @@ USE_I18N = False
 TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
 
 MAX_REQUEST_BODY_BYTES = 64 * 1024
+# Calls and spoken drills that one worker process accepts. Run one worker per core.
+MAX_CALLS_PER_WORKER = 8
 APP_AUTH_CALLBACK_URL = "fullask://auth-callback"
 
 # allauth only verifies ID tokens: accounts have no username or password.
@@ -63,7 +65,7 @@ SIMPLE_JWT = {
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.BearerTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_PARSER_CLASSES": ["djangorestframework_camel_case.parser.CamelCaseJSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["config.parsers.JsonParser"],
     "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "config.openapi.ErrorAwareSchema",
     "DEFAULT_THROTTLE_CLASSES": ["config.throttles.FailOpenScopedThrottle"],
@@ -72,6 +74,7 @@ REST_FRAMEWORK = {
         "purchase": "20/minute",
         "call_start": "20/minute",
         "drill_attempt": "30/minute",
+        "drill_speech": "60/minute",
         "share_image": "20/minute",
     },
     "EXCEPTION_HANDLER": "config.errors.handle_api_exception",

@@ -6,7 +6,6 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     initial = True
 
     dependencies = [
@@ -15,19 +14,57 @@ class Migration(migrations.Migration):
 
     operations = [
         migrations.CreateModel(
-            name='Entitlement',
+            name="Entitlement",
             fields=[
-                ('id', models.BigAutoField(auto_created=True, primary_key=True, serialize=False, verbose_name='ID')),
-                ('subscription_id', models.CharField(max_length=200, unique=True)),
-                ('plan', models.CharField(choices=[('none', 'None'), ('weekly', 'Weekly'), ('yearly', 'Yearly')], max_length=10)),
-                ('status', models.CharField(choices=[('none', 'None'), ('active', 'Active'), ('grace', 'Grace'), ('expired', 'Expired')], max_length=10)),
-                ('expires_at', models.DateTimeField()),
-                ('grace_expires_at', models.DateTimeField(null=True)),
-                ('signed_at', models.DateTimeField()),
-                ('user', models.ForeignKey(on_delete=django.db.models.deletion.CASCADE, related_name='entitlements', to=settings.AUTH_USER_MODEL)),
+                (
+                    "id",
+                    models.BigAutoField(
+                        auto_created=True, primary_key=True, serialize=False, verbose_name="ID"
+                    ),
+                ),
+                ("subscription_id", models.CharField(max_length=200, unique=True)),
+                (
+                    "plan",
+                    models.CharField(
+                        choices=[("none", "None"), ("weekly", "Weekly"), ("yearly", "Yearly")],
+                        max_length=10,
+                    ),
+                ),
+                (
+                    "status",
+                    models.CharField(
+                        choices=[
+                            ("none", "None"),
+                            ("active", "Active"),
+                            ("grace", "Grace"),
+                            ("expired", "Expired"),
+                        ],
+                        max_length=10,
+                    ),
+                ),
+                ("expires_at", models.DateTimeField()),
+                ("grace_expires_at", models.DateTimeField(null=True)),
+                ("signed_at", models.DateTimeField()),
+                (
+                    "user",
+                    models.ForeignKey(
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="entitlements",
+                        to=settings.AUTH_USER_MODEL,
+                    ),
+                ),
             ],
             options={
-                'constraints': [models.CheckConstraint(condition=models.Q(('plan__in', ['weekly', 'yearly'])), name='entitlement_has_plan'), models.CheckConstraint(condition=models.Q(('status__in', ['active', 'grace', 'expired'])), name='entitlement_has_status')],
+                "constraints": [
+                    models.CheckConstraint(
+                        condition=models.Q(("plan__in", ["weekly", "yearly"])),
+                        name="entitlement_has_plan",
+                    ),
+                    models.CheckConstraint(
+                        condition=models.Q(("status__in", ["active", "grace", "expired"])),
+                        name="entitlement_has_status",
+                    ),
+                ],
             },
         ),
     ]

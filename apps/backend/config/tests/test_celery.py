@@ -1,0 +1,39 @@
+from datetime import timedelta
+from threading import Event
+
+import pytest
+from celery.contrib.testing.worker import start_worker
+from celery.signals import task_postrun
+from django.conf import settings
+from django.utils import timezone
+
+from accounts.models import UsedNonce
+from accounts.tasks import purge_expired_tokens
+from config.celery import celery_app
+
+TASK_TIMEOUT_SEC = 60
+
+
+def test_every_schedule_names_a_registered_task():
+    celery_app.loader.import_default_modules()
+
+    scheduled_names = {entry["task"] for entry in settings.CELERY_BEAT_SCHEDULE.values()}
+
+    assert scheduled_names - set(celery_app.tasks) == set()
+
+
+@pytest.mark.django_db(transaction=True)
+def test_worker_runs_a_task_from_the_redis_broker():
+    UsedNonce.objects.create(nonce_hash="expired", expires_at=timezone.now() - timedelta(hours=1))
+    task_finished = Event()
+
+    @task_postrun.connect(sender=celery_app.tasks[purge_expired_tokens.name])
+    def record_task_end(**_):
+        task_finished.set()
+
+    with start_worker(celery_app, perform_ping_check=False, shutdown_timeout=TASK_TIMEOUT_SEC):
+        # send_task publishes to the broker even when tasks are eager.
+        celery_app.send_task(purge_expired_tokens.name)
+        task_finished.wait(TASK_TIMEOUT_SEC)
+
+    assert UsedNonce.objects.count() == 0

@@ -1,0 +1,52 @@
+"""Generated requests, valid and invalid, get no 5xx and no response that is off its schema."""
+
+import pytest
+import schemathesis
+from django.conf import settings
+from django.core.wsgi import get_wsgi_application
+from hypothesis import HealthCheck
+from hypothesis import settings as hypothesis_settings
+from schemathesis.checks import not_a_server_error
+from schemathesis.specs.openapi.checks import (
+    content_type_conformance,
+    response_schema_conformance,
+    status_code_conformance,
+)
+
+from accounts.sessions import create_session
+from calls.tests.helpers import complete_drills, play_call
+from engine.labels import Outcome
+
+CHECKS = [
+    not_a_server_error,
+    status_code_conformance,
+    content_type_conformance,
+    response_schema_conformance,
+]
+
+schema = schemathesis.openapi.from_path(settings.BASE_DIR / "openapi.yaml")
+schema.app = get_wsgi_application()
+
+
+@pytest.fixture
+def finished_deal(content, user):
+    complete_drills(user)
+    return play_call(user, Outcome.DEAL, 2_400_000)
+
+
+@pytest.fixture
+def headers(user):
+    return {"Authorization": f"Bearer {create_session(user).access_token}"}
+
+
+# A WSGI request closes the database connection, which a test transaction would not survive.
+@pytest.mark.django_db(transaction=True)
+@schema.parametrize()
+@hypothesis_settings(
+    max_examples=25, derandomize=True, deadline=None, suppress_health_check=list(HealthCheck)
+)
+def test_response_conforms_to_the_openapi_file(case, finished_deal, headers):
+    case.call_and_validate(headers=headers, checks=CHECKS)
+    if case.method == "GET" and "callId" in case.path_parameters:
+        case.path_parameters["callId"] = str(finished_deal.id)
+        case.call_and_validate(headers=headers, checks=CHECKS)
