@@ -13,7 +13,8 @@ from calls.models import Call, Coaching
 from calls.selectors import get_next_persona
 from calls.services import start_call
 from config.errors import ApiError
-from daily_paths.services import open_daily_path, submit_drill_answer
+from daily_paths.models import PathStatus
+from daily_paths.services import open_daily_path
 from dev.billing import build_purchase
 from engine.buyer.state import BuyerState
 from engine.buyer.turn import BuyerTurn
@@ -31,8 +32,13 @@ def grant_membership(user):
 
 
 def complete_drills(user, time_zone=None):
-    for step in open_daily_path(user, time_zone).drills.all():
-        submit_drill_answer(user, step.drill_id, "What matters most to you?")
+    """Mark today's drills done without grading them, and return the path."""
+    path = open_daily_path(user, time_zone)
+    path.drills.update(is_done=True)
+    path.drills_done = 3
+    path.status = PathStatus.DRILLS_DONE
+    path.save()
+    return path
 
 
 def start_next_call(user):
