@@ -1,0 +1,23 @@
+import { Card, CardHeader, Pill, SplitRow, Statistic } from '@/components/ui'
+import type { CallStatistics } from '@/lib/database/callReads'
+
+/** Renders nothing before the first deal. */
+export function PersonalBestsCard({ statistics }: { statistics: CallStatistics }) {
+  const { bestMarginKeptPercent, averageMarginKeptPercent, lastDeal, dealCount } = statistics
+  if (bestMarginKeptPercent === null || !lastDeal) return null
+
+  const isLastDealBest = dealCount > 1 && lastDeal.marginKeptPercent === bestMarginKeptPercent
+  return (
+    <Card>
+      <CardHeader
+        label="Margin kept"
+        trailing={isLastDealBest && <Pill label="Your best yet" tone="caution" size="small" />}
+      />
+      <SplitRow>
+        <Statistic label="Personal best" value={`${bestMarginKeptPercent}%`} tone="positive" />
+        <Statistic label="Last deal" value={`${lastDeal.marginKeptPercent}%`} />
+        <Statistic label="Average" value={`${averageMarginKeptPercent}%`} />
+      </SplitRow>
+    </Card>
+  )
+}

@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Never throws and never waits for the network. */
+  reportError: (error: unknown) => void
+}

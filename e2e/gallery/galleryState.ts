@@ -1,0 +1,41 @@
+import { expect, type Page } from '@playwright/test'
+
+import type { FakeRoutes, FakeServer } from '@/test/fakeServer'
+
+export interface GalleryState {
+  /** The screenshot's file name, such as `home-first-run`. */
+  name: string
+  url: string
+  /** Added to, or replacing, the default routes. */
+  routes?: FakeRoutes
+  isSignedIn?: boolean
+  isOnline?: boolean
+  hasSeenMicrophoneIntro?: boolean
+  /** Runs before the page loads: mock sockets and grant permissions here. */
+  prepare?: (page: Page) => Promise<unknown>
+  /** Runs after the page loads, and brings the screen into the state. */
+  interact?: (page: Page, server: FakeServer) => Promise<unknown>
+  /** Visible text or an accessible label which shows that the state has been reached. */
+  expectedText: string | RegExp
+}
+
+export async function waitForText(page: Page, text: string | RegExp): Promise<void> {
+  const matches = page.getByText(text).or(page.getByLabel(text))
+  await expect(matches.filter({ visible: true }).first()).toBeVisible()
+}
+
+export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).last().click()
+}
+
+/** Runs in the page. A real offline context would also cut the app off from Metro. */
+export function reportOffline(): void {
+  Object.defineProperty(navigator, 'onLine', { value: false, configurable: true })
+  window.dispatchEvent(new Event('offline'))
+}
+
+/** Takes the app offline once `loadedText` shows that it has cached its data. */
+export async function goOfflineAfter(page: Page, loadedText: string | RegExp): Promise<void> {
+  await waitForText(page, loadedText)
+  await page.evaluate(reportOffline)
+}
