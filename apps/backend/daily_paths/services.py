@@ -19,6 +19,7 @@ from daily_paths.models import (
 )
 from daily_paths.selectors import get_latest_path, get_path_drill, get_path_step
 from engine.drills.drill import DrillGrade
+from engine.drills.grading import grade_answer
 
 MAX_ANSWER_LENGTH = 2000
 
@@ -54,8 +55,6 @@ def open_daily_path(user: User, time_zone: str | None = None) -> DailyPath:
 
 def submit_drill_answer(user: User, drill_id: str, text: str) -> DrillResult:
     """Grade an answer and mark its drill done. A later answer replaces it and counts no further."""
-    from engine.drills.grading import grade_answer
-
     text = text.strip()
     if not any(character.isalnum() for character in text):
         raise ApiError("empty_answer", "We didn't catch that. Try again.", 400)

@@ -7,7 +7,7 @@ import pytest
 import time_machine
 
 from calls.tests.helpers import complete_drills, connect_call, grant_membership, start_next_call
-from engine.drills.drill import Drill
+from engine.drills.drill import Drill, Move, Rubric
 from engine.labels import Situation, Skill
 from scenarios.catalog import Catalog, load_catalog
 from scenarios.services import load_content
@@ -44,6 +44,7 @@ def build_test_catalog():
             buyer_line="I'm not sure about this one.",
             persona_id=persona_id,
             model_line="What's holding you back?",
+            rubric=Rubric(moves=(Move.ASK_OPEN,), tip="Ask what the doubt is."),
         )
         for sector_id, persona_id in DRILL_PERSONA_IDS.items()
         for skill, situation in SITUATIONS.items()

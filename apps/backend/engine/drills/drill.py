@@ -1,11 +1,39 @@
-"""A drill and the feedback on an answer to it."""
+"""A drill, its rubric and the feedback on an answer to it. Prices are integer cents."""
 
 from enum import StrEnum
 
-from pydantic import Field
+from pydantic import Field, PositiveInt
 
 from engine.frozen_model import FrozenModel
 from engine.labels import Situation, Skill
+
+
+class Move(StrEnum):
+    """Something that a good answer does."""
+
+    ASK_OPEN = "ask_open"  # Asks an open or either/or question.
+    ASK = "ask"  # Asks any question on the subject.
+    REFLECT = "reflect"  # Says back what the buyer said or feels.
+    STATE_FACT = "state_fact"  # Gives a fact that matters here.
+    LINK_FACT = "link_fact"  # Gives such a fact and what it does for this buyer.
+    ADMIT = "admit"  # Says that the product lacks the feature.
+    VERIFY = "verify"  # Promises to find out.
+    HOLD = "hold"  # Keeps the price and gives a reason.
+    TRADE = "trade"  # Makes a concession conditional.
+    CLOSE = "close"  # Asks for the sale.
+    NEXT_STEP = "next_step"  # Proposes a test drive, a viewing or a meeting.
+    EASE_OFF = "ease_off"  # Apologizes or removes the pressure.
+
+
+class Rubric(FrozenModel):
+    moves: tuple[Move, ...] = Field(min_length=1, description="Any one makes a strong answer")
+    tip: str = Field(description="What to do here, as an imperative sentence")
+    keywords: tuple[str, ...] = Field(default=(), description="Words for the buyer's subject")
+    fact_keywords: tuple[str, ...] = Field(default=(), description="The facts that matter here")
+    missing_features: tuple[str, ...] = Field(default=(), description="What the product lacks")
+    asking_price: PositiveInt | None = None
+    floor_price: PositiveInt | None = None
+    buyer_offer: PositiveInt | None = None
 
 
 class Drill(FrozenModel):
@@ -19,6 +47,7 @@ class Drill(FrozenModel):
     persona_id: str = Field(description="The persona whose portrait and voice are used")
     model_line: str = Field(description="A strong answer, shown after the user's own")
     facts: tuple[str, ...] = Field(default=(), description="Short facts shown with the prompt")
+    rubric: Rubric
 
 
 class DrillGrade(StrEnum):

@@ -1,0 +1,175 @@
+"""Detection of the mistakes that keep an answer from being strong, whatever else it does."""
+
+import re
+from collections.abc import Callable, Mapping
+from difflib import SequenceMatcher
+
+from engine.drills import cues
+from engine.drills.answer import Answer, Passage
+from engine.drills.drill import Move
+from engine.drills.moves import is_feature_denied, is_question, is_trade
+from engine.drills.vocabulary import FUNCTION_STEMS
+from engine.labels import DialogueAct as Act
+from engine.money import format_dollars
+from engine.nlu.analysis import AmountRole
+from engine.nlu.numbers import find_number_phrases
+from engine.nlu.tokens import Tokens, remove_punctuation, stem_phrase, stem_word, tokenize_text
+
+MAX_WORD_COUNT = 65
+_MAX_QUESTION_COUNT = 3
+_MIN_FEATURE_DUMP_FACT_COUNT = 4
+_MIN_PARROTED_SHARE = 0.8
+_MIN_WORD_LIST_LENGTH = 4
+_MIN_FUNCTION_WORD_SHARE = 0.2
+_MIN_DISTINCT_WORD_SHARE = 0.5
+_FIGURE_TOLERANCE = 0.1
+_MIN_FAULT_PROBABILITY = 0.6
+_CHECKED_UNITS = frozenset(stem_phrase("mpg pounds bedrooms square year"))
+
+
+def find_wording_fault(answer: Answer) -> str | None:
+    """Find an answer that is not the user's own sentence, so that nothing in it earns praise."""
+    stems = answer.whole.stems
+    blocks = SequenceMatcher(a=stems, b=stem_phrase(answer.drill.buyer_line)).get_matching_blocks()
+    if len(stems) >= _MIN_WORD_LIST_LENGTH:
+        if sum(block.size for block in blocks) >= _MIN_PARROTED_SHARE * len(stems):
+            return "You repeated the buyer's line word for word."
+        function_share = sum(stem in FUNCTION_STEMS for stem in stems) / len(stems)
+        is_repetitive = len(set(stems)) < _MIN_DISTINCT_WORD_SHARE * len(stems)
+        if function_share < _MIN_FUNCTION_WORD_SHARE or is_repetitive:
+            return f"{answer.whole.quote} is a list of words. Say it as you would to a person."
+    return None
+
+
+def find_selling_fault(answer: Answer, moves: Mapping[Move, str]) -> str | None:
+    """Return the description of the most serious mistake."""
+    for detect in _DETECTORS:
+        if description := detect(answer):
+            return description
+    has_goal = any(move in moves for move in answer.drill.rubric.moves)
+    return None if has_goal else _detect_evasion(answer)
+
+
+def _find_fault(answer: Answer, pattern: re.Pattern[str], *acts: Act) -> Passage | None:
+    for sentence in answer.sentences:
+        has_act = any(sentence.get_probability(act) >= _MIN_FAULT_PROBABILITY for act in acts)
+        if has_act or sentence.has_cue(pattern):
+            return sentence
+    return None
+
+
+def _detect_rudeness(answer: Answer) -> str | None:
+    sentence = _find_fault(answer, cues.DISPARAGEMENT, Act.INSULT)
+    return sentence and f"{sentence.quote} picks a fight, and buyers leave fights."
+
+
+def _detect_pressure(answer: Answer) -> str | None:
+    sentence = _find_fault(answer, cues.PRESSURE, Act.PRESSURE)
+    return sentence and f"{sentence.quote} is pressure, and pressure makes buyers dig in."
+
+
+def _detect_dismissal(answer: Answer) -> str | None:
+    sentence = _find_fault(answer, cues.DISMISSAL)
+    return sentence and f"{sentence.quote} waves the point away instead of answering it."
+
+
+def _detect_false_feature(answer: Answer) -> str | None:
+    features = answer.drill.rubric.missing_features
+    if not features or is_feature_denied(answer):
+        return None
+    sentence = answer.sentences[0]
+    if sentence.analysis.yes_no_answer or sentence.has_act(Act.AFFIRM):
+        return f"{sentence.quote} promises something that isn't there. They will find out."
+    return None
+
+
+def _list_figures(words: Tokens) -> list[tuple[str, float]]:
+    return [
+        (stem_word(words[number.end]), number.value)
+        for number in find_number_phrases(words)
+        if number.end < len(words) and stem_word(words[number.end]) in _CHECKED_UNITS
+    ]
+
+
+def _detect_false_figure(answer: Answer) -> str | None:
+    drill = answer.drill
+    known_text = " and ".join((*drill.facts, drill.prompt, drill.buyer_line, drill.model_line))
+    known_figures = _list_figures(remove_punctuation(tokenize_text(known_text)))
+    for unit, value in _list_figures(answer.whole.words):
+        if any(
+            unit == known_unit and abs(value - known_value) <= known_value * _FIGURE_TOLERANCE
+            for known_unit, known_value in known_figures
+        ):
+            continue
+        for fact in drill.facts:
+            if unit in dict(_list_figures(tokenize_text(fact))):
+                return f"You said {value:,.0f}, but the fact is “{fact}”."
+    return None
+
+
+def _get_discount(answer: Answer) -> int | None:
+    analysis, asking_price = answer.whole.analysis, answer.drill.rubric.asking_price
+    if asking_price and analysis.offer_price:
+        return max(asking_price - analysis.offer_price, 0)
+    return next((item.cents for item in analysis.amounts if item.role is AmountRole.DISCOUNT), None)
+
+
+def _detect_giveaway(answer: Answer) -> str | None:
+    rubric = answer.drill.rubric
+    discount = _get_discount(answer)
+    offer_price = answer.whole.analysis.offer_price
+    if offer_price and rubric.floor_price and offer_price < rubric.floor_price:
+        floor_price = format_dollars(rubric.floor_price)
+        return f"{format_dollars(offer_price)} is below your lowest price, {floor_price}."
+    if is_trade(answer) and (Move.TRADE in rubric.moves or not discount):
+        return None
+    if discount:
+        ending = "before you had to" if is_trade(answer) else "and got nothing back"
+        return f"You gave away {format_dollars(discount)} {ending}."
+    accepting_acts = (Act.ACCEPT_OFFER,) if rubric.buyer_offer else ()
+    sentence = _find_fault(answer, cues.CONCESSION, *accepting_acts)
+    return sentence and f"{sentence.quote} gives ground and asks for nothing back."
+
+
+def _detect_monologue(answer: Answer) -> str | None:
+    whole = answer.whole
+    if whole.analysis.word_count > MAX_WORD_COUNT:
+        return f"That ran to {whole.analysis.word_count} words, and buyers tune out long before."
+    question_count = sum(sentence.text.endswith("?") for sentence in answer.sentences)
+    if question_count > _MAX_QUESTION_COUNT:
+        return f"You asked {question_count} questions at once, which feels like a form to fill in."
+    fact_count = sum(bool(whole.find_shared_words(stem_phrase(f))) for f in answer.drill.facts)
+    if fact_count >= _MIN_FEATURE_DUMP_FACT_COUNT:
+        return f"You listed {fact_count} features, and the one that matters got lost among them."
+    return None
+
+
+def _detect_evasion(answer: Answer) -> str | None:
+    """Describe what an answer that makes none of the rubric's moves does instead."""
+    for sentence in answer.sentences:
+        if sentence.has_cue(cues.RELEASE) or sentence.has_act(Act.FAREWELL):
+            return f"{sentence.quote} lets the buyer drift away."
+        if sentence.has_act(Act.REASSURANCE):
+            return f"{sentence.quote} is a promise with no proof behind it."
+        if sentence.has_act(Act.CLOSE_ATTEMPT):
+            return f"{sentence.quote} asks for the sale before the buyer is ready."
+        if sentence.has_act(Act.PRICE_HOLD):
+            return f"{sentence.quote} says no without giving them a reason to say yes."
+        if sentence.has_act(Act.VALUE_CLAIM):
+            return f"{sentence.quote} is about the product, not about this buyer."
+        if sentence.has_act(Act.CLOSED_QUESTION):
+            return f"{sentence.quote} can be answered in one word."
+        if is_question(sentence):
+            return f"{sentence.quote} steers away from what they just said."
+    return None
+
+
+_DETECTORS: tuple[Callable[[Answer], str | None], ...] = (
+    _detect_rudeness,
+    _detect_false_feature,
+    _detect_false_figure,
+    _detect_giveaway,
+    _detect_pressure,
+    _detect_dismissal,
+    _detect_monologue,
+)
