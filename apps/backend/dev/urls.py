@@ -1,10 +1,13 @@
 from django.urls import path
 
 from config import urls as production_urls
+from dev.call_views import CallClockView, ScriptedBuyerView
 from dev.views import IdTokenView, StorePurchaseView
 
 urlpatterns = [
     *production_urls.urlpatterns,
+    path("dev/buyer", ScriptedBuyerView.as_view()),
+    path("dev/call-clock", CallClockView.as_view()),
     path("dev/id-token", IdTokenView.as_view()),
     path("dev/store/purchases", StorePurchaseView.as_view()),
 ]
