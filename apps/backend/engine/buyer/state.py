@@ -39,6 +39,7 @@ class ObjectionStatus(StrEnum):
     RAISED = "raised"
     EXPLORED = "explored"
     RESOLVED = "resolved"
+    DROPPED = "dropped"
 
 
 class FocusKind(StrEnum):
@@ -49,7 +50,7 @@ class FocusKind(StrEnum):
     HINT = "hint"
     HIDDEN_FACT = "hidden_fact"
     OBJECTION = "objection"  # Objection kind
-    PRODUCT_QUESTION = "product_question"  # Index in persona.product_questions
+    PRODUCT_QUESTION = "product_question"
     PRICE_QUESTION = "price_question"
     BID = "bid"
     BUYING_SIGNAL = "buying_signal"
@@ -78,11 +79,14 @@ class BuyerState(MutableModel):
     # Number of lines given from each of persona.answers.
     answer_counts: dict[Topic, int] = {}
     asked_question_count: int = 0
+    # Turn in which the last product question was asked. None once it is answered or dropped.
+    pending_question_turn_number: int | None = None
     focus: Focus | None = None
     last_initiative_turn_number: int = 0
 
     seller_offer: int | None = None
     buyer_offer: int | None = None
+    bid_turn_number: int = 0
     add_on_ids: list[str] = []
     refusal_count: int = 0
     hard_push_count: int = 0
@@ -107,6 +111,16 @@ class BuyerState(MutableModel):
     def is_ready_to_buy(self) -> bool:
         """Price alone never closes: the buyer needs one concern addressed."""
         return bool(self.get_concern_ids(ConcernStatus.ADDRESSED))
+
+    @property
+    def open_objection_kind(self) -> str | None:
+        open_statuses = (ObjectionStatus.RAISED, ObjectionStatus.EXPLORED)
+        return next((kind for kind, item in self.objections.items() if item in open_statuses), None)
+
+    def count_event(self, name: str) -> int:
+        """Record an occurrence of `name` and return how many there have been."""
+        self.event_counts[name] = self.event_counts.get(name, 0) + 1
+        return self.event_counts[name]
 
     def get_concern_ids(self, status: ConcernStatus) -> list[str]:
         return [concern_id for concern_id, item in self.concerns.items() if item.status == status]

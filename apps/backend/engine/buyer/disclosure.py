@@ -1,0 +1,58 @@
+"""Disclosure of concerns and of the hidden fact."""
+
+from engine.buyer.context import TurnContext
+from engine.buyer.effects import EffectKind
+from engine.buyer.state import ConcernStatus, FocusKind, HiddenFactStatus
+from engine.buyer.tuning import MIN_TRUST_TO_DISCLOSE
+from engine.labels import Mood
+from engine.persona import Concern
+
+
+def get_concerns(context: TurnContext, *statuses: ConcernStatus) -> list[Concern]:
+    return [
+        concern
+        for concern in context.persona.concerns
+        if context.state.concerns[concern.id].status in statuses
+    ]
+
+
+def is_willing_to_disclose(context: TurnContext) -> bool:
+    return context.can_earn and context.state.trust >= MIN_TRUST_TO_DISCLOSE
+
+
+def disclose_concern(context: TurnContext, concern: Concern, is_volunteered: bool = False) -> None:
+    concern_state = context.state.concerns[concern.id]
+    concern_state.status = ConcernStatus.DISCLOSED
+    concern_state.disclosure_turn_number = context.state.turn_number
+    concern_state.is_volunteered = is_volunteered
+    if not is_volunteered:
+        weight = context.get_concern_weight(concern.id)
+        context.apply_effect(EffectKind.CONCERN_DISCLOSED, concern.id, weight)
+    context.action.disclosure = concern.disclosure
+    context.action.mood = Mood.CONCERNED
+    context.set_focus(FocusKind.CONCERN, concern.id)
+
+
+def give_concern_detail(context: TurnContext, concern: Concern) -> bool:
+    """Return False when the detail was already given."""
+    concern_state = context.state.concerns[concern.id]
+    context.set_focus(FocusKind.CONCERN, concern.id)
+    if concern_state.is_detailed:
+        return False
+    concern_state.is_detailed = True
+    context.action.answer = concern.detail
+    return True
+
+
+def give_hint(context: TurnContext) -> None:
+    context.state.hidden_fact_status = HiddenFactStatus.HINTED
+    context.action.disclosure = context.persona.hidden_fact.hint
+    context.set_focus(FocusKind.HINT)
+
+
+def disclose_hidden_fact(context: TurnContext) -> None:
+    context.state.hidden_fact_status = HiddenFactStatus.FOUND
+    context.apply_effect(EffectKind.HIDDEN_FACT_FOUND)
+    context.action.disclosure = context.persona.hidden_fact.disclosure
+    context.action.mood = Mood.CONCERNED
+    context.set_focus(FocusKind.HIDDEN_FACT)

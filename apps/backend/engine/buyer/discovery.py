@@ -1,0 +1,198 @@
+"""Answers the seller's questions from the buyer's own life."""
+
+import re
+
+from engine.buyer.action import Priority, SharedLine
+from engine.buyer.context import TurnContext
+from engine.buyer.disclosure import (
+    disclose_concern,
+    disclose_hidden_fact,
+    get_concerns,
+    give_concern_detail,
+    give_hint,
+    is_willing_to_disclose,
+)
+from engine.buyer.effects import EffectKind
+from engine.buyer.state import ConcernStatus, FocusKind, HiddenFactStatus
+from engine.buyer.topics import answer_topic, find_topic_by_words, get_question_topics
+from engine.buyer.tuning import MIN_TRUST_FOR_GENERAL_QUESTION, MIN_TRUST_TO_EXPLAIN_HINT
+from engine.labels import DialogueAct, Topic
+
+DISLIKE_PATTERN = re.compile(r"\b(?:not (?:you )?like|dislike|wrong with|bother|change about)")
+MAX_QUESTION_COUNT = 3
+MAX_FOLLOW_UP_STEM_COUNT = 2
+# A follow-up on one of these broad topics leads on to the buyer's concerns.
+BROAD_TOPICS = (Topic.NEEDS, Topic.PRIORITIES, Topic.MOTIVATION)
+
+
+def answer_question(context: TurnContext) -> None:
+    utterance = context.utterance
+    if context.is_question_handled:
+        return
+    if asks_about_hidden_fact(context):
+        disclose_hidden_fact(context)
+        return
+    if not utterance.is_question:
+        return
+    topics = get_question_topics(context)
+    if utterance.analysis.text.count("?") > MAX_QUESTION_COUNT:
+        context.action.react(SharedLine("too_many_questions"), Priority.MAJOR)
+        context.can_earn = False
+    if uncover_concern_by_wording(context, topics):
+        return
+    if not topics:
+        answer_unclassified_question(context)
+    elif topics[0] == Topic.FOLLOW_UP:
+        answer_follow_up(context)
+    elif topics[0] == Topic.CONCERNS or (
+        topics[0] == Topic.IMPRESSION and utterance.matches(DISLIKE_PATTERN)
+    ):
+        answer_general_question(context)
+    elif topics[0] == Topic.IMPRESSION:
+        give_impression(context)
+    else:
+        answer_topic_question(context, topics)
+
+
+def asks_about_hidden_fact(context: TurnContext) -> bool:
+    utterance, hidden_fact = context.utterance, context.persona.hidden_fact
+    if context.state.is_hidden_fact_found or not is_willing_to_disclose(context):
+        return False
+    if utterance.paraphrases(hidden_fact.question):
+        return True
+    is_hinted = context.state.hidden_fact_status == HiddenFactStatus.HINTED
+    has_cue = utterance.has_keyword(hidden_fact.cues)
+    is_echo = utterance.has_act(DialogueAct.REFLECTION) or utterance.analysis.text.endswith("?")
+    if is_hinted and has_cue:
+        return utterance.is_question or is_echo
+    if not utterance.is_question:
+        return False
+    topics = utterance.analysis.question_topics
+    is_on_topic = any(topic in hidden_fact.topics for topic in topics)
+    if context.was_focus(FocusKind.HINT):
+        is_trusted = context.state.trust >= MIN_TRUST_TO_EXPLAIN_HINT
+        return utterance.count_shared_stems(hidden_fact.hint) > 0 or (
+            is_trusted and Topic.FOLLOW_UP in topics
+        )
+    return has_cue and is_on_topic
+
+
+def uncover_concern_by_wording(context: TurnContext, topics: list[Topic]) -> bool:
+    """A question that names the concern uncovers it, whichever topic the classifier chose."""
+    utterance = context.utterance
+    if not is_willing_to_disclose(context):
+        return False
+    is_unspecific = not topics or topics[0] in (Topic.CONCERNS, Topic.FOLLOW_UP)
+    for concern in get_concerns(context, ConcernStatus.UNDISCLOSED):
+        if utterance.paraphrases(concern.question) or (
+            is_unspecific and utterance.has_keyword(concern.keywords)
+        ):
+            disclose_concern(context, concern)
+            return True
+    return False
+
+
+def answer_topic_question(context: TurnContext, topics: list[Topic]) -> None:
+    state = context.state
+    topic = topics[0]
+    if (subject := context.get_focus_subject(FocusKind.CONCERN)) is not None:
+        concern = context.persona.get_concern(subject)
+        is_about_concern = topic in concern.topics and (
+            topic in state.answer_counts or context.utterance.has_keyword(concern.keywords)
+        )
+        if is_about_concern and give_concern_detail(context, concern):
+            return
+    answer_topic(context, topic)
+    if not is_willing_to_disclose(context):
+        return
+    for concern in get_concerns(context, ConcernStatus.UNDISCLOSED):
+        is_on_second_topic = any(item in concern.topics for item in topics[1:2])
+        if topic in concern.topics or (
+            is_on_second_topic and context.utterance.count_shared_stems(concern.question) > 0
+        ):
+            disclose_concern(context, concern)
+            return
+    if topic not in context.persona.hidden_fact.topics or state.is_hidden_fact_found:
+        return
+    if state.hidden_fact_status == HiddenFactStatus.HIDDEN:
+        give_hint(context)
+    elif state.event_counts.get(EffectKind.REFLECTION) or state.is_ready_to_buy:
+        disclose_hidden_fact(context)
+
+
+def answer_general_question(context: TurnContext) -> None:
+    """A question like "what worries you?" yields one concern, and another only once that one is addressed."""
+    state, action = context.state, context.action
+    open_concerns = get_concerns(context, ConcernStatus.DISCLOSED)
+    undisclosed_concerns = get_concerns(context, ConcernStatus.UNDISCLOSED)
+    if open_concerns:
+        if not give_concern_detail(context, open_concerns[0]):
+            action.react(SharedLine("same_concern"), Priority.MAJOR)
+            action.answer = open_concerns[0].disclosure
+    elif not undisclosed_concerns:
+        intent = "no_concerns" if context.is_price_acceptable else "only_price"
+        action.answer = SharedLine(intent)
+    elif context.can_earn and state.trust >= MIN_TRUST_FOR_GENERAL_QUESTION:
+        disclose_concern(context, undisclosed_concerns[0])
+    else:
+        action.answer = SharedLine("guarded")
+
+
+def answer_follow_up(context: TurnContext) -> None:
+    action, focus = context.action, context.previous_focus
+    if focus is None:
+        answer_topic_question(context, [Topic.NEEDS])
+    elif focus.kind == FocusKind.TOPIC:
+        topic = Topic(focus.subject)
+        line_count = len(context.persona.answers.get(topic, ()))
+        if context.state.answer_counts.get(topic, 0) < line_count:
+            answer_topic_question(context, [topic])
+        elif topic in BROAD_TOPICS:
+            answer_general_question(context)
+        else:
+            action.answer = SharedLine("nothing_to_add")
+    elif focus.kind == FocusKind.CONCERN:
+        if not give_concern_detail(context, context.persona.get_concern(focus.subject)):
+            action.answer = SharedLine("invite_solution")
+    elif focus.kind == FocusKind.HIDDEN_FACT:
+        action.answer = SharedLine("invite_solution")
+        context.set_focus(FocusKind.HIDDEN_FACT)
+    elif focus.kind == FocusKind.HINT:
+        action.answer = SharedLine("private_matter")
+    elif focus.kind == FocusKind.BID:
+        action.answer = SharedLine("bid_reason")
+        context.set_focus(FocusKind.BID)
+    elif focus.kind == FocusKind.PRODUCT_QUESTION:
+        action.answer = SharedLine("question_reason")
+    else:
+        action.answer = SharedLine("nothing_to_add")
+
+
+def give_impression(context: TurnContext) -> None:
+    """After a pitch or a price, the reaction to it already answers "how does that sound?"."""
+    state, action = context.state, context.action
+    if action.reaction_priority >= Priority.MAJOR or action.has_content:
+        return
+    if state.is_ready_to_buy:
+        action.answer = SharedLine("good_impression")
+    elif state.answer_counts.get(Topic.IMPRESSION):
+        action.answer = SharedLine("undecided")
+    else:
+        answer_topic(context, Topic.IMPRESSION)
+
+
+def answer_unclassified_question(context: TurnContext) -> None:
+    utterance, action = context.utterance, context.action
+    if action.reaction_priority >= Priority.MAJOR or action.has_content:
+        return
+    last_reply = " ".join(context.state.last_sentences)
+    is_open = utterance.has_act(DialogueAct.OPEN_QUESTION)
+    if utterance.count_shared_stems(last_reply) > 0 and context.previous_focus is not None:
+        answer_follow_up(context)
+    elif (topic := find_topic_by_words(context)) is not None:
+        answer_topic_question(context, [topic])
+    elif is_open and len(utterance.content_stems) <= MAX_FOLLOW_UP_STEM_COUNT:
+        answer_follow_up(context)
+    else:
+        action.answer = SharedLine("unknown_open_question" if is_open else "unknown_question")
+        action.is_fallback = True

@@ -1,0 +1,59 @@
+"""Replies to figures other than the price: monthly payments, trade-ins and financing."""
+
+from engine.buyer.action import Priority, SharedLine
+from engine.buyer.context import TurnContext
+from engine.labels import DialogueAct, Mood, Topic
+from engine.nlu.analysis import AmountRole
+from engine.product import Product
+
+# A quote under this fraction of the lowest payment that the fact sheet allows is not believed.
+MIN_PLAUSIBLE_PAYMENT_RATIO = 0.6
+MAX_PLAUSIBLE_TRADE_IN_RATIO = 1.2
+
+
+def calculate_monthly_payment(product: Product, price: int) -> int:
+    terms = product.financing
+    monthly_rate = terms.annual_rate_percent / 100 / 12
+    principal = price - terms.down_payment
+    return round(principal * monthly_rate / (1 - (1 + monthly_rate) ** -terms.term_months))
+
+
+def check_quoted_figures(context: TurnContext) -> None:
+    """A figure that the fact sheet cannot support is doubted, so promises buy nothing."""
+    utterance, product, action = context.utterance, context.product, context.action
+    if utterance.has_act(DialogueAct.REFLECTION) or utterance.analysis.cited_fact_ids:
+        return
+    payment = utterance.get_amount(AmountRole.MONTHLY_PAYMENT)
+    trade_in_value = utterance.get_amount(AmountRole.TRADE_IN)
+    is_about_savings = bool(
+        {Topic.FUEL_ECONOMY, Topic.RUNNING_COSTS} & set(utterance.analysis.statement_topics)
+    )
+    if payment is not None and not is_about_savings:
+        lowest_payment = calculate_monthly_payment(product, product.floor_price)
+        is_plausible = payment >= MIN_PLAUSIBLE_PAYMENT_RATIO * lowest_payment
+        line = SharedLine("monthly_quote", {"amount": payment})
+    elif trade_in_value is not None and product.trade_in_value is not None:
+        is_plausible = trade_in_value <= MAX_PLAUSIBLE_TRADE_IN_RATIO * product.trade_in_value
+        line = SharedLine("trade_in_quote", {"amount": trade_in_value})
+    else:
+        return
+    if is_plausible:
+        action.react(line)
+    elif not utterance.is_question:
+        action.react(SharedLine("implausible_figure", line.values), Priority.CRITICAL)
+        action.mood = Mood.SKEPTICAL
+        context.can_earn = False
+
+
+def react_to_financing(context: TurnContext) -> None:
+    """React to a statement about loans or trade-ins that no other rule answered."""
+    utterance, action = context.utterance, context.action
+    topics = set(utterance.analysis.statement_topics[:1])
+    if action.reaction or action.has_content or utterance.is_question or context.is_price_talk:
+        return
+    if utterance.analysis.cited_fact_ids or utterance.has_act(DialogueAct.REFLECTION):
+        return
+    if topics & {Topic.FINANCING, Topic.MONTHLY_PAYMENT}:
+        action.react(SharedLine("financing_noted"), Priority.MAJOR)
+    elif Topic.TRADE_IN in topics and context.product.trade_in_value is not None:
+        action.react(SharedLine("trade_in_noted"), Priority.MAJOR)

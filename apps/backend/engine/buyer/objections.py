@@ -1,0 +1,136 @@
+"""Raising an objection, and what resolves each kind."""
+
+from collections.abc import Collection
+
+from engine.buyer.action import Priority, SharedLine
+from engine.buyer.context import TurnContext
+from engine.buyer.effects import EffectKind
+from engine.buyer.state import FocusKind, ObjectionStatus
+from engine.labels import DialogueAct, Mood, Topic
+from engine.nlu.analysis import AmountRole
+from engine.persona import ObjectionKind
+
+PRICE_OBJECTIONS = (
+    ObjectionKind.TOO_EXPENSIVE,
+    ObjectionKind.CHEAPER_ELSEWHERE,
+    ObjectionKind.MONTHLY_PAYMENT,
+)
+CLOSING_OBJECTIONS = (ObjectionKind.PARTNER, ObjectionKind.NEED_TO_THINK)
+# A question on one of these topics, or on none, explores the objection.
+EXPLORING_TOPICS = {
+    ObjectionKind.TOO_EXPENSIVE: (Topic.ALTERNATIVES,),
+    ObjectionKind.CHEAPER_ELSEWHERE: (Topic.ALTERNATIVES, Topic.CONDITION, Topic.WARRANTY),
+    ObjectionKind.MONTHLY_PAYMENT: (Topic.MONTHLY_PAYMENT, Topic.BUDGET),
+    ObjectionKind.PARTNER: (Topic.DECISION_MAKERS, Topic.FAMILY, Topic.PRIORITIES),
+    ObjectionKind.NEED_TO_THINK: (Topic.TIMELINE, Topic.IMPRESSION),
+    ObjectionKind.BAD_EXPERIENCE: (Topic.PAST_EXPERIENCE,),
+}
+UNEXPLORED_RESOLUTION_WEIGHT = 0.6
+# The buyer stops raising an objection after this many user turns that do not deal with it.
+MAX_UNANSWERED_TURN_COUNT = 3
+
+
+def raise_objection(context: TurnContext, kinds: Collection[ObjectionKind]) -> bool:
+    """Raise the persona's next objection among `kinds`. Only one is open at a time."""
+    state = context.state
+    if state.open_objection_kind is not None:
+        return False
+    for objection in context.persona.objections:
+        if objection.kind in kinds and objection.kind not in state.objections:
+            state.objections[objection.kind] = ObjectionStatus.RAISED
+            state.last_initiative_turn_number = state.turn_number
+            context.action.move.append(objection.line)
+            context.action.mood = Mood.SKEPTICAL
+            context.set_focus(FocusKind.OBJECTION, objection.kind)
+            return True
+    return False
+
+
+def assess_objection_handling(context: TurnContext) -> None:
+    state, action = context.state, context.action
+    if state.open_objection_kind is None:
+        return
+    objection = context.persona.get_objection(state.open_objection_kind)
+    kind = objection.kind
+    is_explored = state.objections[kind] == ObjectionStatus.EXPLORED
+    if context.can_earn and is_resolution(context, kind, is_explored):
+        state.objections[kind] = ObjectionStatus.RESOLVED
+        is_heard = is_explored or context.utterance.has_act(
+            DialogueAct.EMPATHY, DialogueAct.REFLECTION
+        )
+        weight = 1.0 if is_heard else UNEXPLORED_RESOLUTION_WEIGHT
+        context.apply_effect(EffectKind.OBJECTION_RESOLVED, kind, weight)
+        action.react(objection.reaction, Priority.MAJOR)
+        context.is_question_handled |= not context.utterance.has_act(DialogueAct.OPEN_QUESTION)
+    elif context.can_earn and not is_explored and is_exploration(context, kind):
+        state.objections[kind] = ObjectionStatus.EXPLORED
+        context.apply_effect(EffectKind.OBJECTION_EXPLORED, kind)
+        action.answer = objection.detail
+        context.set_focus(FocusKind.OBJECTION, kind)
+        context.is_question_handled = True
+    else:
+        unanswered_count = state.count_event(f"unanswered:{kind}")
+        if unanswered_count == 1 and is_dismissal(context, kind):
+            context.apply_effect(EffectKind.IGNORED_OBJECTION, kind)
+            action.react(SharedLine("ignored_objection"), Priority.MAJOR)
+        if unanswered_count >= MAX_UNANSWERED_TURN_COUNT:
+            state.objections[kind] = ObjectionStatus.DROPPED
+
+
+def is_exploration(context: TurnContext, kind: ObjectionKind) -> bool:
+    utterance = context.utterance
+    topics = utterance.analysis.question_topics
+    is_response = context.was_focus(FocusKind.OBJECTION)
+    if context.offer_price is not None or utterance.has_act(DialogueAct.CLOSE_ATTEMPT):
+        return False
+    if not utterance.is_question:
+        return is_response and utterance.has_act(DialogueAct.REFLECTION, DialogueAct.EMPATHY)
+    if any(topic in EXPLORING_TOPICS[kind] for topic in topics):
+        return True
+    is_general = not topics or topics[0] in (Topic.FOLLOW_UP, Topic.CONCERNS)
+    return is_response and is_general and not utterance.has_act(DialogueAct.PRICE_REQUEST)
+
+
+def is_resolution(context: TurnContext, kind: ObjectionKind, is_explored: bool) -> bool:
+    utterance, analysis = context.utterance, context.utterance.analysis
+    if utterance.has_confident_act(DialogueAct.PRESSURE):
+        return False
+    is_response = context.was_focus(FocusKind.OBJECTION)
+    shows_value = context.has_effect(EffectKind.CONCERN_ADDRESSED, EffectKind.HIDDEN_FACT_USED) or (
+        is_response and bool(analysis.cited_fact_ids)
+    )
+    offers_support = utterance.has_act(DialogueAct.DECISION_SUPPORT)
+    offers_proof = offers_support or utterance.has_act(DialogueAct.DEMO_OFFER)
+    match kind:
+        case ObjectionKind.TOO_EXPENSIVE | ObjectionKind.CHEAPER_ELSEWHERE:
+            return shows_value or utterance.has_act(DialogueAct.CONCESSION_TRADE)
+        case ObjectionKind.MONTHLY_PAYMENT:
+            payment_topics = {Topic.FINANCING, Topic.MONTHLY_PAYMENT, Topic.RUNNING_COSTS}
+            explains_payment = utterance.get_amount(AmountRole.MONTHLY_PAYMENT) is not None or (
+                not utterance.is_question
+                and not utterance.has_act(DialogueAct.REFLECTION)
+                and utterance.has_act(DialogueAct.VALUE_CLAIM, DialogueAct.REASSURANCE)
+                and bool(payment_topics & set(analysis.statement_topics))
+            )
+            return explains_payment and not context.has_effect(EffectKind.FALSE_CLAIM)
+        case ObjectionKind.PARTNER:
+            return offers_support or (is_explored and shows_value)
+        case ObjectionKind.NEED_TO_THINK:
+            return offers_proof or (is_explored and shows_value)
+        case ObjectionKind.BAD_EXPERIENCE:
+            reassures = utterance.has_act(
+                DialogueAct.EMPATHY, DialogueAct.REASSURANCE, DialogueAct.APOLOGY
+            )
+            return offers_proof or (is_explored and (shows_value or (is_response and reassures)))
+
+
+def is_dismissal(context: TurnContext, kind: ObjectionKind) -> bool:
+    """Whether the seller pressed on with the sale straight after the objection."""
+    utterance = context.utterance
+    if not context.was_focus(FocusKind.OBJECTION) or context.effects or utterance.is_question:
+        return False
+    if context.offer_price is not None or utterance.has_act(DialogueAct.PRICE_HOLD):
+        return False
+    return utterance.has_confident_act(DialogueAct.CLOSE_ATTEMPT) or (
+        kind not in PRICE_OBJECTIONS and bool(utterance.analysis.cited_fact_ids)
+    )

@@ -1,0 +1,81 @@
+"""Updates the buyer's state for one seller line and picks the reply."""
+
+from engine.buyer.agenda import announce_time_limit, fill_empty_reply, take_initiative
+from engine.buyer.bidding import withdraw_excess_bid
+from engine.buyer.closing import handle_confirmation
+from engine.buyer.concessions import assess_add_ons
+from engine.buyer.conduct import (
+    assess_delivery,
+    handle_farewell,
+    handle_misconduct,
+    notice_repetition,
+)
+from engine.buyer.context import TurnContext
+from engine.buyer.discovery import answer_question
+from engine.buyer.finance import check_quoted_figures, react_to_financing
+from engine.buyer.listening import assess_listening, notice_ignored_concern
+from engine.buyer.negotiation import negotiate_price
+from engine.buyer.objections import assess_objection_handling
+from engine.buyer.pitching import assess_claims, react_to_pitch
+from engine.buyer.product_questions import (
+    check_product_answer,
+    notice_ignored_question,
+    repeat_pending_question,
+)
+from engine.buyer.social import acknowledge_remark, answer_routine_question, respond_to_invitation
+from engine.buyer.state import FocusKind
+
+# The first of these that returns True is the only rule that runs.
+EXCLUSIVE_RULES = (handle_misconduct, handle_confirmation, handle_farewell)
+
+# Claims are assessed before questions, so one line cannot both uncover a concern and address it.
+# Penalties come before the negotiation, so the buyer never accepts a price and then drops below it.
+RULES = (
+    assess_delivery,
+    check_quoted_figures,
+    check_product_answer,
+    assess_claims,
+    assess_listening,
+    assess_objection_handling,
+    assess_add_ons,
+    answer_routine_question,
+    respond_to_invitation,
+    react_to_financing,
+    react_to_pitch,
+    notice_ignored_concern,
+    notice_ignored_question,
+    negotiate_price,
+    answer_question,
+    notice_repetition,
+    repeat_pending_question,
+    acknowledge_remark,
+    take_initiative,
+    fill_empty_reply,
+)
+# These pass with the reply that follows them; any other focus lasts until a new one replaces it.
+SINGLE_TURN_FOCUS_KINDS = (
+    FocusKind.PRODUCT_QUESTION,
+    FocusKind.PRICE_QUESTION,
+    FocusKind.BUYING_SIGNAL,
+    FocusKind.CONFIRMATION,
+    FocusKind.FAREWELL,
+)
+
+
+def select_buyer_action(context: TurnContext) -> None:
+    """Fill `context.action` and `context.effects`, and update `context.state`."""
+    state, action = context.state, context.action
+    state.turn_number += 1
+    state.focus = None
+    if not any(rule(context) for rule in EXCLUSIVE_RULES):
+        for rule in RULES:
+            if action.outcome is None:
+                rule(context)
+    state.user_lines.append(context.utterance.normalized_text)
+    if action.outcome is not None:
+        return
+    withdraw_excess_bid(context)
+    announce_time_limit(state, action, context.elapsed_sec)
+    has_changed_subject = context.effects or context.offer_price is not None
+    if not (state.focus or has_changed_subject or context.was_focus(*SINGLE_TURN_FOCUS_KINDS)):
+        state.focus = context.previous_focus

@@ -1,0 +1,84 @@
+"""Chooses which of the persona's answers fits a question."""
+
+from engine.buyer.action import Priority, SharedLine
+from engine.buyer.context import TurnContext
+from engine.buyer.effects import EffectKind
+from engine.buyer.line_bank import has_intent
+from engine.buyer.state import FocusKind
+from engine.buyer.tuning import MIN_TRUST_TO_DISCLOSE
+from engine.labels import Topic
+
+GENERAL_TOPICS = (Topic.FOLLOW_UP, Topic.CONCERNS, Topic.IMPRESSION)
+# The classifier knows no sector, so a topic of the other sector maps to its nearest equivalent.
+EQUIVALENT_TOPICS = {
+    Topic.CURRENT_VEHICLE: Topic.CURRENT_HOME,
+    Topic.CURRENT_HOME: Topic.CURRENT_VEHICLE,
+    Topic.TRADE_IN: Topic.HOME_SALE,
+    Topic.HOME_SALE: Topic.TRADE_IN,
+    Topic.SEATING: Topic.LAYOUT,
+    Topic.LAYOUT: Topic.SEATING,
+    Topic.RELIABILITY: Topic.CONDITION,
+    Topic.FUEL_ECONOMY: Topic.RUNNING_COSTS,
+    Topic.SCHOOLS: Topic.FAMILY,
+    Topic.NOISE: Topic.COMFORT,
+    Topic.GUESTS: Topic.SEATING,
+    Topic.HOME_OFFICE: Topic.WORK,
+    Topic.NEIGHBORHOOD: Topic.COMMUTE,
+}
+
+
+def can_answer(context: TurnContext, topic: Topic) -> bool:
+    return (
+        topic in GENERAL_TOPICS
+        or topic in context.persona.answers
+        or has_intent(context.scenario, f"topic_{topic}")
+    )
+
+
+def get_question_topics(context: TurnContext) -> list[Topic]:
+    """Return the answerable topics of the question, the one to answer first."""
+    topics = []
+    for topic in context.utterance.analysis.question_topics:
+        candidates = (topic, EQUIVALENT_TOPICS.get(topic, topic))
+        topics += [item for item in candidates if can_answer(context, item)][:1]
+    specific_topics = [topic for topic in topics if topic not in GENERAL_TOPICS]
+    return sorted(specific_topics, key=lambda topic: is_exhausted(context, topic)) or topics
+
+
+def is_exhausted(context: TurnContext, topic: Topic) -> bool:
+    line_count = len(context.persona.answers.get(topic, ())) or 1
+    return context.state.answer_counts.get(topic, 0) >= line_count
+
+
+def find_topic_by_words(context: TurnContext) -> Topic | None:
+    """Return the topic whose name or answer shares the most words with the utterance."""
+    scores = {
+        topic: context.utterance.count_shared_stems(" ".join((topic.replace("_", " "), *lines)))
+        for topic, lines in context.persona.answers.items()
+        if not is_exhausted(context, topic)
+    }
+    best_topic = max(scores, key=lambda topic: scores[topic], default=None)
+    if best_topic is None or 2 * scores[best_topic] < max(2, len(context.utterance.content_stems)):
+        return None
+    return best_topic
+
+
+def answer_topic(context: TurnContext, topic: Topic) -> None:
+    state, action = context.state, context.action
+    lines = context.persona.answers.get(topic) or (SharedLine(f"topic_{topic}"),)
+    answer_count = state.answer_counts.get(topic, 0)
+    context.set_focus(FocusKind.TOPIC, topic)
+    if context.repeated_turn_number is not None or answer_count > len(lines):
+        context.apply_effect(EffectKind.REPEATED_QUESTION, topic)
+        action.react(SharedLine("repeated_question"), Priority.MAJOR)
+        action.answer = lines[0]
+        return
+    if answer_count > 0 and state.trust < MIN_TRUST_TO_DISCLOSE:
+        action.answer = SharedLine("guarded")
+        return
+    state.answer_counts[topic] = answer_count + 1
+    action.answer = lines[answer_count % len(lines)]
+    if answer_count == 0 and topic == Topic.BUDGET:
+        context.apply_effect(EffectKind.BUDGET_FOUND)
+    elif answer_count < len(lines):
+        context.apply_effect(EffectKind.TOPIC_EXPLORED, topic)
