@@ -2,6 +2,10 @@ import { createTamagui, createTokens } from '@tamagui/core'
 
 import { colors, radii, sizes, spacing } from '@/lib/theme/tokens'
 
+// A theme value shadows a space or radius token of the same name, in every style property.
+const { card, control, ...otherColors } = colors
+const darkTheme = { ...otherColors, cardFill: card, controlFill: control }
+
 // Only @tamagui/core is used: Metro does not tree-shake, so the `tamagui` root import would put
 // its whole component suite in the bundle.
 export const tamaguiConfig = createTamagui({
@@ -11,7 +15,7 @@ export const tamaguiConfig = createTamagui({
     radius: { ...radii, true: radii.card },
     zIndex: { true: 0 },
   }),
-  themes: { dark: colors },
+  themes: { dark: darkTheme },
   settings: { styleCompat: 'react-native', defaultPosition: 'relative', disableSSR: true },
 })
 

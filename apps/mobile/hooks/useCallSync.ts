@@ -15,14 +15,14 @@ export function useCallSync() {
     queryKey: [CALL_SYNC_KEY],
     meta: { persist: false },
     refetchOnReconnect: 'always',
-    // The server closes a dropped call only after its own timeout, so one sync may be too early.
-    refetchInterval: ({ state }) =>
-      state.status === 'error' || state.data?.hasPartialCall ? UNFINISHED_SYNC_INTERVAL_MS : false,
     async queryFn({ signal }) {
       const onChange = () => void queryClient.invalidateQueries({ queryKey: [LOCAL_CALLS_KEY] })
       await syncCalls(repository, { signal, onChange })
       return { hasPartialCall: await repository.hasPartialCall() }
     },
+    // The server closes a dropped call only after its own timeout, so one sync may be too early.
+    refetchInterval: ({ state }) =>
+      state.status === 'error' || state.data?.hasPartialCall ? UNFINISHED_SYNC_INTERVAL_MS : false,
   })
 }
 

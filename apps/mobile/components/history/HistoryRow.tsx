@@ -22,7 +22,11 @@ function RowContent({ call }: { call: CallSummary }) {
       <View style={styles.lines}>
         <View style={styles.line}>
           <Text variant="bodyStrong">{call.persona.publicName}</Text>
-          <Text variant={isDeal ? 'figure' : 'bodyStrong'} tone={isDeal ? undefined : tone}>
+          <Text
+            variant={isDeal ? 'figure' : 'bodyStrong'}
+            tone={isDeal ? undefined : tone}
+            style={styles.trailing}
+          >
             {formatScore(call)}
           </Text>
         </View>
@@ -31,11 +35,15 @@ function RowContent({ call }: { call: CallSummary }) {
             {call.sector.name} · {formatDuration(call.durationSec)}
           </Text>
           {call.retryOf ? (
-            <Text variant="caption" tone="buyer">
+            <Text variant="caption" tone="buyer" style={styles.trailing}>
               Retry
             </Text>
           ) : (
-            <Text variant="figureSmall" tone={isDeal ? 'positive' : 'neutral'}>
+            <Text
+              variant="figureSmall"
+              tone={isDeal ? 'positive' : 'neutral'}
+              style={styles.trailing}
+            >
               {formatSignedMoney(call.commissionEarned)}
             </Text>
           )}
@@ -145,9 +153,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  trailing: { marginLeft: 'auto' },
   deleteAction: {
     width: DELETE_ACTION_WIDTH,
     alignItems: 'center',

@@ -38,7 +38,7 @@ function getSummary(call: EndedCall): { headline: string; detail: string } {
     case 'error':
       return {
         headline: 'The call dropped.',
-        detail: 'That one wasn’t on you. We kept what was said up to then.',
+        detail: 'That wasn’t on you. Your transcript is saved.',
       }
   }
 }

@@ -19,13 +19,15 @@ export function NumberRow({ label, value, tone }: NumberRowProps) {
     <View accessible>
       <SplitRow>
         <Text>{label}</Text>
-        {typeof value === 'string' ? (
-          <Text variant="figure" tone={tone}>
-            {value}
-          </Text>
-        ) : (
-          value
-        )}
+        <View style={{ marginLeft: 'auto' }}>
+          {typeof value === 'string' ? (
+            <Text variant="figure" tone={tone}>
+              {value}
+            </Text>
+          ) : (
+            value
+          )}
+        </View>
       </SplitRow>
     </View>
   )
