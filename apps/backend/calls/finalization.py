@@ -123,8 +123,10 @@ def _settle_allowance(locked_user: User, call: Call) -> None:
 
 
 def _is_refundable(call: Call) -> bool:
-    if call.outcome in (Outcome.DEAL, Outcome.ERROR):
-        return call.outcome == Outcome.ERROR
+    if call.outcome == Outcome.ERROR:
+        return True
+    if call.outcome == Outcome.DEAL:
+        return False
     user_turns = call.turns.filter(speaker=Speaker.USER)
     if call.retry_of:
         return not user_turns.filter(index__gte=call.retry_of["turn_index"]).exists()

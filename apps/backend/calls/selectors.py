@@ -51,7 +51,7 @@ def _get_first_call(calls: QuerySet[Call]) -> Call:
 
 
 def get_live_call(user: User) -> Call | None:
-    return Call.objects.filter(user=user, outcome=None).order_by("user").first()
+    return Call.objects.filter(user=user, outcome=None).first()
 
 
 def has_ended_call(user: User) -> bool:

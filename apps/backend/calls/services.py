@@ -1,5 +1,6 @@
 import secrets
 from datetime import date, timedelta
+from functools import partial
 from uuid import UUID
 
 from django.db import transaction
@@ -12,6 +13,7 @@ from calls.engine_records import load_conversation, store_scenario
 from calls.errors import EngineFormatError
 from calls.finalization import close_overdue_call, finalize_call
 from calls.limits import CONNECT_TIMEOUT_SEC
+from calls.live.notifications import notify_call_changed
 from calls.models import ENGINE_FORMAT_VERSION, Call, CallChange, CallKind, Turn
 from calls.selectors import get_call, get_live_call, get_next_persona, get_retry_turn_index
 from config.errors import ApiError
@@ -70,13 +72,13 @@ def start_retry(user: User, original_call_id: UUID) -> Call:
 
 
 def end_call(user: User, call_id: UUID, outcome: Outcome) -> None:
-    finalize_call(get_call(user, call_id).id, outcome)
+    _end_and_notify(get_call(user, call_id), outcome)
 
 
 @transaction.atomic
 def end_live_calls(user: User) -> None:
     if call := get_live_call(lock_user(user.id)):
-        finalize_call(call.id, Outcome.USER_ENDED)
+        _end_and_notify(call, Outcome.USER_ENDED)
 
 
 @transaction.atomic
@@ -86,7 +88,9 @@ def delete_call(user: User, call_id: UUID) -> None:
     if CallChange.objects.filter(user=user, call_id=call_id, is_deleted=True).exists():
         return
     # A live call is settled first, so that deleting it does not return the daily call.
-    finalize_call(get_call(user, call_id).id, Outcome.USER_ENDED).delete()
+    call = get_call(user, call_id)
+    _end_and_notify(call, Outcome.USER_ENDED)
+    call.delete()
     record_change(user, call_id, is_deleted=True)
 
 
@@ -97,7 +101,14 @@ def _end_abandoned_call(user: User) -> None:
     close_overdue_call(user)
     call = get_live_call(user)
     if call and call.is_paused:
-        finalize_call(call.id, Outcome.USER_ENDED)
+        _end_and_notify(call, Outcome.USER_ENDED)
+
+
+def _end_and_notify(call: Call, outcome: Outcome) -> None:
+    """End `call` if it is live, and have its socket, on whichever worker, close at once."""
+    if call.outcome is None:
+        finalize_call(call.id, outcome)
+        transaction.on_commit(partial(notify_call_changed, call.id))
 
 
 def _validate_call_availability(user: User, path: DailyPath) -> None:

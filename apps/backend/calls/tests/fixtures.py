@@ -6,7 +6,8 @@ from functools import cache
 import pytest
 import time_machine
 
-from calls.tests.helpers import complete_drills, connect_call, grant_membership, start_next_call
+from calls.tests.helpers import complete_drills, connect_call, start_next_call
+from dev.demo_data import grant_membership
 from engine.drills.drill import Drill, Move, Rubric
 from engine.labels import Situation, Skill
 from scenarios.catalog import Catalog, load_catalog

@@ -15,20 +15,13 @@ from calls.services import start_call
 from config.errors import ApiError
 from daily_paths.models import PathStatus
 from daily_paths.services import open_daily_path
-from dev.billing import build_purchase
 from engine.buyer.state import BuyerState
 from engine.buyer.turn import BuyerTurn
 from engine.coaching.exchange import Exchange, UserTurn
 from engine.coaching.report import CoachingReport, RevealedSecret, SkillRating
 from engine.labels import Outcome, Skill
-from memberships.models import Plan, Status
-from memberships.services import record_purchase
 
 SECONDS_PER_TURN = 5
-
-
-def grant_membership(user):
-    record_purchase(user, build_purchase(str(user.id), Plan.YEARLY, Status.ACTIVE))
 
 
 def complete_drills(user, time_zone=None):

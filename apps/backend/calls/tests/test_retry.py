@@ -8,7 +8,8 @@ from calls.engine_records import load_conversation
 from calls.models import Call
 from calls.selectors import get_skill_averages
 from calls.services import delete_call, start_retry
-from calls.tests.helpers import finish_call, get_error_code, grant_membership, replace_coaching
+from calls.tests.helpers import finish_call, get_error_code, replace_coaching
+from dev.demo_data import grant_membership
 from engine.labels import Outcome
 
 pytestmark = pytest.mark.usefixtures("clock")
