@@ -21,7 +21,9 @@ function loadStates(): GalleryState[] {
 }
 
 async function findAccessibilityViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).withTags(WCAG_TAGS).analyze()
+  // The app has no frames, so the default mode's second page would only cost time.
+  const scanner = new AxeBuilder({ page }).setLegacyMode().withTags(WCAG_TAGS)
+  const { violations } = await scanner.analyze()
   return violations.flatMap(({ id, nodes }) =>
     nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(0, 200)}`)
   )

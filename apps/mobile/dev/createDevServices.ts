@@ -2,10 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import Constants from 'expo-constants'
 import { Platform } from 'react-native'
 
+import { HalfDuplexAudio } from '@/lib/audio/halfDuplexAudio'
 import { createBilling } from '@/lib/billing/billing'
 import { createDeviceServices } from '@/lib/services/createDeviceServices'
 import type { Services } from '@/lib/services/types'
 
+import { browserAudioDriver } from './browserAudioDriver'
 import { browserSharing } from './browserSharing'
 import { createFakeStore } from './fakeStore'
 import { createTestIdentity } from './testIdentity'
@@ -25,6 +27,7 @@ function getDevApiUrl(): string {
 const browserServices: Partial<Services> = {
   secureStorage: AsyncStorage,
   sharing: browserSharing,
+  audio: new HalfDuplexAudio(browserAudioDriver, { reportError: console.error }),
 }
 
 /** `?store=none` in the preview's URL shows billing as a release build has it. */

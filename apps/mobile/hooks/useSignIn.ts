@@ -2,7 +2,7 @@ import { useState } from 'react'
 
 import { getErrorMessage, isUnexpectedError } from '@/lib/api/errors'
 import type { IdentityProvider } from '@/lib/auth/identity'
-import { signIn } from '@/lib/auth/signIn'
+import { signIn } from '@/lib/auth/account'
 import { useServices } from '@/lib/services/ServicesContext'
 
 interface SignInFailure {

@@ -1,4 +1,4 @@
-import { formatTime, getLocalDayIndex } from '@/lib/format'
+import { formatTime } from '@/lib/format'
 
 /** The phone's IANA time zone, from which the server derives the local day. */
 export function getTimeZone(): string {
@@ -15,8 +15,4 @@ export function formatOpeningTime(timestamp: string): string {
   const time = new Date(timestamp)
   const isMidnight = time.getHours() === 0 && time.getMinutes() === 0
   return `at ${isMidnight ? 'midnight' : formatTime(time)}`
-}
-
-export function isBeforeToday(timestampMs: number): boolean {
-  return getLocalDayIndex(new Date(timestampMs)) < getLocalDayIndex(new Date())
 }

@@ -1,7 +1,10 @@
+import { HalfDuplexAudio } from '@/lib/audio/halfDuplexAudio'
 import { createBilling, type Store } from '@/lib/billing/billing'
 import type { NetworkMonitor, SecureStorage, Services } from '@/lib/services/types'
+import { FakeAudioDriver } from '@/test/fakeAudioDriver'
 import { createFakeHttpAdapter } from '@/test/fakeHttpAdapter'
 import type { FakeServer } from '@/test/fakeServer'
+import { FakeSocketServer } from '@/test/fakeSockets'
 import { createMemoryDatabase } from '@/test/memoryDatabase'
 
 export interface FakeNetwork extends NetworkMonitor {
@@ -52,6 +55,8 @@ export function createFakeServices(server: FakeServer): Services {
     billing: createBilling(createFakeStore()),
     crashReporter: { reportError: jest.fn() },
     database: createMemoryDatabase(),
+    audio: new HalfDuplexAudio(new FakeAudioDriver(), { reportError: jest.fn() }),
+    createWebSocket: new FakeSocketServer().createWebSocket,
     sharing: { shareImage: jest.fn(() => Promise.resolve()), clearSharedImage: jest.fn() },
   }
 }

@@ -11,7 +11,7 @@ jest.mock('expo-crypto', () => {
   return {
     ...jest.requireActual<object>('expo-crypto'),
     getRandomBytes: randomBytes,
-    getRandomValues: (array: Uint8Array) => crypto.getRandomValues(array),
+    getRandomValues: (array: Uint8Array<ArrayBuffer>) => crypto.getRandomValues(array),
     digestStringAsync: (_algorithm: string, text: string) =>
       Promise.resolve(createHash('sha256').update(text).digest('hex')),
   }

@@ -11,8 +11,10 @@ import { useCallStatistics } from '@/hooks/useCallStatistics'
 import { useCurrentUser } from '@/hooks/useCurrentUser'
 import { useDailyPath } from '@/hooks/useDailyPath'
 import { useInvalidateProgress } from '@/hooks/useInvalidateProgress'
+import { useLocalDayIndex } from '@/hooks/useLocalDayIndex'
 import { useSectors } from '@/hooks/useSectors'
-import { isBeforeToday } from '@/lib/localDay'
+import { getLocalDayIndex } from '@/lib/format'
+import { radii } from '@/lib/theme'
 
 export function HomeScreen() {
   const pathQuery = useDailyPath()
@@ -20,9 +22,12 @@ export function HomeScreen() {
   const { data: sectors } = useSectors()
   const { data: statistics } = useCallStatistics()
   const invalidateProgress = useInvalidateProgress()
+  const todayIndex = useLocalDayIndex()
+
   const user = userQuery.data
   // A path cached on an earlier day would show that day's steps as today's.
-  const path = isBeforeToday(pathQuery.dataUpdatedAt) ? undefined : pathQuery.data
+  const isPathOutdated = getLocalDayIndex(new Date(pathQuery.dataUpdatedAt)) < todayIndex
+  const path = isPathOutdated ? undefined : pathQuery.data
 
   return (
     <Screen
@@ -43,7 +48,8 @@ export function HomeScreen() {
         </>
       ) : (
         <QueryFallback queries={[pathQuery, userQuery]} subject="today’s path">
-          <Skeleton height={72} width="70%" />
+          <Skeleton height={28} width="62%" radius={radii.small} />
+          <Skeleton height={28} width="48%" radius={radii.small} />
           <Skeleton height={340} />
         </QueryFallback>
       )}

@@ -59,10 +59,6 @@ function DrillStep({ drill, isNext }: { drill: PathDrill; isNext: boolean }) {
 }
 
 function CallStep({ path }: { path: DailyPath }) {
-  if (path.status === 'complete') {
-    const marker = <IconBadge icon={Check} tone="positive" size={MARKER_SIZE} />
-    return <Step title="Live call" detail="Done for today" status="done" marker={marker} />
-  }
   const { persona, product } = path.nextCall
   const isLocked = path.status === 'open'
   return (
@@ -75,7 +71,21 @@ function CallStep({ path }: { path: DailyPath }) {
   )
 }
 
+/** Takes half the height of the full list, which leaves room for what comes next. */
+function CompletedSteps({ drills }: { drills: PathDrill[] }) {
+  const marker = <IconBadge icon={Check} tone="positive" size={MARKER_SIZE} />
+  const skills = [...new Set(drills.map((drill) => formatSkill(drill.skill)))].join(' · ')
+  return (
+    <>
+      <Step title="Three drills" detail={skills} status="done" marker={marker} />
+      <Step title="Live call" detail="Done for today" status="done" marker={marker} />
+    </>
+  )
+}
+
 export function PathSteps({ path }: { path: DailyPath }) {
+  if (path.status === 'complete') return <CompletedSteps drills={path.drills} />
+
   const nextDrill = path.drills.find((drill) => !drill.isDone)
   return (
     <>

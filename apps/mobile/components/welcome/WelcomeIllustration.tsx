@@ -21,7 +21,7 @@ export function WelcomeIllustration({ portraitSize, hasDialogue }: WelcomeIllust
             marginHorizontal={-PORTRAIT_OVERLAP}
             padding="$xs"
             borderRadius="$round"
-            backgroundColor="$card"
+            backgroundColor="$cardFill"
           >
             <Portrait portrait={SAMPLE_BUYERS.center} size={portraitSize} mood="concerned" />
           </YStack>

@@ -1,5 +1,7 @@
 import * as SecureStore from 'expo-secure-store'
 
+import { deviceAudioDriver } from '@/lib/audio/deviceAudioDriver'
+import { HalfDuplexAudio } from '@/lib/audio/halfDuplexAudio'
 import { createOAuthIdentity } from '@/lib/auth/oauthIdentity'
 import { createBilling } from '@/lib/billing/billing'
 import { createSentryReporter } from '@/lib/crashReports/sentryReporter'
@@ -10,6 +12,7 @@ import { deviceSharing } from '@/lib/sharing/deviceSharing'
 
 /** Builds the services of a release build. */
 export function createDeviceServices(apiUrl: string): Services {
+  const crashReporter = createSentryReporter(process.env.EXPO_PUBLIC_SENTRY_DSN)
   return {
     apiUrl,
     httpAdapter: 'xhr',
@@ -24,8 +27,10 @@ export function createDeviceServices(apiUrl: string): Services {
       apple: process.env.EXPO_PUBLIC_APPLE_CLIENT_ID,
     }),
     billing: createBilling(null),
-    crashReporter: createSentryReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
+    crashReporter,
     database: createDeviceDatabase(),
     sharing: deviceSharing,
+    audio: new HalfDuplexAudio(deviceAudioDriver, crashReporter),
+    createWebSocket: (url) => new WebSocket(url),
   }
 }

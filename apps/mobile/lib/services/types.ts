@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios'
 
+import type { HalfDuplexAudio } from '@/lib/audio/halfDuplexAudio'
 import type { IdentityService } from '@/lib/auth/identity'
 import type { Billing } from '@/lib/billing/billing'
 import type { CrashReporter } from '@/lib/crashReports/crashReporter'
@@ -29,4 +30,6 @@ export interface Services {
   crashReporter: CrashReporter
   database: LocalDatabase
   sharing: Sharing
+  audio: HalfDuplexAudio
+  createWebSocket: (url: string) => WebSocket
 }

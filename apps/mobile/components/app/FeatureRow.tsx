@@ -1,0 +1,27 @@
+import type { LucideIcon } from 'lucide-react-native'
+import type { ReactNode } from 'react'
+
+import { IconBadge, Text, XStack, YStack } from '@/components/ui'
+import type { Tone } from '@/lib/theme'
+
+export interface FeatureRowProps {
+  icon: LucideIcon
+  tone?: Tone
+  title: string
+  detail: string
+  trailing?: ReactNode
+}
+
+/** An icon beside a title and one line of detail. */
+export function FeatureRow({ icon, tone, title, detail, trailing }: FeatureRowProps) {
+  return (
+    <XStack gap="$md">
+      <IconBadge icon={icon} tone={tone} size={42} shape="square" />
+      <YStack flex={1}>
+        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="secondary">{detail}</Text>
+      </YStack>
+      {trailing}
+    </XStack>
+  )
+}
