@@ -5,6 +5,7 @@ from django.db import transaction
 
 from calls.engine_records import Conversation
 from calls.models import Call, Coaching, SkillRating
+from engine.coaching.evaluation import evaluate_call
 from engine.coaching.report import CoachingReport
 from engine.labels import Outcome
 
@@ -14,8 +15,6 @@ logger = structlog.get_logger(__name__)
 def create_coaching(call: Call, conversation: Conversation, outcome: Outcome) -> None:
     """Evaluate the call and store the report. A failure leaves the call without coaching."""
     try:
-        from engine.coaching.evaluation import evaluate_call
-
         # The savepoint keeps a failed insert from rolling back the deal and its commission.
         with transaction.atomic():
             report = evaluate_call(conversation.scenario, conversation.exchanges, outcome)
