@@ -343,6 +343,41 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiErrorBody'
           description: Any error
+  /drills/{drillId}/speech:
+    get:
+      operationId: getDrillSpeech
+      parameters:
+      - in: path
+        name: drillId
+        schema:
+          type: string
+        required: true
+      - in: query
+        name: line
+        schema:
+          enum:
+          - buyer
+          - model
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - drills
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DrillSpeech'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+          description: Any error
   /entitlement:
     get:
       operationId: getEntitlement
@@ -846,6 +881,14 @@ components:
       - weakestSkill
       - costliestMoment
       type: string
+    DrillSpeech:
+      type: object
+      properties:
+        url:
+          type: string
+          description: A signed, short-lived path on the API's host
+      required:
+      - url
     EndCallOutcome:
       enum:
       - userEnded

@@ -18,6 +18,7 @@ function SignedInStack() {
       <Stack.Protected guard={!hasSeenMicrophoneIntro}>
         <Stack.Screen name="microphone" />
       </Stack.Protected>
+      <Stack.Screen name="call" options={{ animation: 'fade' }} />
       <Stack.Screen name="calls/[callId]/result" options={{ gestureEnabled: false }} />
     </Stack>
   )

@@ -1,0 +1,1 @@
+export { PreCallScreen as default } from '@/components/preCall/PreCallScreen'

@@ -1,0 +1,35 @@
+import {
+  AudioModule,
+  createAudioPlayer,
+  getRecordingPermissionsAsync,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+  setIsAudioActiveAsync,
+} from 'expo-audio'
+import { openSettings } from 'expo-linking'
+import { AccessibilityInfo } from 'react-native'
+import {
+  isBluetoothHeadphonesConnected,
+  isWiredHeadphonesConnected,
+} from 'react-native-device-info'
+
+import type { AudioDriver, AudioRoute } from './driver'
+
+/** expo-audio has no route getter and no route event. */
+async function getRoute(): Promise<AudioRoute> {
+  if (await isBluetoothHeadphonesConnected()) return 'bluetooth'
+  return (await isWiredHeadphonesConnected()) ? 'wired' : 'speaker'
+}
+
+export const deviceAudioDriver: AudioDriver = {
+  // The recorder writes a file. A stream delivers buffers in memory only.
+  createStream: (options) => new AudioModule.AudioStream(options),
+  createPlayer: createAudioPlayer,
+  setAudioMode: setAudioModeAsync,
+  setIsAudioActive: setIsAudioActiveAsync,
+  getRoute,
+  getPermission: async () => (await getRecordingPermissionsAsync()).status,
+  requestPermission: async () => (await requestRecordingPermissionsAsync()).status,
+  openSettings,
+  isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
+}
