@@ -43,7 +43,7 @@ MEASUREMENT = Cue(
     before=r"mil+e?age(?: \w+){0,3}|(?:miles|odometer)(?: (?:is|are|at|reads|says|shows|of))+"
     r"|(?:it|she|that|which|car|one)(?: is| has)?(?: only| just| still)? (?:has|got|gets|averages"
     r"|tows|seats|holds|makes)|good for another|last(?: you)?(?: for| until| to)?|driven|built in"
-    r"|(?:replaced|redone|renovated|remodeled|updated|new|back) in|since|until|aged?|unit|route"
+    r"|(?:replaced|redone|renovated|remodeled|updated|new|back) in|since|until|(?:come|stop|swing) by(?: at)?|(?:tomorrow|tonight) at|aged?|unit|route"
     r"|warranty (?:to|through|until|up to)|score(?: \w+){0,2}|call me at|range(?: is| of)",
     after=r"on (?:it|her|the (?:clock|odometer|dash|engine|motor|body|highway|freeway))"
     r"|in (?:the )?(?:city|town)|for the mil+e?age|mil+e?age|model|edition|series|or more miles"
@@ -62,8 +62,9 @@ TRADE_IN = Cue(
     r"|in trade|trade in|for your (?:car|truck|van|suv|sedan|vehicle))",
 )
 DISCOUNT = Cue(
-    before=r"(?:knock|take|shave|taking|knocking|cut) off|(?:discount|rebate|reduction) of"
+    before=r"(?:knock|knocked|take|took|shave|shaved|taking|knocking|cut) off(?: is)?|(?:discount|rebate|reduction) of"
     r"|(?:come|go|coming|move) down(?: by)?|(?:come|go) off (?:it|the price|that)"
+    r"|(?:go|do|give you)(?= another)|came down(?= another)"
     r"|(?:drop|lower|reduce|cut|discount|knock|bring|mark|shave)"
     r"(?: (?:it|that|this|the price|my price|the number))?(?: down)?(?: by)?",
     after=r"(?:(?:more|right|straight) )?(?:off|discount|rebate|reduction|price (?:cut|drop)"
@@ -77,7 +78,7 @@ INCREMENT = Cue(
 DESCRIBED_DIFFERENCE = Cue(
     before=r"already(?: \w+){0,4}|that is|which is|it is|we are|you are(?: \w+){0,2}|priced"
     r"|you (?:want|wanted|asked for|need)|(?:came|dropped|took|reduced|lowered)(?: \w+){0,3}"
-    r"|(?:they|costs?|is)(?: \w+)?"
+    r"|(?:they|costs?|(?:price|theirs|one|quote) is|not worth)(?: \w+)?"
 )
 OTHER_MONEY = Cue(
     before=r"worth|valued? (?:at|of)|(?:deposit|fees?|tax|taxes|dues|hoa|insurance|credit|allowance"
@@ -98,63 +99,67 @@ RIVAL = Cue(
     r"|guys?|ones?|houses?|homes?|buyers?|offers?)|competitors?|comps?|comparables?|similar \w+"
     r"|blue ?book|kbb|kelley|zillow|elsewhere|anywhere else|a new one|brand new|new ones|others"
     r"|same (?:car|vehicle|model|house)|someone|somebody|another (?:buyer|dealer|offer|couple|guy))"
-    r"(?: (?!i\b|we\b|mine\b|ours\b|this\b|so\b)\w+){0,7}|offered me|(?:turned down|have|had|got) "
+    r"(?: (?!(?:i|we|you|mine|ours|this|so)\b)\w+){0,7}|offered me|(?:turned down|have|had|got) "
     r"(?:an? |\w+ )?offers? (?:of|for|at)|(?:these|they|those) (?:\w+ )?(?:go|sell|run) for"
-    r"|they (?:quoted|offered|told)(?: you)?|their (?:price|quote)(?: \w+)?|market(?: value)? is",
-    after=r"(?:brand )?new$|when (?:it was )?new|elsewhere|(?:anywhere|somewhere) else|across town"
+    r"|(?:quoted|they offered|they told)(?: you)?|(?:they|see|saw|found)(?: \w+){0,2} it for|their (?:price|quote)(?: \w+)?|market(?: value)? is",
+    after=r"(?:brand )?new$|quote|when (?:it was )?new|elsewhere|(?:anywhere|somewhere) else|across town"
     r"|down the (?:street|road)|at (?:the|an)? ?other|at another|from (?:the other|another|them)",
 )
 BUYER_BID = Cue(
-    before=r"you(?: \w+)? (?:said|mentioned|offered|told me|are (?:offering|saying|at|thinking"
+    before=r"you(?: \w+)? (?:said|mentioned|offered|told me|are (?:offering|saying|capped at|thinking"
     r"|hoping for)|were (?:at|thinking|hoping for)|want(?:ed)?(?: it for| to (?:pay|be|stay|spend)"
     r"(?: at)?)?|need to (?:be|stay)(?: at)?)|your (?:budget|offer|number|bid|limit|max|ceiling)"
-    r"(?: (?:is|of|was|at))?|(?:budget|limit) of|(?:why|where did)(?: \w+){0,4}|i hear you (?:on|at)"
-    r"|how did you(?: \w+){1,3}",
-    after=r"is (?:your|where you|what you)",
+    r"(?: (?:is|of|was|at))?|(?:budget|limit) of|why|where did(?: \w+){0,2}|i hear you (?:on|at)"
+    r"|did you say|you (?:can not|will not|do not want to)(?: \w+){1,3}|how did you(?: \w+){1,3}|(?:budget|approved|qualified|stay under|spend)(?: (?!i\b|we\b)\S+){0,4}",
+    after=r"is (?:your|where you|what you)|(?:is )?(?:the|a|your) (?:hard )?(?:ceiling|limit|budget)",
 )
 REJECTED = Cue(
     before=rf"{_NEGATION}(?: (?:be|able|going|to|really|possibly|quite|even|just|afford|willing))*"
     r"(?: (?:do|go|take|accept|get|come|sell|let|make|give|drop|meet|match|swing|knock|doing|taking"
     r"|selling|going|say|work|agree|approve)(?: (?:to|down|it|this|you|for|at|go|as|low|all|the|way"
-    r"|that|off|with|them|car|house|her))*)?|(?:more|better|higher) than|instead of|rather than",
-    after=r"(?:[,?] )?(?:(?:is|would|will|seems|sounds|feels|just|really|be|a|bit|little|way|too"
+    r"|that|off|with|them|car|house|her))*)?|(?:more|better|higher) than|instead of|rather than|(?:not|no deal) (?:at|for)",
+    after=r"(?:off |[,?] )?(?:no , )?(?:(?:is|would|will|seems|sounds|feels|just|really|be|a|bit|little|way|too"
     r"|much|far|still|pretty|kind|of|quite|simply|honestly|that|on|the|very|probably|tad) )+"
     r"(?:low|lower|below|under|less than|tough|rough|light|steep|insulting|ridiculous|impossible"
-    r"|stretch|lowball|joke|not (?:going|work|enough|possible|happen\w*|cut|do|doable|something"
-    r"|realistic|fly|get|close|even))|(?:just )?does not|(?:[,?] )?(?:no way|i (?:just )?can not"
-    r"(?: do| go)?(?: that| it| there)?$)|puts me (?:under|below)",
+    r"|stretch|lowball|joke|out of the question|non starter|not (?:going|work|enough|possible|happen\w*|cut|do|doable|something"
+    r"|realistic|fly|get|close|even))|(?:[,?] (?:no , )?that )?(?:just )?does not|(?:[,?] )?(?:no way|i (?:just )?can not"
+    r"(?: do| go)?(?: that| it| there)?$)|puts me (?:under|below)"
+    r"|(?:, )?(?:i|we|they)(?: \w+){0,2} (?:lose|losing)",
 )
 MINIMUM = Cue(
-    before=rf"(?:{_NEGATION}|nothing|no)(?: \w+){{0,7}} (?:(?:lower|less|better) than|below|under"
+    before=rf"(?<!you can )(?<!you will )(?:{_NEGATION}|nothing|no)(?: \w+){{0,7}} "
+    r"(?:(?:lower|less|better) th[ae]n|below|under"
     r"|past)|(?:lowest|best|least|bottom|minimum|floor|final)(?: \w+){0,7}",
-    after=r"is (?:\w+ )?(?:as low|(?:the|my|our) (?:\w+ )?(?:lowest|best|least|bottom|floor|final))",
+    after=r"minimum|is (?:\w+ )?(?:as low|(?:the|my|our) (?:\w+ )?(?:lowest|best|least|bottom|floor|final))",
 )
 FORMER_PRICE = Cue(
-    before=r"(?:was|were|had it|originally|started|initially)(?: (?:originally|listed|priced|asking"
-    r"|looking|hoping|to|get|at|for))*|(?:down|reduced|dropped|off|up) from|from|off(?: of)?(?: the)?"
+    before=r"(?:(?<!said )(?<!gave )(?<!number )(?<!offer )was|were|had it|originally|started"
+    r"|initially)(?: (?:originally|listed|priced|at|for))*|(?:down|reduced|dropped|off|up) from|from|off(?: of)?(?: the)?"
     r"|msrp(?: \w+)?|normally(?: \w+){0,2}|usually(?: \w+){0,2}"
 )
 LIST_PRICE = Cue(
-    before=r"(?:list|lists|listed|listing|sticker|asking|ask)(?: (?:price|is|it|at|for|says|of))*",
+    before=r"(?:list|lists|listed|listing|sticker|asking|ask|(?:was|were) (?:\w+ )?(?:hoping|looking))"
+    r"(?: (?:price|is|it|at|for|says|of|to|get))*",
     after=r"(?:is the )?(?:list|sticker|asking)",
 )
 OFFER = Cue(
     before=r"(?:can|could|will|would|to|us|we|you|might|may|i|they)(?: \w+ly| just| even| still)? "
     r"(?:do|go|take|accept|offer|say|make it|call it|pay|manage|swing|sell|counter|try)(?: you)?"
-    r"|(?:down|up|drop|lower|reduce|go|come|get|bring|price|it|that|you) to|(?:how|what) about"
+    r"|(?:down|(?:come|go|get)(?: \w+)? up|drop|lower|reduce|go|come|get|bring|price|it|that|you) to|(?:how|what) a?bout"
     r"|(?:meet|settle|close|agree|deal|firm|hold|holding|stay|staying|stick|sticking|done|shake|land"
-    r"|in|counter|priced|write|yours|sell|go|have|steal|offer|offering|do|take|give|get)"
+    r"|you in|counter|priced|write|yours|sell|go|have it|steal|offer|offering|do|take|give|get)"
     r"(?: (?:you|me|it|up|this|that|her|to|today|home|in|the|middle|car|house|place|on))* "
-    r"(?:at|for|on|with)|(?:price|offer|number|total)(?: (?:is|of|would|will|be|today|now|stays))+"
-    r"|i (?:said|mean|meant|need|want)|i am (?:at|saying|thinking|offering)|make (?:that|it)"
+    r"(?:at|for|on|with)|(?:price|offer|number|total|counter)(?: (?:is|was|of|would|will|be|today|now|stays|becomes))+"
+    r"|i (?:said|mean|meant|need|want)(?: was)?|i am (?:at|saying|thinking|offering)|ma[kd]e (?:that|it)"
     r"|(?:looking|going) for|what if (?:i|we) (?:did|said|went)|(?:if|say) (?:i|we) (?:did|got)"
-    r"|we are (?:at|looking at)|(?:puts|brings|gets|takes) (?:it|you|us) (?:at|to)|sorry|comes to",
+    r"|we are (?:at|looking at)|(?:puts|brings|gets|takes) (?:it|you|us) (?:at|to)|sorry|wait|comes to"
+    r"|live with|say to|would (?:consider|want|need)|(?:need|have|got) to (?:get|have)|new price",
     after=r"(?:, )?(?:and (?:it is yours|we have a deal|we are done|i will|you|we)|it is(?: then)?$"
-    r"|it is [,.]|out the door|even$|flat|firm|final|cash|all in|works?|deal|today|take it|sounds? "
+    r"|it is [,.]|out the door|even$|flat|firm|final|cash|all in|works?|deal|today|take it|get it done|sounds? "
     r"(?:good|fair)|if you|is (?:\w+ )?(?:fair|fine|doable|my|the price))",
 )
 # Wording that fits an offer, but also an age, a count or a measurement.
-WEAK_OFFER = Cue(before=r"^|,|it is|that is|at|for|is|be|okay|so|yes|yeah|no|fine|well|right|but")
+WEAK_OFFER = Cue(before=r"^|,|it is|that is|at|for|be|okay|so|yes|yeah|no|fine|well|right|but")
 SPLIT_PATTERN = re.compile(
     r"\b(?:split (?:the difference|it(?: down the middle)?|that)"
     r"|meet(?: \w+){0,2} (?:in the middle|half ?way))\b"

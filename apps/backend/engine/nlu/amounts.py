@@ -8,7 +8,7 @@ from engine.nlu.amount_cues import NumberContext
 from engine.nlu.analysis import AmountRole, AnalysisContext
 from engine.nlu.cardinals import HOMOPHONE_DIGITS, get_token
 from engine.nlu.numbers import NumberPhrase, find_number_phrases, is_followed_by_unit
-from engine.nlu.price_readings import PriceReading, read_discount, read_price
+from engine.nlu.price_readings import PriceReading, read_discount, read_price, read_trade_in
 from engine.nlu.tokens import SENTENCE_MARKS, Tokens
 
 _CONTEXT_TOKEN_COUNT = 12
@@ -24,6 +24,13 @@ class OfferEvidence(IntEnum):
     WORDING = 3
 
 
+_MIN_OFFER_PROBABILITIES = {
+    OfferEvidence.NONE: 0.55,
+    OfferEvidence.MAGNITUDE: 0.1,
+    OfferEvidence.WORDING: 0.03,
+}
+
+
 @dataclass(frozen=True)
 class AmountMention:
     phrase: NumberPhrase
@@ -34,13 +41,18 @@ class AmountMention:
     is_increment: bool = False
 
 
-def find_amounts(tokens: Tokens, context: AnalysisContext) -> list[AmountMention]:
+def find_amounts(
+    tokens: Tokens, context: AnalysisContext, offer_probability: float = 0.5
+) -> list[AmountMention]:
+    """`offer_probability` is the classifier's, and decides numbers that no wording explains."""
     phrases = find_number_phrases(tokens)
     masked = list(tokens)
     for phrase in phrases:
         masked[phrase.start : phrase.end] = ["#"] + [""] * (phrase.end - phrase.start - 1)
     return [
-        _classify_number(tokens, phrase, _get_number_context(masked, phrase), context)
+        _classify_number(
+            tokens, phrase, _get_number_context(masked, phrase), context, offer_probability
+        )
         for phrase in phrases
     ]
 
@@ -93,7 +105,11 @@ def _get_number_context(masked: list[str], phrase: NumberPhrase) -> NumberContex
 
 
 def _classify_number(
-    tokens: Tokens, phrase: NumberPhrase, words: NumberContext, context: AnalysisContext
+    tokens: Tokens,
+    phrase: NumberPhrase,
+    words: NumberContext,
+    context: AnalysisContext,
+    offer_probability: float,
 ) -> AmountMention:
     reference_cents = context.list_price or context.seller_offer or context.buyer_offer
     reference = reference_cents / 100 if reference_cents else None
@@ -105,8 +121,9 @@ def _classify_number(
         return AmountMention(phrase, AmountRole.NOT_MONEY, literal_cents)
     is_literal_price = reference is not None and price is not None and price.dollars == phrase.value
     if (role := _find_side_amount_role(phrase, words, is_literal_price)) is not None:
-        is_thousands = role is AmountRole.TRADE_IN and phrase.value < _MIN_MONEY_DOLLARS
-        return AmountMention(phrase, role, literal_cents * (1_000 if is_thousands else 1))
+        is_trade_in = role is AmountRole.TRADE_IN
+        dollars = read_trade_in(phrase) if is_trade_in else phrase.value
+        return AmountMention(phrase, role, round(dollars * 100))
     if _is_discount(phrase, words, price if reference else None):
         return _classify_discount(phrase, words, reference)
     if price is None:
@@ -118,8 +135,9 @@ def _classify_number(
     cents = round(price.dollars * 100)
     if (role := _find_quoted_price_role(words, cents, context)) is not None:
         return AmountMention(phrase, role, cents)
-    evidence = _get_offer_evidence(words, price)
-    if evidence is OfferEvidence.NONE:
+    evidence = _get_offer_evidence(phrase, words, price)
+    is_explicit_price = phrase.is_currency and price.is_evident and reference is not None
+    if not is_explicit_price and offer_probability < _MIN_OFFER_PROBABILITIES.get(evidence, 0):
         role = AmountRole.OTHER_MONEY if phrase.is_currency else AmountRole.NOT_MONEY
         return AmountMention(phrase, role, literal_cents)
     if cents == context.buyer_offer and evidence is not OfferEvidence.WORDING:
@@ -181,7 +199,8 @@ def _find_quoted_price_role(
         return None
     if cues.REJECTED.matches(words) or cues.BUYER_BID.matches(words):
         return AmountRole.BUYER_BID
-    if cues.RIVAL.matches(words):
+    is_own_price = cents in (context.list_price, context.seller_offer)
+    if cues.RIVAL.matches(words) and not is_own_price:
         return AmountRole.RIVAL_PRICE
     is_above_offer = context.seller_offer is not None and cents > context.seller_offer
     is_superseded = is_above_offer and cues.LIST_PRICE.matches(words)
@@ -190,12 +209,16 @@ def _find_quoted_price_role(
     return None
 
 
-def _get_offer_evidence(words: NumberContext, price: PriceReading) -> OfferEvidence:
+def _get_offer_evidence(
+    phrase: NumberPhrase, words: NumberContext, price: PriceReading
+) -> OfferEvidence:
     if cues.LIST_PRICE.matches(words):
         return OfferEvidence.LIST_PRICE
     if cues.OFFER.matches(words) or cues.MINIMUM.matches(words):
         return OfferEvidence.WORDING
     is_phrase_final = words.after.split(" ", 1)[0] in ("", ",", "?", "and", "but", "then", "with")
-    if price.is_evident or (is_phrase_final and cues.WEAK_OFFER.matches(words)):
+    if price.is_evident or (
+        is_phrase_final and phrase.value >= 10 and cues.WEAK_OFFER.matches(words)
+    ):
         return OfferEvidence.MAGNITUDE
     return OfferEvidence.NONE

@@ -1,5 +1,6 @@
 """The first step of a buyer's turn: what the seller's utterance means."""
 
+from engine.labels import DialogueAct
 from engine.nlu.act_selection import select_acts
 from engine.nlu.amounts import find_amounts, proposes_split, resolve_offer_price
 from engine.nlu.analysis import Amount, AmountRole, AnalysisContext, UtteranceAnalysis
@@ -10,6 +11,8 @@ from engine.nlu.tokens import tokenize_text
 from engine.nlu.training import Classifier
 from engine.nlu.yes_no import detect_yes_no
 
+_PRICE_ACTS = (DialogueAct.PRICE_OFFER, DialogueAct.ACCEPT_OFFER)
+
 
 def analyze_utterance(
     text: str, context: AnalysisContext, classifier: Classifier | None = None
@@ -17,7 +20,9 @@ def analyze_utterance(
     """Analyze typed or recognized `text`. `classifier` defaults to the one for the whole corpus."""
     tokens = tokenize_text(text)
     prediction = predict_labels(classifier or load_classifier(), tokens)
-    mentions = find_amounts(tokens, context)
+    mentions = find_amounts(
+        tokens, context, sum(prediction.act_probabilities[act] for act in _PRICE_ACTS)
+    )
     roles = {mention.role for mention in mentions}
     offer_price = resolve_offer_price(tokens, mentions, context)
     claims = find_product_claims(tokens, context.product) if context.product else ProductClaims()
@@ -34,9 +39,9 @@ def analyze_utterance(
         statement_topics=prediction.statement_topics,
         amounts=tuple(Amount(role=mention.role, cents=mention.cents) for mention in mentions),
         offer_price=offer_price,
-        cited_fact_ids=tuple(claims.cited_fact_ids),
-        contradicted_ids=tuple(claims.contradicted_ids),
-        admitted_limitation_ids=tuple(claims.admitted_limitation_ids),
-        add_on_ids=tuple(claims.add_on_ids),
+        cited_fact_ids=claims.cited_fact_ids,
+        contradicted_ids=claims.contradicted_ids,
+        admitted_limitation_ids=claims.admitted_limitation_ids,
+        add_on_ids=claims.add_on_ids,
         yes_no_answer=detect_yes_no(tokens),
     )

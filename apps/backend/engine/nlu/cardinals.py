@@ -20,7 +20,7 @@ _SCALES = {
     **dict.fromkeys(("million", "mil", "m"), 1_000_000),
 }
 _NUMERAL_PATTERN = re.compile(r"\d{1,12}(?:\.\d{1,6})?")
-_HALF = ("and", "a", "half")
+_FRACTIONS: dict[Tokens, float] = {("and", "a", "half"): 0.5, ("and", "a", "quarter"): 0.25}
 _PREFIX_VALUES = {
     ("half", "a"): 0.5,
     ("a", "half"): 0.5,
@@ -46,9 +46,9 @@ def read_cardinal(tokens: Tokens, start: int) -> Cardinal | None:
     """Read the longest cardinal at index `start`."""
     total, end, previous_scale = 0.0, start, 0
     while True:
-        part_start = end + 1 if previous_scale and get_token(tokens, end) == "and" else end
-        part = _read_hundreds(tokens, part_start)
-        if part is None:
+        separator = get_token(tokens, end) if previous_scale else ""
+        part = _read_hundreds(tokens, end + (separator in ("and", ",")))
+        if part is None or (separator == "," and not _continues_after_comma(tokens, part)):
             break
         scale = _SCALES.get(get_token(tokens, part.end), 1)
         if previous_scale and part.value * scale >= previous_scale:
@@ -56,10 +56,10 @@ def read_cardinal(tokens: Tokens, start: int) -> Cardinal | None:
         if scale == 1:
             if not previous_scale:
                 return part
-            return _add_remainder(tokens, total, previous_scale, part, part_start > end)
+            return _add_remainder(tokens, total, previous_scale, part, separator == "and")
         total, end, previous_scale = total + part.value * scale, part.end + 1, scale
-        if tokens[end : end + 3] == _HALF:
-            return Cardinal(total + scale / 2, end + 3, has_scale=True)
+        if fraction := _FRACTIONS.get(tokens[end : end + 3]):
+            return Cardinal(total + scale * fraction, end + 3, has_scale=True)
     return Cardinal(total, end, has_scale=True) if previous_scale else None
 
 
@@ -125,8 +125,8 @@ def _read_tens(tokens: Tokens, start: int) -> Cardinal | None:
 
 
 def _read_fraction(tokens: Tokens, whole: Cardinal) -> Cardinal:
-    if tokens[whole.end : whole.end + 3] == _HALF:
-        return Cardinal(whole.value + 0.5, whole.end + 3)
+    if fraction := _FRACTIONS.get(tokens[whole.end : whole.end + 3]):
+        return Cardinal(whole.value + fraction, whole.end + 3)
     if get_token(tokens, whole.end) != "point":
         return whole
     digits, end = "", whole.end + 1
@@ -136,6 +136,13 @@ def _read_fraction(tokens: Tokens, whole: Cardinal) -> Cardinal:
             break
         digits, end = digits + str(int(part.value)), part.end
     return Cardinal(whole.value + float(f"0.{digits}"), end) if digits else whole
+
+
+def _continues_after_comma(tokens: Tokens, part: Cardinal) -> bool:
+    """Tell "24 thousand, five hundred" from "24 thousand, five hundred off"."""
+    following = get_token(tokens, part.end)
+    is_separate = following in ("off", "down", "a", "per", "less")
+    return following in ("thousand", "dollars") or (part.value >= 100 and not is_separate)
 
 
 def _continues_after_digit(tokens: Tokens, index: int) -> bool:

@@ -3,8 +3,8 @@
 from functools import lru_cache
 from itertools import pairwise
 
-from engine.nlu.amounts import find_amounts
-from engine.nlu.analysis import AnalysisContext
+from engine.nlu.amounts import AmountMention, OfferEvidence, find_amounts
+from engine.nlu.analysis import AmountRole, AnalysisContext
 from engine.nlu.lexicon import find_concepts
 from engine.nlu.tokens import PUNCTUATION_MARKS, Tokens, stem_word
 
@@ -17,9 +17,9 @@ _DISCOURSE_MARKERS = frozenset(
 def mask_amounts(tokens: Tokens) -> Tokens:
     """Replace each number with its role, which is read without context as in training."""
     masked = list(tokens)
-    for mention in reversed(find_amounts(tokens, AnalysisContext())):
+    for mention in reversed(find_amounts(tokens, AnalysisContext(), offer_probability=1)):
         if tokens[mention.phrase.start : mention.phrase.end] != ("one",):
-            masked[mention.phrase.start : mention.phrase.end] = [f"<{mention.role}>"]
+            masked[mention.phrase.start : mention.phrase.end] = [_get_placeholder(mention)]
     return tuple(masked)
 
 
@@ -39,6 +39,14 @@ def extract_features(masked_tokens: Tokens) -> set[str]:
     if "?" in masked_tokens:
         features.add("word:?")
     return features
+
+
+def _get_placeholder(mention: AmountMention) -> str:
+    """A number that no wording marks as an offer stays neutral, so that the classifier decides."""
+    is_unexplained = (
+        mention.role is AmountRole.OFFER and mention.evidence is not OfferEvidence.WORDING
+    )
+    return "<amount>" if is_unexplained else f"<{mention.role}>"
 
 
 @lru_cache(maxsize=20_000)

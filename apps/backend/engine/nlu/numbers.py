@@ -90,7 +90,7 @@ def _extend_number(tokens: Tokens, number: Cardinal, first: Cardinal) -> Cardina
     is_counted = is_followed_by_unit(tokens, following.end)
     if get_token(tokens, following.end) == "percent" or (is_counted and following.value < 10):
         return None
-    if follows_pause and (is_counted or not _is_remainder(tokens, following)):
+    if follows_pause and (is_counted or not _is_remainder(tokens, number, following)):
         return None
     if number.value >= 1_000 and number.value % 1_000 == 0:
         if 100 <= following.value < 1_000:
@@ -104,11 +104,13 @@ def _extend_number(tokens: Tokens, number: Cardinal, first: Cardinal) -> Cardina
     return Cardinal(float(digits), following.end, following.has_scale)
 
 
-def _is_remainder(tokens: Tokens, cardinal: Cardinal) -> bool:
+def _is_remainder(tokens: Tokens, number: Cardinal, cardinal: Cardinal) -> bool:
     """After a pause, only hundreds continue a price: "twenty-four. Five hundred." """
     if get_token(tokens, cardinal.end) in ("off", "down", "less", "of"):
         return False
-    return 2 <= cardinal.value < 10 or 100 <= cardinal.value < 1_000
+    if 100 <= number.value < 1_000:
+        return cardinal.value == 500
+    return number.value >= 10 and (2 <= cardinal.value < 10 or 100 <= cardinal.value < 1_000)
 
 
 def _starts_new_number(current: float, first: float, following: float) -> bool:

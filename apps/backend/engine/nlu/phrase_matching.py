@@ -5,10 +5,18 @@ from dataclasses import dataclass
 from engine.nlu.tokens import Tokens, stem_phrase
 
 _ARTICLES = frozenset({"a", "an", "the"})
+_FUNCTION_WORDS = frozenset(
+    stem_phrase(
+        "a an the it its this that is are was were be been has have had do does can will would you "
+        "your i we they and or but so with of on in at to for from by as up out all no not there "
+        "very just only really any though either sorry unfortunately"
+    )
+)
 _NEGATIONS = frozenset({"not", "no", "never", "without", "lack", "lacks", "zero", "nor", "missing"})
 _NEGATION_BARRIERS = frozenset({"but", "and", "because", "with", "so", "thanks", "since", "just"})
 # Verbs whose negation praises the object: "you can't beat the warranty".
 _INTENSIFIERS = frozenset({"only", "beat", "mention", "forget", "believe", "problem", "charge"})
+_SUBJECTS = frozenset({"it", "this", "i", "we", "there", "they", "you"})
 _MAX_GAP_WORD_COUNT = 1
 _MAX_REORDERED_GAP_WORD_COUNT = 3
 _NEGATION_SCOPE_WORD_COUNT = 6
@@ -49,17 +57,23 @@ def find_predicated_phrase(stems: Tokens, phrase: str) -> PhraseMatch | None:
     return PhraseMatch(start, start + len(gap) + 2) if has_copula else None
 
 
+def remove_function_words(stems: Tokens) -> frozenset[str]:
+    return frozenset(stems) - _FUNCTION_WORDS
+
+
 def is_negated(words: Tokens, match: PhraseMatch) -> bool:
-    if not _NEGATIONS.isdisjoint(words[match.start : match.end]):
+    if not _NEGATIONS.isdisjoint(words[match.start + 1 : match.end]):
         return True
     following = words[match.end : match.end + 4]
     if following[:2] in (("is", "not"), ("are", "not")) or following == ("no",):
         return True
     if len(following) >= 3 and following[0] in ("it", "this", "we") and "not" in following:
         return following[-1] in ("not", "have")
-    for word in reversed(words[max(0, match.start - _NEGATION_SCOPE_WORD_COUNT) : match.start]):
+    for index in reversed(range(max(0, match.start - _NEGATION_SCOPE_WORD_COUNT), match.start)):
+        word = words[index]
         if word in _NEGATIONS:
-            return True
+            # In "no, it has a sunroof" and "why don't I add mats", a new subject follows.
+            return words[index + 1] not in _SUBJECTS
         is_verb_particle = word == "with" and not {"come", "comes"}.isdisjoint(words)
         if (word in _NEGATION_BARRIERS and not is_verb_particle) or word in _INTENSIFIERS:
             return False

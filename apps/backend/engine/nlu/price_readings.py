@@ -8,6 +8,7 @@ from engine.nlu.numbers import NumberPhrase
 # Ratios to the reference price. Shorthand has the narrower range because any small number can be
 # scaled to something.
 _LITERAL_RANGE = (0.3, 1.6)
+_EVIDENT_LITERAL_RANGE = (0.5, 1.3)
 _SHORTHAND_RANGE = (0.55, 1.2)
 _CLOSE_RANGE = (0.8, 1.06)
 _MIN_DISCOUNT_RATIO = 0.002
@@ -50,9 +51,10 @@ def read_price(
         return None
     dollars = min(matches, key=lambda value: abs(math.log(value / reference_dollars)))
     is_shorthand = phrase.is_compound or not phrase.value.is_integer()
-    return PriceReading(
-        dollars, is_literal or (is_shorthand and _is_in_range(dollars, reference_dollars))
+    is_evident = _is_in_range(
+        dollars, reference_dollars, _EVIDENT_LITERAL_RANGE if is_literal else _CLOSE_RANGE
     )
+    return PriceReading(dollars, is_evident and (is_literal or is_shorthand))
 
 
 def read_discount(phrase: NumberPhrase, reference_dollars: float | None) -> float:
@@ -66,6 +68,18 @@ def read_discount(phrase: NumberPhrase, reference_dollars: float | None) -> floa
         return phrase.value
     thousands = phrase.value * 1_000
     return thousands if thousands <= reference_dollars * _MAX_DISCOUNT_RATIO else phrase.value * 100
+
+
+def read_trade_in(phrase: NumberPhrase) -> float:
+    """Return the dollars in "six", "four five" or "4,500" for a trade-in."""
+    if phrase.is_compound and phrase.value < 1_000:
+        return (
+            phrase.value
+            * 1_000
+            * _get_magnitude(phrase.first_cardinal)
+            / _get_magnitude(phrase.value)
+        )
+    return phrase.value * 1_000 if phrase.value < 100 else phrase.value
 
 
 def expand_shorthand(phrase: NumberPhrase) -> float:
@@ -104,7 +118,7 @@ def _list_shorthand_values(phrase: NumberPhrase) -> list[float]:
         return []
     values = [value * 1_000, value * 1_000_000]
     if phrase.is_compound or (value % 100 != 0 and value >= 10):
-        values += [value * 10, value * 100, value * 10_000]
+        values += [value * 10, value * 100, value * 10_000, value * 100_000]
     if value < 10:
         values.append(value * 100_000)
     return values

@@ -10,7 +10,7 @@ PUNCTUATION_MARKS = SENTENCE_MARKS | {","}
 
 _FILLERS = frozenset({"um", "umm", "uh", "uhh", "er", "erm", "ah", "eh"})
 _TOKEN_PATTERN = re.compile(
-    r"\d{1,3}(?:,\d{3})+(?!\d)(?:\.\d+)?|\d+(?::\d\d|(?:/\d+)+|st\b|nd\b|rd\b|th\b|\.\d+)?"
+    r"\d{1,3}(?:,\d{3})+(?!\d)(?:\.\d+)?|\d+(?:(?:/\d+)+|st\b|nd\b|rd\b|th\b|\.\d+)?"
     r"|[a-z]+\d+[a-z\d]*|[a-z]+(?:'[a-z]+)?|[$%,]|[.?!;]+"
 )
 _REPLACEMENTS = (
