@@ -12,7 +12,8 @@ from calls.selectors import get_next_persona
 from calls.services import start_call
 from commissions.models import LedgerReason
 from commissions.services import post_ledger_entry
-from daily_paths.services import open_daily_path, submit_drill_answer
+from daily_paths.models import DRILLS_PER_PATH, DailyPath, PathStatus
+from daily_paths.services import open_daily_path
 from dev.billing import build_purchase
 from dev.sellers.strategies import STRATEGIES, simulate_call
 from dev.text_call import TURN_GAP_SEC
@@ -51,6 +52,16 @@ def grant_membership(user: User) -> None:
     record_purchase(user, build_purchase(str(user.id), Plan.YEARLY, Status.ACTIVE))
 
 
+def complete_drills(user: User, time_zone: str | None = None) -> DailyPath:
+    """Mark today's drills done without grading an answer, and return the path."""
+    path = open_daily_path(user, time_zone)
+    path.drills.update(is_done=True)
+    path.drills_done = DRILLS_PER_PATH
+    path.status = PathStatus.DRILLS_DONE
+    path.save()
+    return path
+
+
 def record_simulated_call(call: Call, strategy_name: str, seed: int) -> Outcome:
     """Store a simulated conversation in the live `call`, and return the outcome to end it with."""
     scenario = load_conversation(call).scenario
@@ -67,9 +78,7 @@ def record_simulated_call(call: Call, strategy_name: str, seed: int) -> Outcome:
 
 def _play_days(user: User, strategy_names: tuple[str, ...]) -> None:
     for seed, strategy_name in enumerate(strategy_names):
-        path = open_daily_path(user, HISTORY_TIME_ZONE)
-        for step in path.drills.select_related("drill"):
-            submit_drill_answer(user, step.drill_id, step.drill.definition["model_line"])
+        complete_drills(user, HISTORY_TIME_ZONE)
         persona = get_next_persona(user)
         call = start_call(user, persona.id, persona.product_id)
         finalize_call(call.id, record_simulated_call(call, strategy_name, seed))

@@ -13,8 +13,7 @@ from calls.models import Call, Coaching
 from calls.selectors import get_next_persona
 from calls.services import start_call
 from config.errors import ApiError
-from daily_paths.models import PathStatus
-from daily_paths.services import open_daily_path
+from dev.demo_data import complete_drills
 from engine.buyer.state import BuyerState
 from engine.buyer.turn import BuyerTurn
 from engine.coaching.exchange import Exchange, UserTurn
@@ -22,16 +21,6 @@ from engine.coaching.report import CoachingReport, RevealedSecret, SkillRating
 from engine.labels import Outcome, Skill
 
 SECONDS_PER_TURN = 5
-
-
-def complete_drills(user, time_zone=None):
-    """Mark today's drills done without grading them, and return the path."""
-    path = open_daily_path(user, time_zone)
-    path.drills.update(is_done=True)
-    path.drills_done = 3
-    path.status = PathStatus.DRILLS_DONE
-    path.save()
-    return path
 
 
 def start_next_call(user):
