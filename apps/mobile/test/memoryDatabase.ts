@@ -1,9 +1,18 @@
+import { readFileSync } from 'node:fs'
 import type { Database, InitSqlJsStatic } from 'sql.js'
 
 import { LocalDatabase, type SqlConnection, type SqlValue } from '@/lib/database/localDatabase'
 
-// The WebAssembly builds load their binary through APIs that the React Native presets replace.
-const initSqlJs = jest.requireActual<InitSqlJsStatic>('sql.js/dist/sql-asm-memory-growth.js')
+const initSqlJs = jest.requireActual<InitSqlJsStatic>('sql.js/dist/sql-wasm.js')
+
+// Instantiated synchronously: tests with fake timers cannot wait for a background compilation.
+const sqlJs = initSqlJs({
+  instantiateWasm(imports, onSuccess) {
+    const binary = readFileSync(require.resolve('sql.js/dist/sql-wasm.wasm'))
+    onSuccess(new WebAssembly.Instance(new WebAssembly.Module(binary), imports))
+    return undefined
+  },
+})
 
 function selectRows<Row>(database: Database, source: string, parameters: SqlValue[]): Row[] {
   const statement = database.prepare(source, parameters)
@@ -15,7 +24,7 @@ function selectRows<Row>(database: Database, source: string, parameters: SqlValu
 
 /** Real SQLite, in memory, behind the same methods as expo-sqlite. */
 export async function openMemoryConnection(): Promise<SqlConnection> {
-  const database = new (await initSqlJs()).Database()
+  const database = new (await sqlJs).Database()
   return {
     execAsync: async (source) => void database.exec(source),
     runAsync: async (source, parameters) => database.run(source, parameters),

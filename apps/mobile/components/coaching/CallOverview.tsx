@@ -1,7 +1,7 @@
 import { OUTCOME_STYLES, formatScore } from '@/components/pastCall/outcomes'
 import { Pill, Portrait, Text, XStack, YStack } from '@/components/ui'
 import type { EndedCall } from '@/lib/calls/types'
-import { formatDuration, formatRelativeDay } from '@/lib/format'
+import { formatRelativeDay, formatTime } from '@/lib/format'
 
 export function ScorePill({ call }: { call: EndedCall }) {
   const { tone } = OUTCOME_STYLES[call.outcome]
@@ -20,7 +20,7 @@ export function CallOverview({ call }: { call: EndedCall }) {
         <Text variant="bodyStrong">{call.persona.publicName}</Text>
         <Text variant="secondary">{call.productTitle}</Text>
         <Text variant="secondary">
-          {formatRelativeDay(call.startedAt)} · {formatDuration(call.durationSec)}
+          {formatRelativeDay(call.startedAt)} · {formatTime(call.startedAt)}
         </Text>
       </YStack>
     </XStack>

@@ -123,23 +123,17 @@ export function PriceChart({ coaching, buyerName, durationSec }: PriceChartProps
       <Divider />
       <SplitRow>
         <Statistic
-          label="Start"
+          label="At the start"
           labelPosition="above"
           variant="figure"
           value={formatMoney(firstPoint.price)}
         />
         <Statistic
-          label="Peak"
+          label="At your best"
           labelPosition="above"
           variant="figure"
           tone="positive"
           value={formatMoney(peakPrice)}
-        />
-        <Statistic
-          label="End"
-          labelPosition="above"
-          variant="figure"
-          value={formatMoney(lastPoint.price)}
         />
       </SplitRow>
     </Card>

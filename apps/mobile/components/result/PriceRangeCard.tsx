@@ -29,7 +29,9 @@ export function PriceRangeCard({ call, agreedPrice }: { call: EndedCall; agreedP
       </View>
       <SplitRow marginTop={-4}>
         <Text variant="secondary">Your lowest {formatMoney(floorPrice)}</Text>
-        <Text variant="secondary">List {formatMoney(listPrice)}</Text>
+        <Text variant="secondary" style={{ marginLeft: 'auto' }}>
+          List {formatMoney(listPrice)}
+        </Text>
       </SplitRow>
       {budget ? (
         <>

@@ -13,9 +13,6 @@ export function DealFigures({ call }: { call: EndedCall }) {
 
   return (
     <RowCard>
-      {call.addOns.map(({ id, label, cost }) => (
-        <NumberRow key={id} label={`Included: ${label}`} value={formatMoney(cost)} tone="neutral" />
-      ))}
       {call.retryOf ? null : (
         <NumberRow
           label={`Commission, ${formatRate(call.sector.commissionRate)}`}
@@ -37,6 +34,9 @@ export function DealFigures({ call }: { call: EndedCall }) {
           }
         />
       ) : null}
+      {call.addOns.map(({ id, label, cost }) => (
+        <NumberRow key={id} label={`Included: ${label}`} value={formatMoney(cost)} tone="neutral" />
+      ))}
     </RowCard>
   )
 }
