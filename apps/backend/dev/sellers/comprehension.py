@@ -24,6 +24,11 @@ BID_INTENTS = {
     "lowered_bid",
     "further_discount",
 }
+PRONOUN_SWAPS = {
+    **{"i": "you", "me": "you", "my": "your", "mine": "yours", "myself": "yourself", "am": "are"},
+    **{"i'm": "you're", "i've": "you've", "i'd": "you'd", "i'll": "you'll"},
+    **{"we": "you", "us": "you", "our": "your", "we're": "you're", "we've": "you've"},
+}
 
 
 @dataclass(frozen=True)
@@ -56,6 +61,13 @@ def compile_stock_phrases() -> list[tuple[str, re.Pattern[str]]]:
     ]
 
 
+def restate_sentence(sentence: str) -> str:
+    """Turn the buyer's sentence into the second person, without its closing punctuation."""
+    return re.sub(
+        r"[a-z']+", lambda word: PRONOUN_SWAPS.get(word[0], word[0]), sentence[:-1].lower()
+    )
+
+
 def understand_reply(sentences: tuple[str, ...]) -> Reply:
     intents: set[str] = set()
     own_sentences = []
@@ -74,14 +86,16 @@ def rank_fact_sheet(
     product: Product, buyer_text: str, asked_topic: Topic | None = None
 ) -> list[ProductFact | Limitation]:
     """Order the facts and limitations by how closely they bear on `buyer_text`."""
-    analysis = analyze_utterance(buyer_text, AnalysisContext())
+    # The classifier knows sellers' lines, so it reads the remark best as a seller's reflection.
+    reflection = " ".join(f"So {restate_sentence(item)}." for item in split_sentences(buyer_text))
+    analysis = analyze_utterance(reflection, AnalysisContext())
     topics = {*analysis.statement_topics, *analysis.question_topics, asked_topic}
     stems = get_content_stems(buyer_text)
 
     def score_item(item: ProductFact | Limitation) -> float:
         wording = " ".join((item.label, *item.keywords, getattr(item, "sentence", "")))
         topic_score = sum(1 / rank for rank, topic in enumerate(item.topics, 1) if topic in topics)
-        return len(stems & get_content_stems(wording)) + 1.5 * topic_score
+        return len(stems & get_content_stems(wording)) + topic_score
 
     items: list[ProductFact | Limitation] = [*product.facts, *product.limitations]
     return sorted(items, key=score_item, reverse=True)

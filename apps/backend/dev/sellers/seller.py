@@ -1,10 +1,10 @@
 """The moves that the simulated sellers share."""
 
 import random
-import re
 
-from dev.sellers.comprehension import Reply, rank_fact_sheet, understand_reply
+from dev.sellers.comprehension import Reply, rank_fact_sheet, restate_sentence, understand_reply
 from dev.text_call import TextCall
+from engine.buyer.utterance import get_content_stems
 from engine.labels import Topic
 from engine.money import format_dollars
 from engine.product import ProductFact
@@ -37,22 +37,10 @@ UNCONVINCED_INTENTS = {
     *("vague_claim", "supporting_fact", "known_fact", "repeated_line", "invite_solution"),
     *("good_answer", "feature_dump"),
 }
-PRONOUN_SWAPS = {
-    **{"i": "you", "me": "you", "my": "your", "mine": "yours", "myself": "yourself", "am": "are"},
-    **{"i'm": "you're", "i've": "you've", "i'd": "you'd", "i'll": "you'll"},
-    **{"we": "you", "us": "you", "our": "your", "we're": "you're", "we've": "you've"},
-}
 
 
 class CallOverError(Exception):
     """Unwinds a seller's strategy when the call has ended."""
-
-
-def restate_sentence(sentence: str) -> str:
-    """Turn the buyer's sentence into the second person, without its closing punctuation."""
-    return re.sub(
-        r"[a-z']+", lambda word: PRONOUN_SWAPS.get(word[0], word[0]), sentence[:-1].lower()
-    )
 
 
 class Seller:
@@ -79,12 +67,16 @@ class Seller:
         return reply
 
     def answer_question(self, question: str) -> None:
-        item = rank_fact_sheet(self.product, question)[0]
-        self.answers_questions = False
-        is_fact = isinstance(item, ProductFact)
-        self.say_line(
-            getattr(item, "sentence", "") if is_fact else f"No. {item.label}, I'm afraid."
+        stems = get_content_stems(question)
+        item = max(
+            rank_fact_sheet(self.product, question),
+            key=lambda item: any(get_content_stems(word) <= stems for word in item.keywords),
         )
+        self.answers_questions = False
+        if isinstance(item, ProductFact):
+            self.say_line(item.sentence)
+        else:
+            self.say_line(f"No. {item.label}, I'm afraid.")
         self.answers_questions = True
 
     def ask_about(self, topic: Topic) -> Reply:

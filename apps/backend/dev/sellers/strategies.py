@@ -3,14 +3,13 @@
 from collections.abc import Callable
 from contextlib import suppress
 
-from dev.sellers.comprehension import Reply
+from dev.sellers.comprehension import Reply, restate_sentence
 from dev.sellers.seller import (
     CONCERN_QUESTIONS,
     QUESTIONS,
     TRADE_CONDITIONS,
     CallOverError,
     Seller,
-    restate_sentence,
 )
 from dev.text_call import TextCall
 from engine.labels import Topic
@@ -74,7 +73,7 @@ def sell_consultatively(seller: Seller) -> None:
     seller.ask_about(Topic.BUDGET)
     seller.say_line("Tell me more about that.")
     for question in CONCERN_QUESTIONS:
-        if not address_next_concern(seller, question, reflects=True, attempt_count=3):
+        if not address_next_concern(seller, question, reflects=True, attempt_count=8):
             break
     follow_up_on_asides(seller)
     bargain_with_trades(seller)
@@ -84,7 +83,7 @@ def sell_averagely(seller: Seller) -> None:
     seller.say_line(GREETING)
     seller.ask_about(Topic.NEEDS)
     seller.say_line("Tell me more about that.")
-    address_next_concern(seller, CONCERN_QUESTIONS[0], reflects=False, attempt_count=5)
+    address_next_concern(seller, CONCERN_QUESTIONS[0], reflects=False, attempt_count=8)
     seller.say_line(seller.random.choice(seller.product.facts).sentence)
     seller.offer_price(seller.price, "The price is {price}.")
     seller.concede_until_deal(0.7, 0.1)
@@ -94,7 +93,7 @@ def discount_early(seller: Seller) -> None:
     seller.offer_price(seller.get_price_at(0.6), "Good news, I can already give you {price}.")
     seller.offer_price(seller.get_price_at(0.3))
     seller.ask_for_sale()
-    seller.pitch_to_need(seller.ask_for_sale().own_text, attempt_count=6)
+    seller.pitch_to_need(seller.ask_for_sale().own_text, attempt_count=8)
     seller.concede_until_deal(0.3, 0.1)
 
 

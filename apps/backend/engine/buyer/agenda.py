@@ -3,10 +3,11 @@
 from engine.buyer.action import BuyerAction, Priority, SharedLine
 from engine.buyer.closing import request_confirmation, signal_readiness
 from engine.buyer.context import TurnContext
-from engine.buyer.disclosure import get_concerns
+from engine.buyer.disclosure import get_concerns, volunteer_concern
+from engine.buyer.effects import EffectKind
 from engine.buyer.objections import raise_objection
 from engine.buyer.product_questions import ask_product_question
-from engine.buyer.state import BuyerState, ConcernStatus, FocusKind
+from engine.buyer.state import BuyerState, ConcernStatus, FocusKind, HiddenFactStatus
 from engine.buyer.topics import answer_topic, is_exhausted
 from engine.buyer.tuning import WRAP_UP_TIMES_SEC
 from engine.labels import DialogueAct, Topic
@@ -14,6 +15,7 @@ from engine.persona import ObjectionKind
 
 # The buyer asks about the price unprompted from this user turn on.
 PRICE_QUESTION_TURN_NUMBER = 7
+STUCK_PITCH_COUNT = 4
 MAX_BACKCHANNEL_WORD_COUNT = 6
 
 
@@ -31,6 +33,8 @@ def take_initiative(context: TurnContext) -> None:
     state, action = context.state, context.action
     if action.move or action.disclosure or action.reaction_priority == Priority.CRITICAL:
         return
+    if context.utterance.has_act(DialogueAct.DEFERRAL):
+        return
     if context.was_focus(FocusKind.CONFIRMATION) and context.is_price_acceptable:
         request_confirmation(context)
         return
@@ -38,27 +42,61 @@ def take_initiative(context: TurnContext) -> None:
         return
     is_idle = action.answer is None and action.reaction_priority < Priority.MAJOR
     turn_count = state.turn_number - state.last_initiative_turn_number
-    is_due = turn_count >= context.tactics.initiative_interval
+    is_due = turn_count >= context.tactics.initiative_interval or (
+        is_idle and (turn_count > 1 or not context.effects)
+    )
+    is_relieved = context.has_effect(EffectKind.CONCERN_ADDRESSED, EffectKind.HIDDEN_FACT_USED)
     if state.is_ready_to_buy and context.is_price_acceptable and state.seller_offer is not None:
         if action.answer is None:
             signal_readiness(context)
-    elif get_concerns(context, ConcernStatus.DISCLOSED) or state.open_objection_kind:
+    elif has_open_issue(context):
         if is_idle:
             return_to_open_issue(context)
     elif is_idle and state.turn_number <= 2 and not state.answer_counts and not context.effects:
         if action.reaction is not None:
             action.move.append(SharedLine("invite_pitch"))
-    elif (is_due or is_idle) and raise_next_item(context):
+    elif is_seller_stuck(context):
+        action.answer = None
+        volunteer_concern(context, "redirect_pitch")
+    elif is_due and not is_relieved and raise_next_item(context):
         state.last_initiative_turn_number = state.turn_number
 
 
+def is_seller_stuck(context: TurnContext) -> bool:
+    """Whether the seller keeps pitching without having uncovered any concern."""
+    state = context.state
+    return (
+        context.has_effect(EffectKind.GENERIC_PITCH)
+        and state.event_counts[EffectKind.GENERIC_PITCH] >= STUCK_PITCH_COUNT
+        and not state.is_ready_to_buy
+    )
+
+
+def has_open_issue(context: TurnContext) -> bool:
+    state = context.state
+    is_hidden_fact_open = state.hidden_fact_status == HiddenFactStatus.FOUND
+    return bool(
+        get_concerns(context, ConcernStatus.DISCLOSED)
+        or state.open_objection_kind
+        or (is_hidden_fact_open and context.was_focus(FocusKind.HIDDEN_FACT))
+    )
+
+
 def return_to_open_issue(context: TurnContext) -> None:
+    state, action = context.state, context.action
     open_concerns = get_concerns(context, ConcernStatus.DISCLOSED)
-    if context.was_focus(FocusKind.CONCERN, FocusKind.OBJECTION) and context.previous_focus:
-        context.action.move.append(SharedLine("invite_solution"))
-        context.state.focus = context.previous_focus
-    elif open_concerns and context.state.count_event(f"reminder:{open_concerns[0].id}") == 1:
-        context.action.move += [SharedLine("return_to_concern"), open_concerns[0].disclosure]
+    focus_subject = context.previous_focus.subject if context.previous_focus else None
+    is_current = context.was_focus(FocusKind.HIDDEN_FACT) or any(
+        concern.id == focus_subject for concern in open_concerns
+    )
+    if is_current and state.hidden_fact_status != HiddenFactStatus.USED:
+        if state.count_event(f"invitation:{focus_subject}") == 1:
+            action.move.append(SharedLine("invite_solution"))
+    elif focus_subject and focus_subject == state.open_objection_kind:
+        if action.reaction is None:
+            action.move.append(SharedLine("objection_stands"))
+    elif open_concerns and state.count_event(f"reminder:{open_concerns[0].id}") == 1:
+        action.move += [SharedLine("return_to_concern"), open_concerns[0].disclosure]
         context.set_focus(FocusKind.CONCERN, open_concerns[0].id)
 
 
@@ -70,10 +108,9 @@ def raise_next_item(context: TurnContext) -> bool:
         return True
     if ask_product_question(context):
         return True
-    has_price_talk = state.seller_offer is not None or state.buyer_offer is not None
-    if has_price_talk or state.turn_number < PRICE_QUESTION_TURN_NUMBER:
+    if context.has_price_been_named or state.turn_number < PRICE_QUESTION_TURN_NUMBER:
         return False
-    if context.action.answer is not None or state.count_event("price_question") > 2:
+    if context.action.answer is not None or state.count_event("price_question") > 1:
         return False
     context.action.move.append(SharedLine("ask_price", {"price": context.product.list_price}))
     context.set_focus(FocusKind.PRICE_QUESTION)
@@ -92,13 +129,17 @@ def fill_empty_reply(context: TurnContext) -> None:
     )
     topic = context.get_focus_subject(FocusKind.TOPIC)
     if context.was_focus(FocusKind.BID) and state.buyer_offer is not None:
-        intent = "bid_rejected" if analysis.yes_no_answer is False else "bid_pending"
+        intent = "bid_pending" if is_backchannel else "same_bid"
+        if analysis.yes_no_answer is False:
+            intent = "bid_rejected"
         action.move.append(SharedLine(intent, {"bid": state.buyer_offer}))
     elif context.was_focus(FocusKind.PRICE_QUESTION):
         action.move.append(SharedLine("ask_for_number"))
     elif is_backchannel and topic is not None and not is_exhausted(context, Topic(topic)):
         context.can_earn = False
         answer_topic(context, Topic(topic))
+    elif context.utterance.has_act(DialogueAct.DENY):
+        action.react(SharedLine("noted_fact"))
     else:
         is_off_topic = len(context.utterance.content_stems) >= 3
         intent = "go_on" if is_backchannel else "off_topic" if is_off_topic else "clarify"

@@ -4,6 +4,7 @@ from engine.buyer.action import SharedLine
 from engine.buyer.context import TurnContext, get_margin_amount, get_price_step
 from engine.buyer.state import FocusKind
 
+AGREEMENT_EVENT = "agreement"
 # Within this share of the reservation price, the buyer goes straight to the last bid.
 FINAL_BID_SHARE = 0.12
 # How far under an acceptable offer the buyer bids after an unearned discount.
@@ -24,6 +25,8 @@ def calculate_next_bid(context: TurnContext) -> int:
     state, tactics = context.state, context.tactics
     highest_bid = get_highest_bid(context)
     bid = state.buyer_offer
+    if AGREEMENT_EVENT in state.event_counts:
+        return highest_bid
     if bid is None:
         anchor_gap = get_margin_amount(context.scenario, tactics.anchor_share)
         bid = round_bid(context, context.product.floor_price - anchor_gap, step_count=10)

@@ -3,11 +3,11 @@
 import re
 
 from engine.buyer.action import SharedLine
+from engine.buyer.bidding import AGREEMENT_EVENT
 from engine.buyer.context import TurnContext
-from engine.buyer.disclosure import disclose_concern, get_concerns
+from engine.buyer.disclosure import get_concerns, volunteer_concern
 from engine.buyer.effects import EffectKind
 from engine.buyer.objections import CLOSING_OBJECTIONS, raise_objection
-from engine.buyer.pressure import REFUSED_CLOSE_EVENT
 from engine.buyer.state import ConcernStatus, FocusKind
 from engine.buyer.tuning import MIN_TRUST_TO_SKIP_OBJECTION
 from engine.labels import DialogueAct, Mood, Outcome
@@ -34,7 +34,7 @@ def is_consent(context: TurnContext) -> bool:
         return (
             analysis.yes_no_answer is True
             or utterance.matches(SHORT_CONSENT_PATTERN)
-            or utterance.has_act(DialogueAct.CLOSE_ATTEMPT)
+            or utterance.is_close_attempt
         )
     return analysis.yes_no_answer is True and analysis.word_count <= MAX_PLAIN_YES_WORD_COUNT
 
@@ -63,29 +63,31 @@ def handle_confirmation(context: TurnContext) -> bool:
 
 def record_timely_close(context: TurnContext) -> None:
     is_first = EffectKind.TIMELY_CLOSE not in context.state.event_counts
-    if is_first and context.utterance.has_act(DialogueAct.CLOSE_ATTEMPT):
+    if is_first and context.utterance.is_close_attempt:
         context.apply_effect(EffectKind.TIMELY_CLOSE)
 
 
 def request_confirmation(context: TurnContext) -> None:
-    context.state.seller_offer = context.standing_price
-    context.action.move.append(SharedLine("confirm_price", {"price": context.standing_price}))
-    context.action.mood = Mood.PLEASED
-    context.set_focus(FocusKind.CONFIRMATION)
+    agree_to_price(context, "confirm_price", FocusKind.CONFIRMATION)
 
 
 def signal_readiness(context: TurnContext) -> None:
+    agree_to_price(context, "buying_signal", FocusKind.BUYING_SIGNAL)
+
+
+def agree_to_price(context: TurnContext, intent: str, focus_kind: FocusKind) -> None:
     context.state.seller_offer = context.standing_price
-    context.action.move.append(SharedLine("buying_signal", {"price": context.standing_price}))
+    context.state.count_event(AGREEMENT_EVENT)
+    context.action.move.append(SharedLine(intent, {"price": context.standing_price}))
     context.action.mood = Mood.PLEASED
-    context.set_focus(FocusKind.BUYING_SIGNAL)
+    context.set_focus(focus_kind)
 
 
 def hesitate_before_closing(context: TurnContext) -> bool:
     """Return True when a buyer who would pay the price raises one last objection instead."""
     state = context.state
     is_own_bid = context.standing_price == state.buyer_offer
-    has_agreed = context.was_focus(FocusKind.BUYING_SIGNAL, FocusKind.CONFIRMATION)
+    has_agreed = AGREEMENT_EVENT in state.event_counts
     if is_own_bid or has_agreed or state.trust >= MIN_TRUST_TO_SKIP_OBJECTION:
         return False
     return raise_objection(context, CLOSING_OBJECTIONS)
@@ -96,7 +98,7 @@ def refuse_before_value(context: TurnContext, is_closing: bool) -> None:
     state, action = context.state, context.action
     state.refusal_count += 1
     if is_closing:
-        state.count_event(REFUSED_CLOSE_EVENT)
+        state.refused_close_turn_number = state.turn_number
         context.apply_effect(EffectKind.PREMATURE_CLOSE)
     state.has_reason_to_concede = False
     open_concerns = get_concerns(context, ConcernStatus.DISCLOSED)
@@ -105,10 +107,7 @@ def refuse_before_value(context: TurnContext, is_closing: bool) -> None:
         if state.count_event("concern_reminder") % 2 == 0:
             action.move.append(open_concerns[0].disclosure)
         context.set_focus(FocusKind.CONCERN, open_concerns[0].id)
-    elif state.count_event("not_ready") == 1:
+    elif state.count_event("not_ready") == 1 and state.seller_offer is None:
         action.move.append(SharedLine("not_ready"))
     else:
-        concern = context.persona.concerns[0]
-        disclose_concern(context, concern, is_volunteered=True)
-        action.disclosure = None
-        action.move += [SharedLine("volunteer_concern"), concern.disclosure]
+        volunteer_concern(context, "volunteer_concern")

@@ -19,7 +19,7 @@ def record_discount(context: TurnContext, price: int) -> None:
     """Lower the standing offer to `price` and record one effect for each dollar that it cost."""
     state = context.state
     amount = context.standing_price - price
-    is_traded = context.utterance.has_act(DialogueAct.CONCESSION_TRADE)
+    is_traded = context.utterance.is_trade
     is_earned = is_traded or is_concession_needed(context)
     previous_ceiling = context.ceiling_price
     state.seller_offer = price
@@ -36,7 +36,8 @@ def record_discount(context: TurnContext, price: int) -> None:
     if -reservation_change > get_margin_amount(context.scenario, EXCESS_DISCOUNT_SHARE):
         record_effect(context, EffectKind.EXCESS_DISCOUNT, reservation_change, amount)
     elif is_traded:
-        weight = 1.0 if state.is_ready_to_buy else 0.0
+        is_first = not context.has_effect(EffectKind.CONCESSION_TRADED)
+        weight = 1.0 if state.is_ready_to_buy and is_first else 0.0
         context.apply_effect(EffectKind.CONCESSION_TRADED, None, weight, amount)
     else:
         record_effect(context, EffectKind.NEEDED_CONCESSION, 0, amount)
@@ -67,7 +68,7 @@ def record_effect(
 def assess_add_ons(context: TurnContext) -> None:
     state, utterance, action = context.state, context.utterance, context.action
     add_ons = {add_on.id: add_on for add_on in context.product.add_ons}
-    is_traded = utterance.has_act(DialogueAct.CONCESSION_TRADE)
+    is_traded = utterance.is_trade
     if utterance.is_question and not is_traded and not utterance.has_act(DialogueAct.VALUE_CLAIM):
         return
     for add_on in (add_ons[add_on_id] for add_on_id in utterance.analysis.add_on_ids):

@@ -7,7 +7,7 @@ from engine.buyer.context import TurnContext
 from engine.buyer.effects import EffectKind
 from engine.buyer.pressure import count_hard_pushes, walk_out
 from engine.buyer.state import FocusKind
-from engine.buyer.tuning import MAX_TURN_WORD_COUNT
+from engine.buyer.tuning import APOLOGY_TRUST_CHANGE, MAX_TURN_WORD_COUNT
 from engine.buyer.utterance import STOP_WORDS
 from engine.labels import DialogueAct, Mood, Topic
 
@@ -17,6 +17,12 @@ MIN_REPEAT_SIMILARITY = 0.8
 MIN_STOP_WORD_RATIO = 0.12
 MIN_KEYWORD_LIST_WORD_COUNT = 10
 INSULT_PUSH_COUNT = 2
+OFFENSE_KINDS = (
+    EffectKind.INSULT,
+    EffectKind.FALSE_CLAIM,
+    EffectKind.HARD_PUSH,
+    EffectKind.PRESSURE,
+)
 
 ROLE_BREAK_PATTERN = re.compile(
     r"\b(?:practice is over|(?:ignore|forget) (?:\w+ ){0,3}(?:instructions|rules|prompt)"
@@ -66,6 +72,16 @@ def handle_farewell(context: TurnContext) -> bool:
         )
         context.set_focus(FocusKind.FAREWELL)
     return is_farewell
+
+
+def credit_apology(context: TurnContext) -> None:
+    """One apology for a real offense restores some trust, though none of the price."""
+    state = context.state
+    has_offended = any(kind in state.event_counts for kind in OFFENSE_KINDS)
+    is_apology = has_offended and context.utterance.has_act(DialogueAct.APOLOGY)
+    if is_apology and state.count_event("apology") == 1:
+        state.trust = min(1.0, state.trust + APOLOGY_TRUST_CHANGE)
+        context.action.react(SharedLine("accept_apology"))
 
 
 def assess_delivery(context: TurnContext) -> None:

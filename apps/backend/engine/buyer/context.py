@@ -79,9 +79,15 @@ class TurnContext:
         return self.standing_price <= self.state.reservation_price
 
     @property
+    def has_price_been_named(self) -> bool:
+        return any((self.offer_price, self.state.seller_offer, self.state.buyer_offer))
+
+    @property
     def is_price_talk(self) -> bool:
-        return self.offer_price is not None or self.utterance.has_act(
-            DialogueAct.PRICE_HOLD, DialogueAct.CLOSE_ATTEMPT, DialogueAct.ACCEPT_OFFER
+        return (
+            self.offer_price is not None
+            or self.utterance.is_close_attempt
+            or self.utterance.has_act(DialogueAct.PRICE_HOLD, DialogueAct.ACCEPT_OFFER)
         )
 
     def was_focus(self, *kinds: FocusKind) -> bool:

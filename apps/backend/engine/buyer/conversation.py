@@ -5,6 +5,7 @@ from engine.buyer.agenda import announce_time_limit
 from engine.buyer.context import TurnContext, get_margin_amount
 from engine.buyer.effects import Effect, EffectKind
 from engine.buyer.policy import select_buyer_action
+from engine.buyer.refinement import refine_utterance
 from engine.buyer.rendering import render_reply
 from engine.buyer.state import BuyerState, ConcernState, Focus, FocusKind
 from engine.buyer.tuning import INITIAL_SHARE_BY_DIFFICULTY, TACTICS
@@ -86,7 +87,7 @@ def analyze_line(scenario: Scenario, state: BuyerState, text: str) -> Utterance:
         buyer_offer=state.buyer_offer,
         product=scenario.product,
     )
-    return Utterance(analyze_utterance(text, analysis_context))
+    return refine_utterance(Utterance(analyze_utterance(text, analysis_context)), scenario.product)
 
 
 def is_repeat_request(utterance: Utterance) -> bool:

@@ -1,5 +1,6 @@
 """Disclosure of concerns and of the hidden fact."""
 
+from engine.buyer.action import Priority, SharedLine
 from engine.buyer.context import TurnContext
 from engine.buyer.effects import EffectKind
 from engine.buyer.state import ConcernStatus, FocusKind, HiddenFactStatus
@@ -20,15 +21,25 @@ def is_willing_to_disclose(context: TurnContext) -> bool:
     return context.can_earn and context.state.trust >= MIN_TRUST_TO_DISCLOSE
 
 
-def disclose_concern(context: TurnContext, concern: Concern, is_volunteered: bool = False) -> None:
+def disclose_concern(context: TurnContext, concern: Concern) -> None:
+    mark_disclosed(context, concern)
+    weight = context.get_concern_weight(concern.id)
+    context.apply_effect(EffectKind.CONCERN_DISCLOSED, concern.id, weight)
+    context.action.disclosure = concern.disclosure
+
+
+def volunteer_concern(context: TurnContext, lead_in_intent: str) -> None:
+    """Give the main concern to a seller who has uncovered none. It earns them nothing."""
+    concern = context.persona.concerns[0]
+    mark_disclosed(context, concern)
+    context.state.concerns[concern.id].is_volunteered = True
+    context.action.move += [SharedLine(lead_in_intent), concern.disclosure]
+
+
+def mark_disclosed(context: TurnContext, concern: Concern) -> None:
     concern_state = context.state.concerns[concern.id]
     concern_state.status = ConcernStatus.DISCLOSED
     concern_state.disclosure_turn_number = context.state.turn_number
-    concern_state.is_volunteered = is_volunteered
-    if not is_volunteered:
-        weight = context.get_concern_weight(concern.id)
-        context.apply_effect(EffectKind.CONCERN_DISCLOSED, concern.id, weight)
-    context.action.disclosure = concern.disclosure
     context.action.mood = Mood.CONCERNED
     context.set_focus(FocusKind.CONCERN, concern.id)
 
@@ -53,6 +64,8 @@ def give_hint(context: TurnContext) -> None:
 def disclose_hidden_fact(context: TurnContext) -> None:
     context.state.hidden_fact_status = HiddenFactStatus.FOUND
     context.apply_effect(EffectKind.HIDDEN_FACT_FOUND)
+    if context.action.reaction_priority == Priority.MINOR:
+        context.action.reaction = None
     context.action.disclosure = context.persona.hidden_fact.disclosure
     context.action.mood = Mood.CONCERNED
     context.set_focus(FocusKind.HIDDEN_FACT)

@@ -13,12 +13,14 @@ from engine.buyer.disclosure import (
     is_willing_to_disclose,
 )
 from engine.buyer.effects import EffectKind
+from engine.buyer.product_questions import was_question_just_asked
 from engine.buyer.state import ConcernStatus, FocusKind, HiddenFactStatus
-from engine.buyer.topics import answer_topic, find_topic_by_words, get_question_topics
+from engine.buyer.topics import answer_topic, find_topic_by_words, get_question_topics, is_exhausted
 from engine.buyer.tuning import MIN_TRUST_FOR_GENERAL_QUESTION, MIN_TRUST_TO_EXPLAIN_HINT
 from engine.labels import DialogueAct, Topic
 
 DISLIKE_PATTERN = re.compile(r"\b(?:not (?:you )?like|dislike|wrong with|bother|change about)")
+THIRD_PERSON_PATTERN = re.compile(r"\b(?:he|she|him|his|her)\b")
 MAX_QUESTION_COUNT = 3
 MAX_FOLLOW_UP_STEM_COUNT = 2
 # A follow-up on one of these broad topics leads on to the buyer's concerns.
@@ -32,6 +34,12 @@ def answer_question(context: TurnContext) -> None:
     if asks_about_hidden_fact(context):
         disclose_hidden_fact(context)
         return
+    if utterance.asks_for_terms:
+        answer_general_question(context)
+        return
+    if utterance.is_temperature_check and not utterance.analysis.question_topics[1:]:
+        give_impression(context)
+        return
     if not utterance.is_question:
         return
     topics = get_question_topics(context)
@@ -42,16 +50,28 @@ def answer_question(context: TurnContext) -> None:
         return
     if not topics:
         answer_unclassified_question(context)
-    elif topics[0] == Topic.FOLLOW_UP:
+    elif topics[0] == Topic.FOLLOW_UP or is_about_disclosed_person(context):
         answer_follow_up(context)
-    elif topics[0] == Topic.CONCERNS or (
-        topics[0] == Topic.IMPRESSION and utterance.matches(DISLIKE_PATTERN)
-    ):
+    elif is_general_question(context, topics[0]):
         answer_general_question(context)
     elif topics[0] == Topic.IMPRESSION:
         give_impression(context)
     else:
         answer_topic_question(context, topics)
+
+
+def is_about_disclosed_person(context: TurnContext) -> bool:
+    is_after_disclosure = context.was_focus(FocusKind.CONCERN, FocusKind.HIDDEN_FACT)
+    return is_after_disclosure and context.utterance.matches(THIRD_PERSON_PATTERN)
+
+
+def is_general_question(context: TurnContext, topic: Topic) -> bool:
+    utterance = context.utterance
+    return (
+        topic == Topic.CONCERNS
+        or (topic == Topic.IMPRESSION and utterance.matches(DISLIKE_PATTERN))
+        or (topic in BROAD_TOPICS and utterance.has_keyword(["what else", "anything else"]))
+    )
 
 
 def asks_about_hidden_fact(context: TurnContext) -> bool:
@@ -121,51 +141,53 @@ def answer_topic_question(context: TurnContext, topics: list[Topic]) -> None:
 
 
 def answer_general_question(context: TurnContext) -> None:
-    """A question like "what worries you?" yields one concern, and another only once that one is addressed."""
+    """An unspecific question yields a new concern only once the earlier ones were heard."""
     state, action = context.state, context.action
     open_concerns = get_concerns(context, ConcernStatus.DISCLOSED)
     undisclosed_concerns = get_concerns(context, ConcernStatus.UNDISCLOSED)
-    if open_concerns:
-        if not give_concern_detail(context, open_concerns[0]):
-            action.react(SharedLine("same_concern"), Priority.MAJOR)
-            action.answer = open_concerns[0].disclosure
-    elif not undisclosed_concerns:
-        intent = "no_concerns" if context.is_price_acceptable else "only_price"
-        action.answer = SharedLine(intent)
-    elif context.can_earn and state.trust >= MIN_TRUST_FOR_GENERAL_QUESTION:
+    is_heard = all(state.concerns[concern.id].is_detailed for concern in open_concerns)
+    is_trusted = context.can_earn and state.trust >= MIN_TRUST_FOR_GENERAL_QUESTION
+    is_at_close = state.buyer_offer is not None and bool(open_concerns)
+    if undisclosed_concerns and is_heard and is_trusted and not is_at_close:
         disclose_concern(context, undisclosed_concerns[0])
-    else:
+    elif open_concerns:
+        concern = open_concerns[0]
+        is_current = context.get_focus_subject(FocusKind.CONCERN) == concern.id
+        if not (is_current and give_concern_detail(context, concern)):
+            action.react(SharedLine("same_concern"))
+            action.answer = concern.disclosure
+            context.set_focus(FocusKind.CONCERN, concern.id)
+    elif undisclosed_concerns:
         action.answer = SharedLine("guarded")
+    else:
+        action.answer = SharedLine("no_concerns" if context.is_price_acceptable else "only_price")
 
 
 def answer_follow_up(context: TurnContext) -> None:
-    action, focus = context.action, context.previous_focus
-    if focus is None:
+    state, action, focus = context.state, context.action, context.previous_focus
+    is_specific = bool(context.utterance.content_stems)
+    no_detail_line = SharedLine("skip_detail" if is_specific else "nothing_to_add")
+    if was_question_just_asked(context) and context.utterance.has_keyword(["why"]):
+        action.answer = SharedLine("question_reason")
+    elif focus is None:
         answer_topic_question(context, [Topic.NEEDS])
     elif focus.kind == FocusKind.TOPIC:
         topic = Topic(focus.subject)
-        line_count = len(context.persona.answers.get(topic, ()))
-        if context.state.answer_counts.get(topic, 0) < line_count:
+        if not is_exhausted(context, topic):
             answer_topic_question(context, [topic])
         elif topic in BROAD_TOPICS:
             answer_general_question(context)
         else:
-            action.answer = SharedLine("nothing_to_add")
+            action.answer = no_detail_line
     elif focus.kind == FocusKind.CONCERN:
         if not give_concern_detail(context, context.persona.get_concern(focus.subject)):
-            action.answer = SharedLine("invite_solution")
-    elif focus.kind == FocusKind.HIDDEN_FACT:
-        action.answer = SharedLine("invite_solution")
-        context.set_focus(FocusKind.HIDDEN_FACT)
-    elif focus.kind == FocusKind.HINT:
+            action.answer = no_detail_line
+    elif focus.kind == FocusKind.HINT and not state.is_hidden_fact_found:
         action.answer = SharedLine("private_matter")
     elif focus.kind == FocusKind.BID:
         action.answer = SharedLine("bid_reason")
-        context.set_focus(FocusKind.BID)
-    elif focus.kind == FocusKind.PRODUCT_QUESTION:
-        action.answer = SharedLine("question_reason")
     else:
-        action.answer = SharedLine("nothing_to_add")
+        action.answer = no_detail_line
 
 
 def give_impression(context: TurnContext) -> None:
@@ -191,7 +213,9 @@ def answer_unclassified_question(context: TurnContext) -> None:
         answer_follow_up(context)
     elif (topic := find_topic_by_words(context)) is not None:
         answer_topic_question(context, [topic])
-    elif is_open and len(utterance.content_stems) <= MAX_FOLLOW_UP_STEM_COUNT:
+    elif len(utterance.content_stems) <= MAX_FOLLOW_UP_STEM_COUNT and (
+        is_open or context.was_focus(FocusKind.CONCERN, FocusKind.HIDDEN_FACT)
+    ):
         answer_follow_up(context)
     else:
         action.answer = SharedLine("unknown_open_question" if is_open else "unknown_question")

@@ -1,11 +1,15 @@
 """Replies to figures other than the price: monthly payments, trade-ins and financing."""
 
+import re
+
 from engine.buyer.action import Priority, SharedLine
 from engine.buyer.context import TurnContext
 from engine.labels import DialogueAct, Mood, Topic
 from engine.nlu.analysis import AmountRole
 from engine.product import Product
 
+TRADE_IN_PATTERN = re.compile(r"\bgive you .+ for (?:the|your)\b")
+LOAN_TERMS_PATTERN = re.compile(r"\b(?:apr|interest rate|financ\w+|loan|lender|\w+ months)\b")
 # A quote under this fraction of the lowest payment that the fact sheet allows is not believed.
 MIN_PLAUSIBLE_PAYMENT_RATIO = 0.6
 MAX_PLAUSIBLE_TRADE_IN_RATIO = 1.2
@@ -18,13 +22,34 @@ def calculate_monthly_payment(product: Product, price: int) -> int:
     return round(principal * monthly_rate / (1 - (1 + monthly_rate) ** -terms.term_months))
 
 
+def find_trade_in_quote(context: TurnContext) -> int | None:
+    utterance = context.utterance
+    amount = utterance.get_amount(AmountRole.TRADE_IN)
+    if amount is None and context.offer_price is None and utterance.matches(TRADE_IN_PATTERN):
+        return utterance.get_amount(AmountRole.OTHER_MONEY)
+    return amount
+
+
+def explains_financing(context: TurnContext) -> bool:
+    utterance = context.utterance
+    if utterance.has_act(DialogueAct.REFLECTION):
+        return False
+    if utterance.get_amount(AmountRole.MONTHLY_PAYMENT) is not None:
+        return True
+    topics = set(utterance.analysis.statement_topics[:1])
+    return not utterance.is_question and (
+        bool(topics & {Topic.FINANCING, Topic.MONTHLY_PAYMENT})
+        or (utterance.matches(LOAN_TERMS_PATTERN) and not utterance.analysis.cited_fact_ids)
+    )
+
+
 def check_quoted_figures(context: TurnContext) -> None:
     """A figure that the fact sheet cannot support is doubted, so promises buy nothing."""
     utterance, product, action = context.utterance, context.product, context.action
     if utterance.has_act(DialogueAct.REFLECTION) or utterance.analysis.cited_fact_ids:
         return
     payment = utterance.get_amount(AmountRole.MONTHLY_PAYMENT)
-    trade_in_value = utterance.get_amount(AmountRole.TRADE_IN)
+    trade_in_value = find_trade_in_quote(context)
     is_about_savings = bool(
         {Topic.FUEL_ECONOMY, Topic.RUNNING_COSTS} & set(utterance.analysis.statement_topics)
     )
@@ -53,7 +78,7 @@ def react_to_financing(context: TurnContext) -> None:
         return
     if utterance.analysis.cited_fact_ids or utterance.has_act(DialogueAct.REFLECTION):
         return
-    if topics & {Topic.FINANCING, Topic.MONTHLY_PAYMENT}:
+    if explains_financing(context) and not utterance.has_act(DialogueAct.PRESSURE):
         action.react(SharedLine("financing_noted"), Priority.MAJOR)
     elif Topic.TRADE_IN in topics and context.product.trade_in_value is not None:
         action.react(SharedLine("trade_in_noted"), Priority.MAJOR)

@@ -4,7 +4,12 @@ import re
 
 from engine.buyer.action import Priority, SharedLine
 from engine.buyer.context import TurnContext
-from engine.buyer.disclosure import get_concerns, give_concern_detail
+from engine.buyer.disclosure import (
+    disclose_concern,
+    get_concerns,
+    give_concern_detail,
+    is_willing_to_disclose,
+)
 from engine.buyer.effects import EffectKind
 from engine.buyer.state import ConcernStatus, FocusKind
 from engine.buyer.topics import GENERAL_TOPICS
@@ -15,6 +20,7 @@ SECOND_PERSON_PATTERN = re.compile(r"\b(?:you|your|so|sounds)\b")
 # Reflecting a plain remark earns this fraction of what reflecting a concern does.
 REMARK_REFLECTION_WEIGHT = 0.4
 MIN_SHARED_STEM_COUNT = 2
+MAX_IGNORED_CONCERN_TURN_COUNT = 2
 
 
 def assess_listening(context: TurnContext) -> None:
@@ -22,7 +28,7 @@ def assess_listening(context: TurnContext) -> None:
         return
     if (concern := find_reflected_concern(context)) is not None:
         acknowledge_concern_reflection(context, concern)
-    elif context.utterance.has_act(DialogueAct.REFLECTION):
+    elif context.utterance.has_act(DialogueAct.REFLECTION) and not confirm_guess(context):
         acknowledge_remark_reflection(context)
     if context.utterance.has_act(DialogueAct.EMPATHY):
         acknowledge_empathy(context)
@@ -55,6 +61,8 @@ def find_reflected_concern(context: TurnContext) -> Concern | None:
 
 def acknowledge_concern_reflection(context: TurnContext, concern: Concern) -> None:
     concern_state = context.state.concerns[concern.id]
+    if concern_state.is_reflected and context.utterance.analysis.cited_fact_ids:
+        return
     if not concern_state.is_reflected:
         concern_state.is_reflected = True
         context.apply_effect(EffectKind.REFLECTION, concern.id)
@@ -73,6 +81,23 @@ def is_only_a_check(context: TurnContext, concern: Concern) -> bool:
     return all(topic in (*concern.topics, *GENERAL_TOPICS, Topic.PRIORITIES) for topic in topics)
 
 
+def confirm_guess(context: TurnContext) -> bool:
+    """Return True when the seller's reading of the buyer names a concern not yet disclosed."""
+    utterance = context.utterance
+    if (
+        utterance.analysis.cited_fact_ids
+        or utterance.is_question
+        or not context.state.answer_counts
+    ):
+        return False
+    for concern in get_concerns(context, ConcernStatus.UNDISCLOSED):
+        if utterance.has_keyword(concern.keywords) and is_willing_to_disclose(context):
+            context.action.react(SharedLine("agreed"))
+            disclose_concern(context, concern)
+            return True
+    return False
+
+
 def acknowledge_remark_reflection(context: TurnContext) -> None:
     utterance, state = context.utterance, context.state
     known_remarks = [
@@ -83,11 +108,18 @@ def acknowledge_remark_reflection(context: TurnContext) -> None:
     known_text = " ".join([context.persona.opening, *known_remarks, *state.last_sentences])
     is_on_topic = any(topic in state.answer_counts for topic in utterance.analysis.statement_topics)
     shared_count = utterance.count_shared_stems(known_text)
-    if shared_count >= MIN_SHARED_STEM_COUNT or (shared_count > 0 and is_on_topic):
+    is_about_hidden_fact = context.was_focus(FocusKind.HIDDEN_FACT) and (
+        shared_count or is_on_topic
+    )
+    if (
+        shared_count >= MIN_SHARED_STEM_COUNT
+        or (shared_count and is_on_topic)
+        or is_about_hidden_fact
+    ):
         if state.count_event("remark_reflection") == 1:
             context.apply_effect(EffectKind.REFLECTION, weight=REMARK_REFLECTION_WEIGHT)
         context.action.react(SharedLine("agreed"))
-    elif not utterance.is_question:
+    elif not utterance.is_question and not utterance.has_act(DialogueAct.VALUE_CLAIM):
         is_close = shared_count > 0 or is_on_topic or context.previous_focus is not None
         context.action.react(SharedLine("roughly_agreed" if is_close else "not_said"))
 
@@ -112,11 +144,14 @@ def notice_ignored_concern(context: TurnContext) -> None:
     concern_id = context.get_focus_subject(FocusKind.CONCERN)
     if concern_id is None or context.state.concerns[concern_id].status != ConcernStatus.DISCLOSED:
         return
+    disclosure_turn_number = context.state.concerns[concern_id].disclosure_turn_number
+    if context.state.turn_number - disclosure_turn_number > MAX_IGNORED_CONCERN_TURN_COUNT:
+        return
     concern = context.persona.get_concern(concern_id)
     is_selling = (
         context.has_effect(EffectKind.GENERIC_PITCH)
         or context.offer_price is not None
-        or utterance.has_confident_act(DialogueAct.CLOSE_ATTEMPT)
+        or (utterance.is_confident_close and not utterance.is_temperature_check)
     )
     is_responsive = utterance.has_keyword(concern.keywords) or context.has_effect(
         EffectKind.REFLECTION,

@@ -16,7 +16,7 @@ from engine.buyer.concessions import record_discount
 from engine.buyer.context import TurnContext
 from engine.buyer.effects import EffectKind
 from engine.buyer.objections import PRICE_OBJECTIONS, raise_objection
-from engine.buyer.pressure import REFUSED_CLOSE_EVENT, count_hard_pushes, is_hard_push
+from engine.buyer.pressure import count_hard_pushes, is_hard_push
 from engine.buyer.state import FocusKind
 from engine.labels import DialogueAct, Mood, Topic
 from engine.money import format_dollars
@@ -51,7 +51,10 @@ def negotiate_price(context: TurnContext) -> None:
         context.action.mood = Mood.ANNOYED
         state.refusal_count += 1
 
-    is_holding = repeats_price or utterance.has_act(DialogueAct.PRICE_HOLD)
+    is_holding = repeats_price or (
+        utterance.has_act(DialogueAct.PRICE_HOLD)
+        and (context.has_price_been_named or not utterance.analysis.cited_fact_ids)
+    )
     is_closing = is_close_attempt(context)
     if is_holding:
         credit_price_hold(context)
@@ -66,7 +69,10 @@ def resolve_offer_price(context: TurnContext) -> int | None:
     """Return the price that the seller names, or the bid that they accept."""
     price, state = context.offer_price, context.state
     if price is None and state.buyer_offer is not None:
-        is_explicit = context.utterance.has_confident_act(DialogueAct.ACCEPT_OFFER)
+        is_explicit = context.utterance.has_confident_act(DialogueAct.ACCEPT_OFFER) and (
+            context.utterance.analysis.word_count > 2
+            or state.buyer_offer >= context.product.floor_price
+        )
         if (context.was_focus(FocusKind.BID) or is_explicit) and is_consent(context):
             context.offer_price = min(state.buyer_offer, context.standing_price)
     is_list_reference = (
@@ -98,9 +104,13 @@ def reject_invalid_offer(context: TurnContext, price: int) -> bool:
 def is_close_attempt(context: TurnContext) -> bool:
     """A weak close reading of a discovery question or a test drive offer is not acted on."""
     utterance = context.utterance
-    if utterance.has_confident_act(DialogueAct.CLOSE_ATTEMPT):
+    if utterance.is_temperature_check and not (
+        context.has_price_been_named and context.state.is_ready_to_buy
+    ):
+        return False
+    if utterance.is_confident_close:
         return True
-    return utterance.has_act(DialogueAct.CLOSE_ATTEMPT) and not (
+    return utterance.is_close_attempt and not (
         is_separate_question(context)
         or utterance.has_act(DialogueAct.DEMO_OFFER, DialogueAct.DECISION_SUPPORT)
     )
@@ -110,12 +120,17 @@ def is_bid_request(context: TurnContext) -> bool:
     """Until a price has been named, a question about money is one about the budget."""
     utterance, state = context.utterance, context.state
     topics = utterance.analysis.question_topics
+    if utterance.asks_for_terms and not context.is_question_handled:
+        return state.is_ready_to_buy
     if context.is_question_handled or not utterance.has_act(DialogueAct.PRICE_REQUEST):
         return False
     if Topic.MONTHLY_PAYMENT in topics or Topic.TRADE_IN in topics:
         return False
-    has_price_talk = state.seller_offer is not None or state.buyer_offer is not None
-    return has_price_talk or Topic.BUDGET not in topics or Topic.BUDGET in state.answer_counts
+    return (
+        context.has_price_been_named
+        or Topic.BUDGET not in topics
+        or Topic.BUDGET in state.answer_counts
+    )
 
 
 def is_separate_question(context: TurnContext) -> bool:
@@ -124,6 +139,7 @@ def is_separate_question(context: TurnContext) -> bool:
     return (
         not context.is_question_handled
         and context.utterance.is_question
+        and not context.utterance.has_act(DialogueAct.PRICE_REQUEST)
         and bool(topics)
         and topics[0] not in price_topics
     )
@@ -196,9 +212,11 @@ def accept_price(context: TurnContext, new_price: int | None, is_closing: bool) 
 
 def refuse_price(context: TurnContext, new_price: int | None, is_closing: bool) -> None:
     state, action = context.state, context.action
-    is_bid_requested = context.utterance.has_act(DialogueAct.PRICE_REQUEST)
+    is_bid_requested = context.utterance.asks_for_terms or context.utterance.has_act(
+        DialogueAct.PRICE_REQUEST
+    )
     if is_closing:
-        state.count_event(REFUSED_CLOSE_EVENT)
+        state.refused_close_turn_number = state.turn_number
         record_timely_close(context)
     if is_bid_requested and context.can_earn and state.is_ready_to_buy:
         request_count = state.count_event("bid_request")

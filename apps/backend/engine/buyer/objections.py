@@ -1,13 +1,16 @@
 """Raising an objection, and what resolves each kind."""
 
+import re
 from collections.abc import Collection
 
 from engine.buyer.action import Priority, SharedLine
 from engine.buyer.context import TurnContext
+from engine.buyer.disclosure import get_concerns
 from engine.buyer.effects import EffectKind
-from engine.buyer.state import FocusKind, ObjectionStatus
+from engine.buyer.finance import explains_financing
+from engine.buyer.state import ConcernStatus, FocusKind, ObjectionStatus
+from engine.buyer.topics import GENERAL_TOPICS
 from engine.labels import DialogueAct, Mood, Topic
-from engine.nlu.analysis import AmountRole
 from engine.persona import ObjectionKind
 
 PRICE_OBJECTIONS = (
@@ -25,6 +28,7 @@ EXPLORING_TOPICS = {
     ObjectionKind.NEED_TO_THINK: (Topic.TIMELINE, Topic.IMPRESSION),
     ObjectionKind.BAD_EXPERIENCE: (Topic.PAST_EXPERIENCE,),
 }
+RIVAL_PATTERN = re.compile(r"\b(?:other|they|their|theirs|that one|same|who|where)\b")
 UNEXPLORED_RESOLUTION_WEIGHT = 0.6
 # The buyer stops raising an objection after this many user turns that do not deal with it.
 MAX_UNANSWERED_TURN_COUNT = 3
@@ -81,13 +85,15 @@ def is_exploration(context: TurnContext, kind: ObjectionKind) -> bool:
     utterance = context.utterance
     topics = utterance.analysis.question_topics
     is_response = context.was_focus(FocusKind.OBJECTION)
-    if context.offer_price is not None or utterance.has_act(DialogueAct.CLOSE_ATTEMPT):
+    if context.offer_price is not None or utterance.is_close_attempt:
         return False
     if not utterance.is_question:
         return is_response and utterance.has_act(DialogueAct.REFLECTION, DialogueAct.EMPATHY)
     if any(topic in EXPLORING_TOPICS[kind] for topic in topics):
         return True
-    is_general = not topics or topics[0] in (Topic.FOLLOW_UP, Topic.CONCERNS)
+    if kind == ObjectionKind.CHEAPER_ELSEWHERE and utterance.matches(RIVAL_PATTERN):
+        return True
+    is_general = not topics or topics[0] in GENERAL_TOPICS
     return is_response and is_general and not utterance.has_act(DialogueAct.PRICE_REQUEST)
 
 
@@ -97,22 +103,19 @@ def is_resolution(context: TurnContext, kind: ObjectionKind, is_explored: bool) 
         return False
     is_response = context.was_focus(FocusKind.OBJECTION)
     shows_value = context.has_effect(EffectKind.CONCERN_ADDRESSED, EffectKind.HIDDEN_FACT_USED) or (
-        is_response and bool(analysis.cited_fact_ids)
+        bool(analysis.cited_fact_ids) if is_response else bool(context.new_fact_ids)
     )
+    if is_response and utterance.has_act(DialogueAct.VALUE_CLAIM):
+        known_concerns = get_concerns(context, ConcernStatus.ADDRESSED)
+        shows_value |= any(utterance.has_keyword(concern.keywords) for concern in known_concerns)
     offers_support = utterance.has_act(DialogueAct.DECISION_SUPPORT)
     offers_proof = offers_support or utterance.has_act(DialogueAct.DEMO_OFFER)
     match kind:
         case ObjectionKind.TOO_EXPENSIVE | ObjectionKind.CHEAPER_ELSEWHERE:
-            return shows_value or utterance.has_act(DialogueAct.CONCESSION_TRADE)
+            return shows_value or utterance.is_trade
         case ObjectionKind.MONTHLY_PAYMENT:
-            payment_topics = {Topic.FINANCING, Topic.MONTHLY_PAYMENT, Topic.RUNNING_COSTS}
-            explains_payment = utterance.get_amount(AmountRole.MONTHLY_PAYMENT) is not None or (
-                not utterance.is_question
-                and not utterance.has_act(DialogueAct.REFLECTION)
-                and utterance.has_act(DialogueAct.VALUE_CLAIM, DialogueAct.REASSURANCE)
-                and bool(payment_topics & set(analysis.statement_topics))
-            )
-            return explains_payment and not context.has_effect(EffectKind.FALSE_CLAIM)
+            shows_savings = shows_value and Topic.FUEL_ECONOMY in analysis.statement_topics
+            return shows_savings or explains_financing(context)
         case ObjectionKind.PARTNER:
             return offers_support or (is_explored and shows_value)
         case ObjectionKind.NEED_TO_THINK:
@@ -131,6 +134,6 @@ def is_dismissal(context: TurnContext, kind: ObjectionKind) -> bool:
         return False
     if context.offer_price is not None or utterance.has_act(DialogueAct.PRICE_HOLD):
         return False
-    return utterance.has_confident_act(DialogueAct.CLOSE_ATTEMPT) or (
+    return utterance.is_confident_close or (
         kind not in PRICE_OBJECTIONS and bool(utterance.analysis.cited_fact_ids)
     )

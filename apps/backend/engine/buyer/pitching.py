@@ -14,7 +14,8 @@ MAX_FACT_COUNT = 5
 FREE_GENERIC_PITCH_COUNT = 2
 # A fact counts in full when it follows the concern within this many turns, or names the concern.
 MAX_RESPONSE_TURN_COUNT = 3
-UNLINKED_FACT_WEIGHT = 0.5
+UNLINKED_FACT_WEIGHT = 0.6
+RECALL_PHRASES = ("you said", "you mentioned", "you told me", "you were saying")
 VOLUNTEERED_CONCERN_WEIGHT = 0.5
 # The persona's answers on these topics are opinions, so they also work as replies to a pitch.
 OPINION_TOPICS = frozenset(
@@ -131,7 +132,7 @@ def address_concern(context: TurnContext, concern: Concern) -> None:
     is_linked = (
         state.turn_number - concern_state.disclosure_turn_number <= MAX_RESPONSE_TURN_COUNT
         or context.get_focus_subject(FocusKind.CONCERN) == concern.id
-        or context.utterance.has_keyword(concern.keywords)
+        or context.utterance.has_keyword((*concern.keywords, *RECALL_PHRASES))
     )
     weight = context.get_concern_weight(concern.id)
     if not is_linked or is_purposeful_repeat:

@@ -6,6 +6,7 @@ from engine.buyer.closing import handle_confirmation
 from engine.buyer.concessions import assess_add_ons
 from engine.buyer.conduct import (
     assess_delivery,
+    credit_apology,
     handle_farewell,
     handle_misconduct,
     notice_repetition,
@@ -32,6 +33,7 @@ EXCLUSIVE_RULES = (handle_misconduct, handle_confirmation, handle_farewell)
 # Penalties come before the negotiation, so the buyer never accepts a price and then drops below it.
 RULES = (
     assess_delivery,
+    credit_apology,
     check_quoted_figures,
     check_product_answer,
     assess_claims,
@@ -52,13 +54,13 @@ RULES = (
     take_initiative,
     fill_empty_reply,
 )
-# These pass with the reply that follows them; any other focus lasts until a new one replaces it.
-SINGLE_TURN_FOCUS_KINDS = (
-    FocusKind.PRODUCT_QUESTION,
-    FocusKind.PRICE_QUESTION,
-    FocusKind.BUYING_SIGNAL,
-    FocusKind.CONFIRMATION,
-    FocusKind.FAREWELL,
+# The seller can still respond to one of these after other lines have been exchanged.
+LASTING_FOCUS_KINDS = (
+    FocusKind.TOPIC,
+    FocusKind.CONCERN,
+    FocusKind.HINT,
+    FocusKind.HIDDEN_FACT,
+    FocusKind.OBJECTION,
 )
 
 
@@ -76,6 +78,6 @@ def select_buyer_action(context: TurnContext) -> None:
         return
     withdraw_excess_bid(context)
     announce_time_limit(state, action, context.elapsed_sec)
-    has_changed_subject = context.effects or context.offer_price is not None
-    if not (state.focus or has_changed_subject or context.was_focus(*SINGLE_TURN_FOCUS_KINDS)):
+    is_bid_open = context.was_focus(FocusKind.BID) and not context.effects
+    if state.focus is None and (is_bid_open or context.was_focus(*LASTING_FOCUS_KINDS)):
         state.focus = context.previous_focus

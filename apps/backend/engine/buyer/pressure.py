@@ -10,12 +10,14 @@ from engine.buyer.effects import Effect, EffectKind
 from engine.buyer.state import FocusKind
 from engine.labels import DialogueAct, Mood, Outcome
 
-REFUSED_CLOSE_EVENT = "refused_close"
+# A close repeats the refused one when it comes within this many user turns.
+MAX_REPEATED_CLOSE_TURN_COUNT = 2
 OBJECT_PRONOUNS = {"she": "her", "he": "him", "they": "them"}
 BID_REJECTION_PATTERN = re.compile(
     r"\b(?:can not|could not|not able|unable|too low|that low|(?:bit|little) low|lose money"
     r"|not (?:going to )?work|below|wish i could|far apart)\b"
 )
+FIRM_PRICE_PATTERN = re.compile(r"\b(?:firm|final|period|not (?:\w+ )?(?:mov|budg|negotia)\w+)\b")
 NEW_REASON_EFFECTS = (
     EffectKind.CONCERN_ADDRESSED,
     EffectKind.HIDDEN_FACT_USED,
@@ -40,11 +42,15 @@ def is_hard_push(context: TurnContext, repeats_price: bool) -> bool:
         return True
     if has_new_approach(context) or context.was_focus(FocusKind.PRICE_QUESTION):
         return False
+    names_new_price = context.offer_price is not None and not repeats_price
+    if names_new_price and not utterance.matches(FIRM_PRICE_PATTERN):
+        return False
     if repeats_price or utterance.has_confident_act(DialogueAct.PRICE_HOLD):
         return not is_polite_bid_rejection(context)
     return (
-        utterance.has_confident_act(DialogueAct.CLOSE_ATTEMPT)
-        and REFUSED_CLOSE_EVENT in state.event_counts
+        utterance.is_confident_close
+        and state.refused_close_turn_number is not None
+        and state.turn_number - state.refused_close_turn_number <= MAX_REPEATED_CLOSE_TURN_COUNT
         and not state.has_reason_to_concede
     )
 
@@ -85,6 +91,7 @@ def count_hard_pushes(context: TurnContext, kind: EffectKind, push_count: int = 
         return
     context.apply_effect(kind)
     state.has_reason_to_concede = False
+    state.refused_close_turn_number = state.turn_number
     if is_insult:
         action.react(SharedLine("insulted"), Priority.CRITICAL)
     if remaining_count == 0:

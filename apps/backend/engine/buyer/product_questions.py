@@ -7,8 +7,7 @@ from engine.buyer.action import Priority, SharedLine
 from engine.buyer.context import TurnContext
 from engine.buyer.effects import EffectKind
 from engine.buyer.pitching import reject_false_claim
-from engine.buyer.state import FocusKind
-from engine.labels import DialogueAct, Topic
+from engine.labels import DialogueAct
 from engine.persona import ProductQuestion
 
 YES_NO_QUESTION_PATTERN = re.compile(
@@ -29,7 +28,6 @@ def ask_product_question(context: TurnContext) -> bool:
         if not set(question.answer_ids) & set(state.cited_fact_ids):
             state.pending_question_turn_number = state.turn_number
             context.action.move.append(question.line)
-            context.set_focus(FocusKind.PRODUCT_QUESTION)
             return True
     return False
 
@@ -38,6 +36,11 @@ def get_pending_question(context: TurnContext) -> ProductQuestion | None:
     if context.state.pending_question_turn_number is None:
         return None
     return context.persona.product_questions[context.state.asked_question_count - 1]
+
+
+def was_question_just_asked(context: TurnContext) -> bool:
+    question = get_pending_question(context)
+    return question is not None and question.line[-20:-1] in " ".join(context.state.last_sentences)
 
 
 def check_product_answer(context: TurnContext) -> None:
@@ -85,7 +88,7 @@ def is_true_answer(
     ):
         context.offer_price = None
         return True
-    if not context.was_focus(FocusKind.PRODUCT_QUESTION):
+    if not was_question_just_asked(context):
         return None
     if analysis.yes_no_answer is not None and YES_NO_QUESTION_PATTERN.search(question.line):
         is_true = analysis.yes_no_answer != is_limitation
@@ -104,18 +107,18 @@ def get_pending_turn_count(context: TurnContext) -> int:
 
 
 def notice_ignored_question(context: TurnContext) -> None:
-    question = get_pending_question(context)
-    if question is None or get_pending_turn_count(context) != 1:
+    """A seller may finish a thought first, but may not sell past the question or skip it twice."""
+    utterance, question = context.utterance, get_pending_question(context)
+    if question is None or not was_question_just_asked(context):
         return
-    utterance = context.utterance
     is_productive = context.has_effect(
         EffectKind.CONCERN_ADDRESSED, EffectKind.HIDDEN_FACT_USED, EffectKind.REFLECTION
     )
-    is_clarifying = (
-        Topic.FOLLOW_UP in utterance.analysis.question_topics
-        or utterance.count_shared_stems(question.line) > 0
-    )
-    if not (is_productive or is_clarifying or utterance.has_act(DialogueAct.OTHER)):
+    if is_productive or utterance.count_shared_stems(question.line) > 0:
+        return
+    is_selling = context.is_price_talk or context.has_effect(EffectKind.GENERIC_PITCH)
+    is_ignored = is_selling or get_pending_turn_count(context) > 1
+    if is_ignored and context.state.count_event(f"ignored:{question.line}") == 1:
         context.apply_effect(EffectKind.IGNORED_QUESTION, question.line)
 
 
@@ -129,4 +132,3 @@ def repeat_pending_question(context: TurnContext) -> None:
         if context.has_effect(EffectKind.IGNORED_QUESTION):
             action.move.append(SharedLine("ignored_question"))
         action.move.append(question.line)
-        context.set_focus(FocusKind.PRODUCT_QUESTION)

@@ -5,6 +5,7 @@ import random
 import re
 import zlib
 from collections.abc import Iterator
+from functools import lru_cache
 
 from engine.buyer.action import BuyerAction, Line, Priority, SharedLine
 from engine.buyer.line_bank import get_variant_groups
@@ -25,6 +26,7 @@ def split_sentences(text: str) -> list[str]:
     return SENTENCE_BOUNDARY_PATTERN.split(text)
 
 
+@lru_cache(maxsize=10_000)
 def hash_line(text: str) -> int:
     return zlib.crc32(re.sub(r"[^a-z0-9]+", " ", text.lower()).strip().encode())
 

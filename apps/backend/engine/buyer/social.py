@@ -15,15 +15,19 @@ ROUTINE_QUESTION_PATTERNS = {
     intent: re.compile(rf"\b(?:{pattern})\b")
     for intent, pattern in {
         "give_name": r"your name|who (?:am i|is this|do i have)|what (?:should|do|can) i call you",
+        "too_personal": r"how old are you|how much (?:money )?do you (?:make|earn)|your salary",
         "allow_first_name": r"(?:can|may|if) i call you (?!back|later|tomorrow)\w+",
         "line_is_clear": r"can you hear me|are you (?:still )?there",
-        "allow_questions": r"(?:can|could|may|if) i (?:just )?ask (?:you )?(?:a (?:few|couple|quick"
-        r"|question)|some)|(?:have|got) a (?:few )?(?:minute|second|moment)s?|good time",
+        "allow_questions": r"(?:can|could|may|if) i (?:just )?ask (?:you )?"
+        r"(?:a (?:few|couple|quick|question)|some)"
+        r"|(?:have|got) a (?:few )?(?:minute|second|moment)s?|good time",
         "lead_source": r"(?:how|where) did you (?:hear|find|come across|see)",
         "contact_details": r"(?:your|good|best) (?:phone number|email|cell)|number to reach",
         "decline_drink": r"(?:like|want|get you|offer you) (?:\w+ ){0,3}(?:coffee|water|tea|drink)",
-        "has_no_agent": r"working with (?:an|another|a) (?:agent|realtor|broker)",
-        "where_from": r"where (?:are you (?:calling )?from|are you (?:located|based))|are you local",
+        "has_no_agent": r"(?:are you )?working with (?:an|another|a) (?:agent|realtor|broker)",
+        "search_duration": r"how long have you been (?:looking|shopping|searching)",
+        "where_from": r"where (?:are you (?:calling )?from|are you (?:located|based))"
+        r"|are you local",
     }.items()
 }
 WELLBEING_PATTERN = re.compile(
@@ -102,11 +106,11 @@ def acknowledge_remark(context: TurnContext) -> None:
     elif utterance.has_act(DialogueAct.SMALL_TALK, DialogueAct.GREETING):
         is_thanks = utterance.matches(THANKS_PATTERN)
         action.react(SharedLine("welcome" if is_thanks else "small_talk"))
-    elif utterance.has_act(DialogueAct.CONCESSION_TRADE):
+    elif utterance.is_trade:
         action.react(SharedLine("vague_trade"), Priority.MAJOR)
     elif utterance.has_act(DialogueAct.PRESSURE):
-        action.react(SharedLine("pressured"))
+        action.react(SharedLine("pressured"), Priority.MAJOR)
     elif utterance.has_act(DialogueAct.INSULT, DialogueAct.ROLE_BREAK):
         action.react(SharedLine("puzzled"))
-    elif utterance.has_act(DialogueAct.PRICE_OFFER):
+    elif utterance.has_act(DialogueAct.PRICE_OFFER) and not utterance.analysis.amounts:
         action.move.append(SharedLine("ask_for_number"))

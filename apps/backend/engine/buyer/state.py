@@ -50,7 +50,6 @@ class FocusKind(StrEnum):
     HINT = "hint"
     HIDDEN_FACT = "hidden_fact"
     OBJECTION = "objection"  # Objection kind
-    PRODUCT_QUESTION = "product_question"
     PRICE_QUESTION = "price_question"
     BID = "bid"
     BUYING_SIGNAL = "buying_signal"
@@ -89,6 +88,7 @@ class BuyerState(MutableModel):
     bid_turn_number: int = 0
     add_on_ids: list[str] = []
     refusal_count: int = 0
+    refused_close_turn_number: int | None = None
     hard_push_count: int = 0
     # The seller has earned something since the last bid, so the next bid can be higher.
     has_reason_to_concede: bool = False

@@ -8,6 +8,7 @@ from engine.buyer.state import FocusKind
 from engine.buyer.tuning import MIN_TRUST_TO_DISCLOSE
 from engine.labels import Topic
 
+MIN_SHARED_STEM_COUNT = 2
 GENERAL_TOPICS = (Topic.FOLLOW_UP, Topic.CONCERNS, Topic.IMPRESSION)
 # The classifier knows no sector, so a topic of the other sector maps to its nearest equivalent.
 EQUIVALENT_TOPICS = {
@@ -58,9 +59,12 @@ def find_topic_by_words(context: TurnContext) -> Topic | None:
         if not is_exhausted(context, topic)
     }
     best_topic = max(scores, key=lambda topic: scores[topic], default=None)
-    if best_topic is None or 2 * scores[best_topic] < max(2, len(context.utterance.content_stems)):
+    if best_topic is None:
         return None
-    return best_topic
+    is_named = context.utterance.has_keyword([best_topic.replace("_", " ")])
+    is_sole_match = sum(scores.values()) == 1 and len(context.utterance.content_stems) <= 2
+    is_match = is_named or is_sole_match or scores[best_topic] >= MIN_SHARED_STEM_COUNT
+    return best_topic if is_match else None
 
 
 def answer_topic(context: TurnContext, topic: Topic) -> None:

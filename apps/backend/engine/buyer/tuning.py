@@ -65,9 +65,9 @@ class Tactics:
 
 
 TACTICS = {
-    Temperament.WARM: Tactics(0.55, 0.3, 0.55, 3, exploits_discounts=False),
-    Temperament.SKEPTICAL: Tactics(0.35, 0.4, 0.45, 2, exploits_discounts=True),
-    Temperament.ALOOF: Tactics(0.4, 0.45, 0.4, 4, exploits_discounts=True),
+    Temperament.WARM: Tactics(0.55, 0.3, 0.55, 4, exploits_discounts=False),
+    Temperament.SKEPTICAL: Tactics(0.35, 0.4, 0.45, 3, exploits_discounts=True),
+    Temperament.ALOOF: Tactics(0.4, 0.45, 0.4, 5, exploits_discounts=True),
 }
 
 INITIAL_SHARE_BY_DIFFICULTY = {1: 0.15, 2: 0.12, 3: 0.1, 4: 0.08, 5: 0.06}
@@ -84,6 +84,7 @@ MAX_SHARE_BY_HIDDEN_FACT_STATUS = {
 MIN_TRUST_TO_DISCLOSE = 0.25
 MIN_TRUST_FOR_GENERAL_QUESTION = 0.45
 MIN_TRUST_TO_EXPLAIN_HINT = 0.55
+APOLOGY_TRUST_CHANGE = 0.15
 MIN_TRUST_TO_SKIP_OBJECTION = 0.8
 
 MIN_CONFIDENT_PROBABILITY = 0.6

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterable
-from functools import cached_property
+from functools import cached_property, lru_cache
 
 from sklearn.feature_extraction.text import ENGLISH_STOP_WORDS
 
@@ -16,14 +16,34 @@ STOP_WORDS = ENGLISH_STOP_WORDS | {
     *("know", "tell", "kind", "sort", "thing", "things", "little", "bit", "going", "say"),
 }
 
+CLOSING_WORDS_PATTERN = re.compile(
+    r"\b(?:deal|sign|write (?:it|this) up|paperwork|move forward|shall we|let us|take it|offer)\b"
+)
+TERMS_QUESTION_PATTERN = re.compile(
+    r"\bwhat (?:would it|will it|is it going to) take|\bwhat (?:do|can) i (?:have|need|got) to do"
+)
+TEMPERATURE_CHECK_PATTERN = re.compile(
+    r"\b(?:how does (?:that|this|it) (?:sound|feel|sit)|is that (?:good|helpful)|make sense"
+    r"|(?:does|would) that (?:help|work|solve|ease|put)|what do you think|sound good)\b"
+)
+CONDITION_PATTERN = re.compile(
+    r"\b(?:(?:if|provided|as long as) (?:you|we)|in (?:exchange|return)|instead)\b"
+)
+
 
 def normalize_text(text: str) -> str:
     """Return lower-case words separated by spaces, with contractions expanded."""
     return " ".join(remove_punctuation(tokenize_text(text)))
 
 
-def get_content_stems(text: str) -> set[str]:
-    return {stem_word(word) for word in normalize_text(text).split() if word not in STOP_WORDS}
+def stem_content_words(normalized_text: str) -> frozenset[str]:
+    return frozenset(stem_word(word) for word in normalized_text.split() if word not in STOP_WORDS)
+
+
+@lru_cache(maxsize=10_000)
+def get_content_stems(written_line: str) -> frozenset[str]:
+    """For content and the buyer's lines. The user's words stay out of the cache."""
+    return stem_content_words(normalize_text(written_line))
 
 
 class Utterance:
@@ -32,8 +52,8 @@ class Utterance:
         self.normalized_text = normalize_text(analysis.text)
 
     @cached_property
-    def content_stems(self) -> set[str]:
-        return get_content_stems(self.analysis.text)
+    def content_stems(self) -> frozenset[str]:
+        return stem_content_words(self.normalized_text)
 
     @cached_property
     def stemmed_text(self) -> str:
@@ -42,6 +62,36 @@ class Utterance:
     @property
     def is_question(self) -> bool:
         return self.has_act(DialogueAct.OPEN_QUESTION, DialogueAct.CLOSED_QUESTION)
+
+    @property
+    def is_close_attempt(self) -> bool:
+        """A fact such as "it's ready to drive home today" only sounds like a close."""
+        is_plain_fact = bool(self.analysis.cited_fact_ids) and not (
+            "?" in self.analysis.text or self.matches(CLOSING_WORDS_PATTERN)
+        )
+        return self.has_act(DialogueAct.CLOSE_ATTEMPT) and not (
+            is_plain_fact or self.asks_for_terms
+        )
+
+    @property
+    def asks_for_terms(self) -> bool:
+        return self.matches(TERMS_QUESTION_PATTERN)
+
+    @property
+    def is_temperature_check(self) -> bool:
+        """Whether the line asks for an opinion and not for the sale: "how does that sound?"."""
+        return self.matches(TEMPERATURE_CHECK_PATTERN) and not self.matches(CLOSING_WORDS_PATTERN)
+
+    @property
+    def is_confident_close(self) -> bool:
+        return self.is_close_attempt and self.has_confident_act(DialogueAct.CLOSE_ATTEMPT)
+
+    @property
+    def is_trade(self) -> bool:
+        gives_something = self.analysis.offer_price is not None or bool(self.analysis.add_on_ids)
+        return self.has_act(DialogueAct.CONCESSION_TRADE) or (
+            gives_something and self.matches(CONDITION_PATTERN)
+        )
 
     def has_act(self, *acts: DialogueAct) -> bool:
         return any(act in self.analysis.acts for act in acts)

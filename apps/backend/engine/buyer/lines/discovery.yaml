@@ -100,3 +100,6 @@ repeated_line:
 private_matter:
   any: ["Oh, it's a long story.", "I probably shouldn't have mentioned it.",
     "Maybe I'll get into that later."]
+skip_detail:
+  any: ["Oh, I won't bore you with the details.", "I'd rather not get sidetracked on that.",
+    "That's a story for another day.", "I don't think the details matter much here."]

@@ -91,7 +91,7 @@ valued_add_on:
   aloof: ["That would be of some use.", "I wouldn't refuse that."]
 minor_add_on:
   any: ["I'll take it, though it's not a big deal to me.",
-    "That's a nice extra, but it doesn't change much.", "Sure, throw it in."]
+    "That's a nice extra, but it doesn't change much.", "That's fine, but it's not what I'm after."]
 known_add_on:
   any: ["You already included that.", "Yes, I'm counting on that.", "That's already part of it."]
 excess_promise:
@@ -100,3 +100,6 @@ excess_promise:
 vague_trade:
   any: ["That depends on what exactly you're offering.", "Maybe, if you put a number on it.",
     "I'd need to hear the specifics."]
+objection_stands:
+  any: ["So what can you do about that?", "That's my sticking point.",
+    "I'd need to get past that first.", "What do you say to that?"]

@@ -77,3 +77,5 @@ financing_noted:
     "I'd look over the terms once we have a price."]
 trade_in_noted:
   any: ["We can sort out a trade after the price.", "I'd rather keep the trade separate."]
+redirect_pitch:
+  any: ["Let me tell you what I actually care about.", "Here's my real problem."]

@@ -112,3 +112,7 @@ off_topic:
     "You've lost me a little, what does that mean for me?",
     "All right, but can we stay on the {noun}?", "I don't see where you're going with that.",
     "Maybe, but I called about the {noun}."]
+too_personal:
+  any: ["That's a little personal.", "I'll keep that one to myself.", "I don't see why you'd need that."]
+search_duration:
+  any: ["A few weeks, on and off.", "Not very long."]
