@@ -20,6 +20,11 @@ function loadStates(): GalleryState[] {
   )
 }
 
+async function scrollToText(page: Page, text: string): Promise<void> {
+  const element = page.getByText(text).first()
+  await element.evaluate((node) => node.scrollIntoView({ block: 'center' }))
+}
+
 async function findAccessibilityViolations(page: Page): Promise<string[]> {
   // The app has no frames, so the default mode's second page would only cost time.
   const scanner = new AxeBuilder({ page }).setLegacyMode().withTags(WCAG_TAGS)
@@ -38,6 +43,7 @@ for (const state of loadStates()) {
 
     for (const variant of VARIANTS) {
       await applyVariant(page, cdp, variant)
+      if (state.scrollToText) await scrollToText(page, state.scrollToText)
       await page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, variant.name, `${state.name}.png`),
       })

@@ -17,6 +17,8 @@ export interface GalleryState {
   interact?: (page: Page, server: FakeServer) => Promise<unknown>
   /** Visible text or an accessible label which shows that the state has been reached. */
   expectedText: string | RegExp
+  /** Text to scroll into view in each variant, for content below the first screenful. */
+  scrollToText?: string
 }
 
 export async function waitForText(page: Page, text: string | RegExp): Promise<void> {

@@ -71,7 +71,7 @@ export const states: GalleryState[] = [
     name: 'home-personal-bests',
     url: '/',
     routes: { 'GET /calls/changes': respondWithCalls(buildCallHistory(12)) },
-    interact: (page) => page.getByText('Personal best').evaluate((label) => label.scrollIntoView()),
+    scrollToText: 'Personal best',
     expectedText: 'Personal best',
   },
   {

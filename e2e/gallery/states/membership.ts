@@ -43,7 +43,7 @@ export const states: GalleryState[] = [
     interact: buyWithOutcome('Cancel'),
     expectedText: 'Purchase cancelled.',
   },
-  { name: 'membership-unavailable', url: `${url}?store=none`, expectedText: 'Keep practising' },
+  { name: 'membership-unavailable', url: `${url}?store=none`, expectedText: 'Go back' },
   {
     name: 'membership-loading',
     url,

@@ -17,7 +17,7 @@ function ExtraCallCard({ path }: { path: DailyPath }) {
         <Portrait portrait={persona.portrait} size={AVATAR_SIZE} mood="pleased" />
         <YStack flex={1}>
           <Text variant="bodyStrong">{persona.publicName} is free now</Text>
-          <Text variant="secondary">Members call as often as they like.</Text>
+          <Text variant="secondary">Included in your membership</Text>
         </YStack>
       </XStack>
       <Button

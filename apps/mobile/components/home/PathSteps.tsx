@@ -74,7 +74,7 @@ function CallStep({ path }: { path: DailyPath }) {
 /** Takes half the height of the full list, which leaves room for what comes next. */
 function CompletedSteps({ drills }: { drills: PathDrill[] }) {
   const marker = <IconBadge icon={Check} tone="positive" size={MARKER_SIZE} />
-  const skills = [...new Set(drills.map((drill) => formatSkill(drill.skill)))].join(' · ')
+  const skills = [...new Set(drills.map((drill) => formatSkill(drill.skill)))].join(', ')
   return (
     <>
       <Step title="Three drills" detail={skills} status="done" marker={marker} />

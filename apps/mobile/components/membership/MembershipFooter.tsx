@@ -1,10 +1,11 @@
 import ExternalLink from 'lucide-react-native/icons/external-link'
 
 import { StoreActionNotice } from '@/components/membership/StoreActionNotice'
-import { Button, YStack } from '@/components/ui'
+import { Button, Text, YStack } from '@/components/ui'
 import type { useStoreAction } from '@/hooks/useEntitlement'
 import { useIsOnline } from '@/hooks/useIsOnline'
-import type { PlanId } from '@/lib/billing/billing'
+import type { Plan } from '@/lib/billing/billing'
+import { describeRenewal } from '@/lib/billing/plans'
 import { openSubscriptionSettings } from '@/lib/billing/subscriptionSettings'
 import { useServices } from '@/lib/services/ServicesContext'
 
@@ -12,10 +13,10 @@ interface MembershipFooterProps {
   action: ReturnType<typeof useStoreAction>
   isMember: boolean
   /** Undefined while the store's plans are unknown. */
-  planId: PlanId | undefined
+  plan: Plan | undefined
 }
 
-export function MembershipFooter({ action, isMember, planId }: MembershipFooterProps) {
+export function MembershipFooter({ action, isMember, plan }: MembershipFooterProps) {
   const { crashReporter } = useServices()
   const isOnline = useIsOnline()
   const pendingType = action.isPending ? action.variables.type : null
@@ -32,13 +33,18 @@ export function MembershipFooter({ action, isMember, planId }: MembershipFooterP
             onPress={() => void openSubscriptionSettings().catch(crashReporter.reportError)}
           />
         ) : null}
-        {!isMember && planId ? (
-          <Button
-            label={`Buy ${planId}`}
-            isLoading={pendingType === 'buy'}
-            disabled={!isOnline || pendingType === 'restore'}
-            onPress={() => action.mutate({ type: 'buy', planId })}
-          />
+        {!isMember && plan ? (
+          <YStack gap="$sm">
+            <Text variant="secondary" align="center">
+              {describeRenewal(plan)}
+            </Text>
+            <Button
+              label={`Buy ${plan.id}`}
+              isLoading={pendingType === 'buy'}
+              disabled={!isOnline || pendingType === 'restore'}
+              onPress={() => action.mutate({ type: 'buy', planId: plan.id })}
+            />
+          </YStack>
         ) : null}
         <Button
           label="Restore"

@@ -27,6 +27,11 @@ it('shows the prices of the store and the yearly saving', async () => {
   expect(screen.getByText('Save 69%')).toBeOnTheScreen()
 })
 
+it('states the renewal price beside Buy', async () => {
+  await renderMembership()
+  expect(await screen.findByText('Renews at $79.99 a year until you cancel.')).toBeOnTheScreen()
+})
+
 it.each([
   ['active', 'Active', 'Paid through January 11, 2028.'],
   ['grace', 'Payment due', /^Your payment was due on January 10, 2027\./],
@@ -88,7 +93,7 @@ it('says so when there is nothing to restore', async () => {
 
 it('offers nothing to buy without a store', async () => {
   await renderApp('/membership', { services: { billing: createBilling(null) } })
-  expect(await screen.findByText('Membership isn’t available yet.')).toBeOnTheScreen()
+  expect(await screen.findByText('Membership isn’t available right now.')).toBeOnTheScreen()
   expect(screen.queryByRole('button', { name: /Buy|Restore/ })).toBeNull()
 })
 

@@ -4,6 +4,7 @@ import { useState } from 'react'
 import { OfflineNotice } from '@/components/app/OfflineNotice'
 import { QueryFallback } from '@/components/app/QueryFallback'
 import { BenefitList } from '@/components/membership/BenefitList'
+import { MemberContent } from '@/components/membership/MemberContent'
 import { MembershipFooter } from '@/components/membership/MembershipFooter'
 import { PlanPicker } from '@/components/membership/PlanPicker'
 import { StatusCard } from '@/components/membership/StatusCard'
@@ -11,12 +12,10 @@ import {
   Headline,
   navigateBack,
   Pill,
-  RewardBurst,
   Screen,
   ScreenHeader,
   Skeleton,
   StateMessage,
-  Text,
   YStack,
 } from '@/components/ui'
 import { useEntitlement, usePlans, useStoreAction } from '@/hooks/useEntitlement'
@@ -33,21 +32,6 @@ const STATUS_TONES: Record<Entitlement['status'], Tone> = {
   expired: 'neutral',
 }
 
-function MemberContent({ entitlement, isNew }: { entitlement: Entitlement; isNew: boolean }) {
-  return (
-    <>
-      <YStack paddingVertical="$sm">
-        <Headline variant="display" accent="always open.">
-          {'Your line is\n'}
-        </Headline>
-        {isNew ? <RewardBurst /> : null}
-      </YStack>
-      <StatusCard entitlement={entitlement} />
-      <BenefitList />
-    </>
-  )
-}
-
 export function MembershipScreen() {
   const { isStoreConnected } = useServices().billing
   const entitlementQuery = useEntitlement()
@@ -58,7 +42,7 @@ export function MembershipScreen() {
   const entitlement = entitlementQuery.data
   const plans = plansQuery.data
   const isMember = entitlement !== undefined && hasMembership(entitlement)
-  const planId = (plans?.find(({ id }) => id === preferredPlanId) ?? plans?.[0])?.id
+  const plan = plans?.find(({ id }) => id === preferredPlanId) ?? plans?.[0]
   const isUnavailable = !isStoreConnected || plans?.length === 0
 
   function renderContent() {
@@ -68,13 +52,13 @@ export function MembershipScreen() {
         <StateMessage
           icon={Store}
           tone="buyer"
-          title="Membership isn’t available yet."
+          title="Membership isn’t available right now."
           message="Your daily path is free: three drills and a live call, in every sector you unlock."
-          action={{ label: 'Keep practising', variant: 'secondary', onPress: navigateBack }}
+          action={{ label: 'Go back', variant: 'secondary', onPress: navigateBack }}
         />
       )
     }
-    if (!entitlement || !plans || !planId) {
+    if (!entitlement || !plans || !plan) {
       return (
         <QueryFallback queries={[entitlementQuery, plansQuery]} subject="the plans">
           <Skeleton height={88} width="75%" />
@@ -88,16 +72,13 @@ export function MembershipScreen() {
       <>
         <OfflineNotice message="Buy or restore once you’re back online." />
         <StatusCard entitlement={entitlement} />
-        <YStack paddingVertical="$sm">
+        <YStack flexGrow={1} justifyContent="center" paddingVertical="$sm">
           <Headline variant="display" accent="a warm-up.">
             {'One call a day\nis'}
           </Headline>
         </YStack>
         <BenefitList />
-        <PlanPicker plans={plans} selectedPlanId={planId} onSelect={setPreferredPlanId} />
-        <Text variant="secondary" align="center">
-          Renews until you cancel in your store account.
-        </Text>
+        <PlanPicker plans={plans} selectedPlanId={plan.id} onSelect={setPreferredPlanId} />
       </>
     )
   }
@@ -106,12 +87,12 @@ export function MembershipScreen() {
     <Pill label={STATUS_LABELS[entitlement.status]} tone={STATUS_TONES[entitlement.status]} />
   )
   const footer = entitlement && isStoreConnected && (
-    <MembershipFooter action={action} isMember={isMember} planId={planId} />
+    <MembershipFooter action={action} isMember={isMember} plan={plan} />
   )
   return (
     <Screen
-      glow={isMember ? 'positive' : 'buyer'}
-      glowCenterY={60}
+      glow="buyer"
+      glowCenterY={isMember ? 170 : 60}
       header={<ScreenHeader title="Membership" trailing={statusPill} />}
       footer={footer}
       onRefresh={entitlementQuery.refetch}

@@ -27,7 +27,11 @@ function SectorAction({ sector, balance, isSelecting, onUnlock, onSelect }: Sect
   if (sector.isCurrent) return null
   if (sector.isUnlocked) {
     const label = `Switch to ${sector.name}`
-    return <Button label={label} disabled={!isOnline} isLoading={isSelecting} onPress={onSelect} />
+    return (
+      <YStack paddingTop="$xs">
+        <Button label={label} disabled={!isOnline} isLoading={isSelecting} onPress={onSelect} />
+      </YStack>
+    )
   }
 
   const shortfall = Math.max(0, sector.unlockCost - balance)

@@ -11,7 +11,7 @@ export function UnlockReward({ sector }: { sector: Sector }) {
       <YStack paddingBottom="$gap">
         <RewardBurst radius={170} />
         <Enter>
-          <IconBadge icon={icon} tone={tone} size={120} isSolid />
+          <IconBadge icon={icon} tone={tone} size={128} />
         </Enter>
       </YStack>
       <Headline variant="display" align="center" accent="is yours.">

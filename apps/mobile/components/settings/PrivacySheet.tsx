@@ -24,7 +24,7 @@ const PRIVACY_POINTS = [
   },
   {
     icon: Bug,
-    title: 'Crash reports are impersonal',
+    title: 'Nothing personal in crash reports',
     detail: 'They say what broke, never what you said.',
   },
 ]

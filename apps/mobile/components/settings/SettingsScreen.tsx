@@ -38,7 +38,8 @@ function AccountCard() {
         <FeatureRow
           icon={UserRound}
           title={user.email || 'Your account'}
-          detail={`Selling since ${formatDate(user.createdAt)}`}
+          isTitleSingleLine
+          detail={`Joined ${formatDate(user.createdAt)}`}
         />
         <WeeklySummaryRow user={user} />
       </RowCard>

@@ -1,43 +1,43 @@
-import { Enter, Portrait, SpeechBubble, XStack, YStack } from '@/components/ui'
-import { SAMPLE_BUYERS } from '@/components/welcome/sampleBuyers'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 
-const SIDE_PORTRAIT_RATIO = 0.66
-const PORTRAIT_OVERLAP = 14
+import { BuyerTrio } from '@/components/app/BuyerTrio'
+import { Enter, SpeechBubble, YStack } from '@/components/ui'
+import { spacing } from '@/lib/theme'
 
-interface WelcomeIllustrationProps {
-  portraitSize: number
-  hasDialogue: boolean
-}
+const MIN_PORTRAIT_SIZE = 56
+const MAX_PORTRAIT_SIZE = 132
+const MIN_HEIGHT_FOR_DIALOGUE = 280
 
-export function WelcomeIllustration({ portraitSize, hasDialogue }: WelcomeIllustrationProps) {
-  const sideSize = Math.round(portraitSize * SIDE_PORTRAIT_RATIO)
+/** Fills the height that the text leaves, which depends on the phone, font scale and notices. */
+export function WelcomeIllustration() {
+  const [height, setHeight] = useState(0)
+  const portraitSize = Math.min(MAX_PORTRAIT_SIZE, Math.floor(height - spacing.gutter))
+
   return (
-    <YStack flexGrow={1} justifyContent="center" gap="$gutter">
-      <Enter>
-        <XStack justifyContent="center">
-          <Portrait portrait={SAMPLE_BUYERS.left} size={sideSize} mood="skeptical" />
-          <YStack
-            zIndex={1}
-            marginHorizontal={-PORTRAIT_OVERLAP}
-            padding="$xs"
-            borderRadius="$round"
-            backgroundColor="$cardFill"
-          >
-            <Portrait portrait={SAMPLE_BUYERS.center} size={portraitSize} mood="concerned" />
+    <View style={styles.container} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+      <View style={[StyleSheet.absoluteFill, styles.content]}>
+        {portraitSize >= MIN_PORTRAIT_SIZE ? (
+          <Enter>
+            <BuyerTrio size={portraitSize} moods={['skeptical', 'concerned', 'annoyed']} />
+          </Enter>
+        ) : null}
+        {height >= MIN_HEIGHT_FOR_DIALOGUE ? (
+          <YStack gap={10}>
+            <Enter index={4}>
+              <SpeechBubble speaker="buyer" text="Twenty-six thousand? Too much." />
+            </Enter>
+            <Enter index={12}>
+              <SpeechBubble speaker="user" text="What were you comparing it with?" />
+            </Enter>
           </YStack>
-          <Portrait portrait={SAMPLE_BUYERS.right} size={sideSize} mood="annoyed" />
-        </XStack>
-      </Enter>
-      {hasDialogue ? (
-        <YStack gap={10}>
-          <Enter index={4}>
-            <SpeechBubble speaker="buyer" text="Twenty-six thousand? Too much." />
-          </Enter>
-          <Enter index={12}>
-            <SpeechBubble speaker="user" text="What were you comparing it with?" />
-          </Enter>
-        </YStack>
-      ) : null}
-    </YStack>
+        ) : null}
+      </View>
+    </View>
   )
 }
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+  content: { justifyContent: 'center', gap: spacing.gutter },
+})

@@ -3,19 +3,19 @@ import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { useWindowDimensions } from 'react-native'
 
 import { Button, Headline, Icon, InlineError, Notice, Screen, Text, XStack } from '@/components/ui'
-import { BrandMark } from '@/components/welcome/BrandMark'
+import { BrandMark } from '@/components/app/BrandMark'
+import { AppleIcon, GoogleIcon } from '@/components/welcome/providerIcons'
 import { WelcomeIllustration } from '@/components/welcome/WelcomeIllustration'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { useSignIn } from '@/hooks/useSignIn'
 import { SESSION_EXPIRED_MESSAGE } from '@/lib/auth/session'
 import { useSessionStore, type SessionEndReason } from '@/stores/sessionStore'
 
-/** Below this height, in units of the font scale, the illustration gives way to the text. */
-const COMPACT_HEIGHT = 740
+const COMPACT_HEIGHT = 700
 
 const PROVIDER_BUTTONS = [
-  { provider: 'apple', label: 'Continue with Apple', variant: 'light' },
-  { provider: 'google', label: 'Continue with Google', variant: 'secondary' },
+  { provider: 'apple', label: 'Continue with Apple', icon: AppleIcon, variant: 'light' },
+  { provider: 'google', label: 'Continue with Google', icon: GoogleIcon, variant: 'secondary' },
 ] as const
 
 const END_REASON_MESSAGES: Record<SessionEndReason, string | null> = {
@@ -28,8 +28,7 @@ export function WelcomeScreen() {
   const { startSignIn, pendingProvider, failure } = useSignIn()
   const isOnline = useIsOnline()
   const endReason = useSessionStore((state) => state.endReason)
-  const { height, fontScale } = useWindowDimensions()
-  const isCompact = height / fontScale < COMPACT_HEIGHT
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT
 
   function renderNotice() {
     if (!isOnline) return <Notice icon={WifiOff} tone="caution" message="Needs a connection." />
@@ -40,16 +39,14 @@ export function WelcomeScreen() {
     const message = endReason && END_REASON_MESSAGES[endReason]
     return message ? <Notice message={message} /> : null
   }
-  const notice = renderNotice()
 
   const footer = (
     <>
-      {notice}
-      {PROVIDER_BUTTONS.map(({ provider, label, variant }) => (
+      {renderNotice()}
+      {PROVIDER_BUTTONS.map(({ provider, ...button }) => (
         <Button
           key={provider}
-          label={label}
-          variant={variant}
+          {...button}
           isLoading={pendingProvider === provider}
           disabled={!isOnline || (pendingProvider !== null && pendingProvider !== provider)}
           onPress={() => void startSignIn(provider)}
@@ -65,12 +62,7 @@ export function WelcomeScreen() {
   return (
     <Screen glow="buyer" glowCenterY={isCompact ? 110 : 230} footer={footer}>
       <BrandMark />
-      {isCompact && notice ? null : (
-        <WelcomeIllustration
-          portraitSize={isCompact ? 84 : 132}
-          hasDialogue={!isCompact && !notice}
-        />
-      )}
+      <WelcomeIllustration />
       <Headline variant={isCompact ? 'headline' : 'display'} accent="Hold your price.">
         {'Say it out loud.\n'}
       </Headline>

@@ -27,6 +27,11 @@ export function describeBillingPeriod(plan: Plan): string {
   return `${formatPlanPrice({ ...plan, price: plan.price / WEEKS_PER_YEAR })} a week, billed yearly`
 }
 
+export function describeRenewal(plan: Plan): string {
+  const period = plan.id === 'weekly' ? 'week' : 'year'
+  return `Renews at ${formatPlanPrice(plan)} a ${period} until you cancel.`
+}
+
 /** What `plan` saves against a year of the weekly plan, rounded down. Null without a saving. */
 export function calculateSavingsPercent(plan: Plan, plans: Plan[]): number | null {
   const weeklyPlan = plans.find(({ id }) => id === 'weekly')

@@ -48,7 +48,7 @@ export function scrubEvent(event: ErrorEvent): ErrorEvent {
     dist: event.dist,
     sdk: event.sdk,
     debug_meta: event.debug_meta,
-    contexts: { os: event.contexts?.os, device: event.contexts?.device },
+    contexts: { os: event.contexts?.os },
     breadcrumbs: event.breadcrumbs?.flatMap((breadcrumb) => scrubBreadcrumb(breadcrumb) ?? []),
     exception: {
       values: event.exception?.values?.map(({ type, value, mechanism, stacktrace }) => ({

@@ -1,9 +1,13 @@
 import * as Sentry from '@sentry/react-native'
+import { Platform } from 'react-native'
 
+import { APP_VERSION } from '@/lib/appVersion'
 import type { CrashReporter } from '@/lib/crashReports/crashReporter'
 import { scrubBreadcrumb, scrubEvent } from '@/lib/crashReports/scrubbing'
 
 export const SENTRY_OPTIONS = {
+  release: `full-ask@${APP_VERSION}`,
+  initialScope: { contexts: { os: { name: Platform.OS, version: String(Platform.Version) } } },
   beforeSend: scrubEvent,
   beforeBreadcrumb: scrubBreadcrumb,
   sendDefaultPii: false,
