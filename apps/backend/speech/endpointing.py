@@ -55,7 +55,7 @@ def is_phrase_unfinished(text: str) -> bool:
 def choose_silence_timeout_ms(text: str) -> int:
     words = normalize_words(text)
     if DIRECT_ANSWER_PATTERN.fullmatch(words):
-        return SHORT_SILENCE_TIMEOUT_MS
+        return STATEMENT_SILENCE_TIMEOUT_MS if text.endswith(",") else SHORT_SILENCE_TIMEOUT_MS
     if OPEN_NUMBER_PATTERN.search(words) or CONTINUATION_PATTERN.search(words):
         return LONG_SILENCE_TIMEOUT_MS
     if text.endswith("?"):

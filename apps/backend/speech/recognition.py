@@ -6,7 +6,7 @@ shared by threads.
 
 import math
 from collections.abc import Sequence
-from typing import Any
+from typing import Any, NamedTuple
 
 import numpy as np
 from numpy.typing import NDArray
@@ -24,11 +24,21 @@ MIN_INPUT_MS = 100
 MAX_TOKENS_PER_SEC = 10
 EXTRA_TOKEN_COUNT = 6
 # The bias chooses among at most this many tokens, all within this margin of the top logit.
-BIAS_CANDIDATE_COUNT = 10
-BIAS_LOGIT_MARGIN = 4.0
+MAX_CANDIDATE_COUNT = 10
+CANDIDATE_LOGIT_MARGIN = 4.0
+# One word gives no context, and its likeliest first token is often wrong: "D" for "De" in "Deal".
+# A short input is therefore decoded from each of several first tokens.
+MAX_SHORT_INPUT_MS = 1_500
+SHORT_INPUT_HYPOTHESIS_COUNT = 4
 # Decoding stops when a token sequence has been repeated this often and over this many tokens.
 MIN_LOOP_REPEAT_COUNT = 3
 MIN_LOOP_TOKEN_COUNT = 8
+
+
+class Hypothesis(NamedTuple):
+    # Log probability plus bias.
+    score: float
+    token_ids: list[int]
 
 
 def count_looped_tokens(token_ids: Sequence[int]) -> int:
@@ -59,17 +69,32 @@ class SpeechRecognizer:
         if len(samples) < count_samples(MIN_INPUT_MS):
             return ""
         decoder_inputs = self._encode_audio(samples)
-        duration_sec = len(samples) / SAMPLE_RATE_HZ
-        token_ids: list[int] = []
-        for _ in range(math.ceil(duration_sec * MAX_TOKENS_PER_SEC) + EXTRA_TOKEN_COUNT):
-            token_id = self._select_token(self._run_decoder(decoder_inputs, token_ids), token_ids)
-            if token_id == END_TOKEN_ID:
+        logits = self._run_decoder(decoder_inputs, [])
+        # Leading silence can make the end token the most likely first token.
+        logits[END_TOKEN_ID] = -np.inf
+        is_short = len(samples) <= count_samples(MAX_SHORT_INPUT_MS)
+        hypotheses = self._extend_hypothesis(Hypothesis(0.0, []), logits)
+        max_token_count = len(samples) * MAX_TOKENS_PER_SEC // SAMPLE_RATE_HZ + EXTRA_TOKEN_COUNT
+        best = self._complete_hypothesis(hypotheses[0], dict(decoder_inputs), max_token_count)
+        for hypothesis in hypotheses[1:SHORT_INPUT_HYPOTHESIS_COUNT] if is_short else []:
+            if hypothesis.score > best.score:
+                best = max(
+                    best,
+                    self._complete_hypothesis(hypothesis, dict(decoder_inputs), max_token_count),
+                )
+        return " ".join(self._vocabulary.decode_tokens(best.token_ids).split())
+
+    def _complete_hypothesis(
+        self, hypothesis: Hypothesis, decoder_inputs: dict[str, Any], max_token_count: int
+    ) -> Hypothesis:
+        while len(hypothesis.token_ids) < max_token_count:
+            if hypothesis.token_ids[-1] == END_TOKEN_ID:
                 break
-            token_ids.append(token_id)
-            if looped_token_count := count_looped_tokens(token_ids):
-                del token_ids[-looped_token_count:]
-                break
-        return " ".join(self._vocabulary.decode_tokens(token_ids).split())
+            if looped_token_count := count_looped_tokens(hypothesis.token_ids):
+                return Hypothesis(hypothesis.score, hypothesis.token_ids[:-looped_token_count])
+            logits = self._run_decoder(decoder_inputs, hypothesis.token_ids)
+            hypothesis = self._extend_hypothesis(hypothesis, logits)[0]
+        return hypothesis
 
     def _encode_audio(self, samples: Samples) -> dict[str, Any]:
         attention_mask = np.ones((1, len(samples)), dtype=np.int64)
@@ -96,19 +121,20 @@ class SpeechRecognizer:
                 inputs[name] = cache
         return np.asarray(logits[0, -1], dtype=np.float32)
 
-    def _select_token(self, logits: NDArray[np.float32], token_ids: list[int]) -> int:
-        if not token_ids:
-            # Leading silence can make the end token the most likely first token.
-            logits[END_TOKEN_ID] = -np.inf
-        candidate_ids = np.flatnonzero(logits >= logits.max() - BIAS_LOGIT_MARGIN)
-        bias = self._bias
-        if bias is None or len(candidate_ids) == 1:
-            return int(logits.argmax())
-        top_ids = candidate_ids[np.argsort(logits[candidate_ids])[-BIAS_CANDIDATE_COUNT:]]
-        prefix = self._vocabulary.decode_tokens(token_ids)
-
-        def score_token(token_id: int) -> float:
-            continuation = self._vocabulary.decode_tokens([token_id])
-            return float(logits[token_id]) + bias.score_continuation(prefix, continuation)
-
-        return max(map(int, top_ids), key=score_token)
+    def _extend_hypothesis(
+        self, hypothesis: Hypothesis, logits: NDArray[np.float32]
+    ) -> list[Hypothesis]:
+        """Returns `hypothesis` followed by each likely token, best first."""
+        relative_logits = logits - logits.max()
+        normalizer = math.log(np.exp(relative_logits).sum())
+        candidate_ids = np.flatnonzero(relative_logits >= -CANDIDATE_LOGIT_MARGIN)
+        top_ids = candidate_ids[np.argsort(logits[candidate_ids])[-MAX_CANDIDATE_COUNT:]]
+        prefix = self._vocabulary.decode_tokens(hypothesis.token_ids)
+        extensions = []
+        for token_id in map(int, top_ids):
+            score = hypothesis.score + float(relative_logits[token_id]) - normalizer
+            if self._bias:
+                continuation = self._vocabulary.decode_tokens([token_id])
+                score += self._bias.score_continuation(prefix, continuation)
+            extensions.append(Hypothesis(score, [*hypothesis.token_ids, token_id]))
+        return sorted(extensions, reverse=True)

@@ -6,6 +6,7 @@ from contextlib import suppress
 from typing import Any, ClassVar, Protocol
 
 import structlog
+from channels.consumer import get_handler_name
 from channels.generic.websocket import AsyncWebsocketConsumer
 from pydantic import RootModel, ValidationError
 
@@ -51,6 +52,12 @@ class SessionConsumer(AsyncWebsocketConsumer, ABC):
         # An ASGI server raises OSError once the peer is gone; `disconnect` follows.
         with suppress(OSError):
             await self.send(text_data=event.model_dump_json())
+
+    async def dispatch(self, message: dict[str, Any]) -> None:
+        """Channels would first close old database connections, on one thread that every socket
+        shares, for every audio frame. `run_transaction` already does that.
+        """
+        await getattr(self, get_handler_name(message))(message)
 
     async def connect(self) -> None:
         self._frames: asyncio.Queue[Frame] = asyncio.Queue()
