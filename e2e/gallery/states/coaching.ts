@@ -66,7 +66,7 @@ export const states: GalleryState[] = [
     buildCall({ coaching: buildCoaching(NO_MOMENTS) }),
     'No clear moment.'
   ),
-  showCall('coaching-retry-used', buildCall(), 'You get one retry a day', {
+  showCall('coaching-retry-used', buildCall(), 'One retry a day', {
     routes: { 'GET /daily-path': respondWith(buildCompletePath()) },
     interact: scrollTo('Costliest moment'),
   }),

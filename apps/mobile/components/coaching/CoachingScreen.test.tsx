@@ -161,7 +161,7 @@ describe('Retry from here', () => {
   it('offers no membership without a store', async () => {
     await renderCoaching(buildCall(), {}, { billing: createBilling(null) })
 
-    expect(screen.getByText('You get one retry a day, from that day’s call.')).toBeOnTheScreen()
+    expect(screen.getByText('One retry a day, from that day’s call.')).toBeOnTheScreen()
     expect(screen.queryByText('Get unlimited retries')).toBeNull()
   })
 

@@ -13,7 +13,7 @@ const AVAILABILITY_NOTES: Record<RetryAvailability, string> = {
   available: 'Pick the call up just before this line.',
   loading: 'Pick the call up just before this line.',
   offline: 'Needs a connection.',
-  limited: 'You get one retry a day, from that day’s call.',
+  limited: 'One retry a day, from that day’s call.',
 }
 
 function useRetryAvailability(callId: string): RetryAvailability {

@@ -1,6 +1,6 @@
 import { router } from 'expo-router'
 import Trash2 from 'lucide-react-native/icons/trash-2'
-import { memo, useState } from 'react'
+import { memo, useCallback, useState } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
 
@@ -61,6 +61,8 @@ function describeCall(call: CallSummary): string {
 interface HistoryRowProps {
   call: CallSummary
   isFirstOfDay: boolean
+  /** The date that "Today" in the day's heading means. */
+  today: string
   isLastOfDay: boolean
   onDelete: (call: CallSummary) => void
 }
@@ -69,10 +71,14 @@ interface HistoryRowProps {
 export const HistoryRow = memo(function HistoryRow({
   call,
   isFirstOfDay,
+  today,
   isLastOfDay,
   onDelete,
 }: HistoryRowProps) {
   const [isSwiped, setIsSwiped] = useState(false)
+  // Stable, because a new callback makes Swipeable rebuild its gesture in the middle of a drag.
+  const markSwiped = useCallback(() => setIsSwiped(true), [])
+  const markClosed = useCallback(() => setIsSwiped(false), [])
 
   const renderDeleteAction = (_progress: unknown, _translation: unknown, row: SwipeableMethods) => (
     <Touchable
@@ -93,7 +99,7 @@ export const HistoryRow = memo(function HistoryRow({
     <View>
       {isFirstOfDay ? (
         <Text variant="label" role="heading" style={styles.dayHeading}>
-          {formatRelativeDay(call.startedAt)}
+          {formatRelativeDay(call.startedAt, new Date(today))}
         </Text>
       ) : null}
       <View
@@ -102,8 +108,8 @@ export const HistoryRow = memo(function HistoryRow({
         <Swipeable
           overshootRight={false}
           renderRightActions={renderDeleteAction}
-          onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-          onSwipeableClose={() => setIsSwiped(false)}
+          onSwipeableOpenStartDrag={markSwiped}
+          onSwipeableClose={markClosed}
         >
           <Pressable
             role="button"

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { focusManager } from '@tanstack/react-query'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { FlatList } from 'react-native'
 
 import { LocalDatabase } from '@/lib/database/localDatabase'
@@ -50,6 +51,16 @@ it('shows one heading for the calls of a day', async () => {
   await renderHistory([buildCall(), buildCall({ id: getCallPosition(1).id })])
 
   expect(screen.getAllByText(/^(Today|Yesterday)$/)).toHaveLength(1)
+})
+
+it('updates the day headings when the app returns on the next day', async () => {
+  await renderHistory([buildCall()])
+
+  act(() => focusManager.setFocused(false))
+  jest.setSystemTime(new Date('2027-01-12T15:00:00Z'))
+  await act(async () => focusManager.setFocused(true))
+
+  expect(screen.getByText('Yesterday')).toBeOnTheScreen()
 })
 
 it('summarizes the close rate and the margin kept', async () => {

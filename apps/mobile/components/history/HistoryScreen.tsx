@@ -1,6 +1,7 @@
+import { focusManager } from '@tanstack/react-query'
 import { useScrollToTop } from 'expo-router'
 import PhoneCall from 'lucide-react-native/icons/phone-call'
-import { useMemo, useRef, useState } from 'react'
+import { useMemo, useRef, useState, useSyncExternalStore } from 'react'
 import { FlatList } from 'react-native'
 
 import { DeleteCallSheet } from '@/components/pastCall/DeleteCallSheet'
@@ -40,6 +41,13 @@ function isSameDay(call: CallSummary, other: CallSummary | undefined): boolean {
   )
 }
 
+/** The last local midnight. The tab stays mounted overnight, so it is read again on foreground. */
+function useToday(): string {
+  return useSyncExternalStore(focusManager.subscribe, () =>
+    new Date(new Date().setHours(0, 0, 0, 0)).toISOString()
+  )
+}
+
 function EmptyHistory({ history }: { history: ReturnType<typeof useCallHistory> }) {
   if (history.isError) return <StorageErrorState onRetry={() => void history.refetch()} />
   if (history.isPending) return SKELETON
@@ -55,6 +63,7 @@ function EmptyHistory({ history }: { history: ReturnType<typeof useCallHistory> 
 
 export function HistoryScreen() {
   const history = useCallHistory()
+  const today = useToday()
   const requestSync = useRequestSync()
   const calls = useMemo(() => history.data?.pages.flat() ?? [], [history.data])
   const [callToDelete, setCallToDelete] = useState<CallSummary | null>(null)
@@ -87,6 +96,7 @@ export function HistoryScreen() {
             call={call}
             isFirstOfDay={!isSameDay(call, calls[index - 1])}
             isLastOfDay={!isSameDay(call, calls[index + 1])}
+            today={today}
             onDelete={setCallToDelete}
           />
         )}

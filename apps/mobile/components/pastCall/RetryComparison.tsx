@@ -1,7 +1,6 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right'
-
-import { Card, CardHeader, Icon, SplitRow, Statistic, Text } from '@/components/ui'
+import { Card, CardHeader, Statistic, Text, XStack } from '@/components/ui'
 import { formatMoney } from '@/lib/format'
+import type { Tone } from '@/lib/theme'
 
 import { type CallScore, formatScore, OUTCOME_STYLES } from './outcomes'
 
@@ -15,27 +14,28 @@ function describeDifference(original: CallScore, retry: CallScore): string {
   return `${formatMoney(Math.abs(difference))} ${difference > 0 ? 'more' : 'less'} than your first try.`
 }
 
+function ScoreTile({ label, score, tone }: { label: string; score: CallScore; tone: Tone }) {
+  return (
+    <Card tone={tone} isTinted flexGrow={1} padding={10} borderRadius="$control">
+      <Statistic
+        label={label}
+        labelPosition="above"
+        variant={score.agreedPrice === null ? 'title' : 'figureMedium'}
+        tone={tone}
+        value={formatScore(score)}
+      />
+    </Card>
+  )
+}
+
 export function RetryComparison({ original, retry }: { original: CallScore; retry: CallScore }) {
   return (
     <Card>
       <CardHeader label="Same buyer, second try" />
-      <SplitRow columnGap="$sm">
-        <Statistic
-          label="First try"
-          labelPosition="above"
-          variant="figure"
-          tone="neutral"
-          value={formatScore(original)}
-        />
-        <Icon icon={ArrowRight} size={16} tone="neutral" />
-        <Statistic
-          label="This retry"
-          labelPosition="above"
-          variant="figure"
-          tone={OUTCOME_STYLES[retry.outcome].tone}
-          value={formatScore(retry)}
-        />
-      </SplitRow>
+      <XStack gap="$sm" flexWrap="wrap" alignItems="stretch">
+        <ScoreTile label="First try" score={original} tone="neutral" />
+        <ScoreTile label="This retry" score={retry} tone={OUTCOME_STYLES[retry.outcome].tone} />
+      </XStack>
       <Text variant="bodyStrong">{describeDifference(original, retry)}</Text>
       <Text variant="secondary">
         A retry is practice: no commission, and no effect on your skills.

@@ -21,12 +21,12 @@ const MAX_PRICE_FONT_SIZE = 56
 const FIGURE_CHARACTER_WIDTH = 0.6
 const NARROW_SCREEN_WIDTH = 320
 
-function getSummary(call: EndedCall): { headline: string; detail: string } {
+/** A deal has no `headline`: its price takes that position. */
+function getSummary(call: EndedCall): { headline?: string; detail: string } {
   const name = getFirstName(call.persona.publicName)
   switch (call.outcome) {
     case 'deal':
       return {
-        headline: 'Sold.',
         detail: `You kept ${call.marginKeptPercent ?? 0}% of your margin`,
       }
     case 'walkout':
@@ -90,7 +90,7 @@ export function ResultHero({ call }: { call: EndedCall }) {
       </XStack>
       {call.agreedPrice === null ? (
         <Headline variant={isNarrow ? 'headline' : 'display'} align="center">
-          {headline}
+          {headline ?? label}
         </Headline>
       ) : (
         <AgreedPrice cents={call.agreedPrice} floorPrice={call.floorPrice} />

@@ -51,7 +51,7 @@ interface StatisticProps {
   label: string
   value: string
   tone?: Tone
-  variant?: Extract<TextVariant, `figure${string}`>
+  variant?: TextVariant
   labelPosition?: 'above' | 'below'
 }
 

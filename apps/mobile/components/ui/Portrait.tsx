@@ -4,7 +4,7 @@ import { memo } from 'react'
 import { View } from 'react-native'
 import { type JsxAST, parse, SvgAst } from 'react-native-svg'
 
-import { type Tone, tones } from '@/lib/theme/tokens'
+import { hairColors, type Tone, tones } from '@/lib/theme/tokens'
 
 type OptionValue<Name extends keyof openPeeps.Options> = Extract<
   openPeeps.Options[Name],
@@ -51,6 +51,7 @@ function getDrawing(features: PortraitFeatures, mood: PortraitMood): JsxAST | nu
     maskProbability: 0,
     skinColor: [skinColor],
     clothingColor: [clothingColor],
+    headContrastColor: [head.startsWith('gray') ? hairColors.gray : hairColors.brown],
     // A mask renders offscreen on phones; the round container clips instead.
     clip: false,
   }).toString()

@@ -1,15 +1,4 @@
 const MS_PER_DAY = 86_400_000
-const dayFormat = new Intl.DateTimeFormat('en-US', {
-  weekday: 'long',
-  month: 'long',
-  day: 'numeric',
-})
-const dateFormat = new Intl.DateTimeFormat('en-US', {
-  month: 'long',
-  day: 'numeric',
-  year: 'numeric',
-})
-const timeFormat = new Intl.DateTimeFormat('en-US', { hour: 'numeric', minute: '2-digit' })
 
 /** `5:18`. */
 export function formatDuration(durationSec: number): string {
@@ -19,12 +8,16 @@ export function formatDuration(durationSec: number): string {
 
 /** `January 8, 2027`. */
 export function formatDate(timestamp: string | Date): string {
-  return dateFormat.format(new Date(timestamp))
+  return new Date(timestamp).toLocaleDateString('en-US', {
+    month: 'long',
+    day: 'numeric',
+    year: 'numeric',
+  })
 }
 
 /** `3:05 PM`. */
 export function formatTime(timestamp: string | Date): string {
-  return timeFormat.format(new Date(timestamp))
+  return new Date(timestamp).toLocaleTimeString('en-US', { hour: 'numeric', minute: '2-digit' })
 }
 
 /** Index of the local calendar day since the epoch, unaffected by daylight saving. */
@@ -39,5 +32,6 @@ export function formatRelativeDay(timestamp: string | Date, now: Date = new Date
   if (elapsedDays === 0) return 'Today'
   if (elapsedDays === 1) return 'Yesterday'
   const date = new Date(timestamp)
-  return date.getFullYear() === now.getFullYear() ? dayFormat.format(date) : formatDate(date)
+  if (date.getFullYear() !== now.getFullYear()) return formatDate(date)
+  return date.toLocaleDateString('en-US', { weekday: 'long', month: 'long', day: 'numeric' })
 }

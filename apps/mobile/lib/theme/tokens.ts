@@ -74,6 +74,9 @@ export const tones = {
 
 export type Tone = keyof typeof tones
 
+/** For the portraits whose hair is not drawn in black, in the format of Open Peeps options. */
+export const hairColors = { gray: 'e8e1e1', brown: '724133' } as const
+
 export const spacing = { xs: 4, sm: 8, md: 12, gap: 14, card: 16, gutter: 20, xl: 28 } as const
 
 export const radii = { small: 6, control: 14, card: 16, sheet: 24, round: 999 } as const
