@@ -16,10 +16,16 @@ export function AccountProvider({ accountId, children }: AccountProviderProps) {
   const { crashReporter } = useServices()
   const [queryClient] = useState(() => createQueryClient(crashReporter))
   const [persistOptions] = useState(() => createPersistOptions(accountId))
+  // The app may have closed before its last change was persisted, however recent the cache is.
+  const markRestoredQueriesStale = () => queryClient.invalidateQueries({ refetchType: 'none' })
 
   return (
     <AccountIdContext value={accountId}>
-      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      <PersistQueryClientProvider
+        client={queryClient}
+        persistOptions={persistOptions}
+        onSuccess={markRestoredQueriesStale}
+      >
         {children}
       </PersistQueryClientProvider>
     </AccountIdContext>

@@ -105,6 +105,16 @@ describe('refreshing', () => {
     expect(await screen.findByText('$12,200')).toBeOnTheScreen()
   })
 
+  it('replaces a recently cached path at the next start', async () => {
+    const firstRun = await renderHome(buildDailyPath(1))
+    await screen.findByText('1/3 drills')
+    await advanceTime(5_000)
+    firstRun.unmount()
+
+    await renderHome(buildDailyPath(2))
+    expect(await screen.findByText('2/3 drills')).toBeOnTheScreen()
+  })
+
   it('loads the new path on return to the foreground', async () => {
     const { server } = await renderHome(buildCompletePath())
     await screen.findByText('3/3 drills')

@@ -11,19 +11,24 @@ const AVATAR_SIZE = 44
 
 function ExtraCallCard({ path }: { path: DailyPath }) {
   const { persona } = path.nextCall
+  const isPathComplete = path.status === 'complete'
   return (
     <Card tone="buyer" isTinted>
       <XStack gap="$md">
         <Portrait portrait={persona.portrait} size={AVATAR_SIZE} mood="pleased" />
         <YStack flex={1}>
-          <Text variant="bodyStrong">{persona.publicName} is free now</Text>
-          <Text variant="secondary">Included in your membership</Text>
+          <Text variant="bodyStrong">
+            {isPathComplete ? `${persona.publicName} is free now` : 'Can’t wait for the drills?'}
+          </Text>
+          <Text variant="secondary">
+            {isPathComplete ? 'Included in your membership' : 'Members can call at any time'}
+          </Text>
         </YStack>
       </XStack>
       <Button
         label="Take an extra call"
         icon={Phone}
-        variant={path.status === 'complete' ? 'primary' : 'secondary'}
+        variant={isPathComplete ? 'primary' : 'secondary'}
         onPress={() => router.navigate('/pre-call')}
       />
     </Card>
