@@ -15,23 +15,45 @@ from commissions.services import post_ledger_entry
 from daily_paths.models import DRILLS_PER_PATH, DailyPath, PathStatus
 from daily_paths.services import open_daily_path
 from dev.billing import build_purchase
-from dev.sellers.strategies import STRATEGIES, simulate_call
+from dev.sellers.seller import Seller
+from dev.sellers.strategies import GREETING, STRATEGIES, simulate_call
 from dev.text_call import TURN_GAP_SEC
-from engine.labels import Outcome
+from engine.labels import Outcome, Topic
 from memberships.models import Plan, Status
 from memberships.services import record_purchase
 
 SAVER_BALANCE = 4_000_000
 # One strategy a day, oldest first. The regular improves from week to week.
 REGULAR_STRATEGIES = (
-    *("discounter", "script", "discounter", "average", "script", "average", "discounter"),
-    *("average", "average", "script", "consultative", "average", "discounter", "consultative"),
-    *("average", "consultative", "script", "consultative", "average", "consultative", "average"),
+    *("pressure", "script", "discounter", "average", "pressure", "average", "discounter"),
+    *("average", "pressure", "script", "consultative", "average", "discounter", "consultative"),
+    *("average", "consultative", "script", "consultative", "pressure", "consultative", "average"),
 )
 MEMBER_STRATEGIES = ("discounter", "average", "consultative")
 # The last zone to reach each date, so the history ends before today on any phone.
 HISTORY_TIME_ZONE = "Etc/GMT+12"
 ONE_DAY = timedelta(days=1)
+PRESSURE_LINES = (
+    "Take it or leave it.",
+    "You need to decide today.",
+    "I have another buyer coming in an hour.",
+    "This is my final offer.",
+    "If you walk away, it will be gone.",
+    "It's now or never.",
+    "You have to sign right now.",
+)
+
+
+def apply_pressure(seller: Seller) -> None:
+    """A strategy that loses the deal, so that a history also shows walkouts."""
+    seller.say_line(GREETING)
+    seller.ask_about(Topic.NEEDS)
+    seller.offer_price(seller.price, "The price is {price}.")
+    for line in PRESSURE_LINES:
+        seller.say_line(line)
+
+
+DEMO_STRATEGIES = STRATEGIES | {"pressure": apply_pressure}
 
 
 def populate_account(user: User, login: str) -> None:
@@ -65,7 +87,7 @@ def complete_drills(user: User, time_zone: str | None = None) -> DailyPath:
 def record_simulated_call(call: Call, strategy_name: str, seed: int) -> Outcome:
     """Store a simulated conversation in the live `call`, and return the outcome to end it with."""
     scenario = load_conversation(call).scenario
-    text_call = simulate_call(scenario, STRATEGIES[strategy_name], seed)
+    text_call = simulate_call(scenario, DEMO_STRATEGIES[strategy_name], seed)
     for exchange in text_call.exchanges:
         if user_turn := exchange.user_turn:
             reply_offset_sec = user_turn.t_offset_sec + user_turn.duration_sec + TURN_GAP_SEC

@@ -8,6 +8,7 @@ from calls.tests.helpers import add_exchange, complete_drills, finish_call, repl
 from engine.labels import Outcome
 from scenarios.services import load_content
 
+pytestmark = pytest.mark.usefixtures("clock")
 DANA = {"personaId": "dana-okafor", "productId": "corvane-trail-hybrid"}
 CALL_ENDPOINTS = [
     ("get", "/calls/{id}"),

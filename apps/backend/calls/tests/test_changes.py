@@ -8,6 +8,8 @@ from calls.services import delete_call
 from calls.tests.helpers import finish_call, play_call, replace_coaching, run_concurrently
 from engine.labels import Outcome
 
+pytestmark = pytest.mark.usefixtures("clock")
+
 
 def get_changes(client, cursor=0):
     return client.get("/calls/changes", {"cursor": cursor}).json()

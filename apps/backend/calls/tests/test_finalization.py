@@ -11,6 +11,8 @@ from calls.tests.helpers import add_exchange, build_report, finish_call, run_con
 from engine.coaching.report import SkillRating
 from engine.labels import Outcome, Skill
 
+pytestmark = pytest.mark.usefixtures("clock")
+
 
 def get_balance(user):
     user.refresh_from_db()

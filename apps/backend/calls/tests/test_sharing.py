@@ -9,6 +9,8 @@ from calls.sharing import create_share_image
 from calls.tests.helpers import finish_call, get_error_code
 from engine.labels import Outcome
 
+pytestmark = pytest.mark.usefixtures("clock")
+
 
 @pytest.fixture
 def deal(live_call):

@@ -5,7 +5,7 @@ from commissions.models import LedgerReason
 from commissions.services import post_ledger_entry, select_sector, unlock_sector
 from engine.labels import Outcome
 
-pytestmark = pytest.mark.usefixtures("content")
+pytestmark = pytest.mark.usefixtures("clock", "content")
 
 
 def deposit(user, amount):
