@@ -19,7 +19,7 @@ def select_acts(
     """Return the acts by descending probability.
 
     `names_price` is true when the amount parser found an offer or a discount, and `mentions_money`
-    when it found any sum of money.
+    when it found another sum that may be a price.
     """
     ranked_acts = sorted(probabilities, key=probabilities.__getitem__, reverse=True)
     if not (mentions_money or names_price):

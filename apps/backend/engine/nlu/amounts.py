@@ -1,4 +1,4 @@
-"""The role of each number in an utterance, and the price that the seller now asks."""
+"""The role of each number in an utterance."""
 
 from dataclasses import dataclass
 from enum import IntEnum
@@ -15,6 +15,7 @@ _CONTEXT_TOKEN_COUNT = 12
 _MODEL_YEARS = range(1900, 2040)
 _MIN_MONEY_DOLLARS = 100
 _MAX_DISCOUNT_PERCENT = 60
+_NEUTRAL_PROBABILITY = 0.3
 
 
 class OfferEvidence(IntEnum):
@@ -24,11 +25,9 @@ class OfferEvidence(IntEnum):
     WORDING = 3
 
 
-_MIN_OFFER_PROBABILITIES = {
-    OfferEvidence.NONE: 0.55,
-    OfferEvidence.MAGNITUDE: 0.1,
-    OfferEvidence.WORDING: 0.03,
-}
+# The less evidence a number has, the surer the classifier must be that the turn names a price.
+_LITERAL_OFFER_THRESHOLDS = {OfferEvidence.NONE: 0.9, OfferEvidence.MAGNITUDE: 0.05}
+_SHORTHAND_OFFER_THRESHOLDS = {OfferEvidence.NONE: 0.4, OfferEvidence.MAGNITUDE: 0.2}
 
 
 @dataclass(frozen=True)
@@ -42,7 +41,7 @@ class AmountMention:
 
 
 def find_amounts(
-    tokens: Tokens, context: AnalysisContext, offer_probability: float = 0.5
+    tokens: Tokens, context: AnalysisContext, offer_probability: float = _NEUTRAL_PROBABILITY
 ) -> list[AmountMention]:
     """`offer_probability` is the classifier's, and decides numbers that no wording explains."""
     phrases = find_number_phrases(tokens)
@@ -55,36 +54,6 @@ def find_amounts(
         )
         for phrase in phrases
     ]
-
-
-def resolve_offer_price(
-    tokens: Tokens, mentions: list[AmountMention], context: AnalysisContext
-) -> int | None:
-    """Return the price asked. Among equals the last one counts, which covers self-corrections."""
-    offers = [mention for mention in mentions if mention.role is AmountRole.OFFER]
-    discounts = [mention for mention in mentions if mention.role is AmountRole.DISCOUNT]
-    offer = max(reversed(offers), key=lambda mention: mention.evidence, default=None)
-    standing_offer = context.seller_offer or context.list_price
-    if offer and offer.cents not in (context.list_price, standing_offer):
-        return offer.cents
-    if discounts and standing_offer:
-        return _apply_discount(discounts[-1], context.list_price or standing_offer, standing_offer)
-    if standing_offer and context.buyer_offer and proposes_split(tokens):
-        return round((standing_offer + context.buyer_offer) / 200) * 100
-    return offer.cents if offer else None
-
-
-def proposes_split(tokens: Tokens) -> bool:
-    text = " ".join(tokens)
-    match = cues.SPLIT_PATTERN.search(text)
-    return match is not None and not cues.REFUSAL_PATTERN.search(text[: match.start()])
-
-
-def _apply_discount(discount: AmountMention, list_price: int, standing_offer: int) -> int | None:
-    price = list_price - discount.cents
-    if discount.is_increment or price > standing_offer:
-        price = standing_offer - discount.cents
-    return price if price > 0 else None
 
 
 def _get_number_context(masked: list[str], phrase: NumberPhrase) -> NumberContext:
@@ -127,22 +96,24 @@ def _classify_number(
     if _is_discount(phrase, words, price if reference else None):
         return _classify_discount(phrase, words, reference)
     if price is None:
-        is_money = phrase.is_currency or (
-            phrase.value >= _MIN_MONEY_DOLLARS and not phrase.is_percent
-        )
-        role = AmountRole.OTHER_MONEY if is_money else AmountRole.NOT_MONEY
+        role = AmountRole.OTHER_MONEY if _is_money(phrase) else AmountRole.NOT_MONEY
         return AmountMention(phrase, role, literal_cents)
     cents = round(price.dollars * 100)
     if (role := _find_quoted_price_role(words, cents, context)) is not None:
         return AmountMention(phrase, role, cents)
     evidence = _get_offer_evidence(phrase, words, price)
-    is_explicit_price = phrase.is_currency and price.is_evident and reference is not None
-    if not is_explicit_price and offer_probability < _MIN_OFFER_PROBABILITIES.get(evidence, 0):
+    is_dollar_price = is_literal_price and price.is_evident and phrase.is_currency
+    thresholds = _LITERAL_OFFER_THRESHOLDS if is_literal_price else _SHORTHAND_OFFER_THRESHOLDS
+    if not is_dollar_price and offer_probability < thresholds.get(evidence, 0):
         role = AmountRole.OTHER_MONEY if phrase.is_currency else AmountRole.NOT_MONEY
         return AmountMention(phrase, role, literal_cents)
     if cents == context.buyer_offer and evidence is not OfferEvidence.WORDING:
         return AmountMention(phrase, AmountRole.BUYER_BID, cents)
     return AmountMention(phrase, AmountRole.OFFER, cents, evidence)
+
+
+def _is_money(phrase: NumberPhrase) -> bool:
+    return phrase.is_currency or (phrase.value >= _MIN_MONEY_DOLLARS and not phrase.is_percent)
 
 
 def _is_measurement(tokens: Tokens, phrase: NumberPhrase, words: NumberContext) -> bool:
@@ -164,9 +135,8 @@ def _find_side_amount_role(
     # A rent is a monthly amount of the size of the list price.
     if cues.MONTHLY.matches(words) and not is_literal_price:
         return AmountRole.MONTHLY_PAYMENT
-    if cues.TRADE_IN.matches_after(words) or (
-        cues.TRADE_IN.matches(words) and not is_literal_price
-    ):
+    matches_trade_in = cues.TRADE_IN.matches_after if is_literal_price else cues.TRADE_IN.matches
+    if matches_trade_in(words):
         return AmountRole.TRADE_IN
     return None
 
@@ -217,8 +187,5 @@ def _get_offer_evidence(
     if cues.OFFER.matches(words) or cues.MINIMUM.matches(words):
         return OfferEvidence.WORDING
     is_phrase_final = words.after.split(" ", 1)[0] in ("", ",", "?", "and", "but", "then", "with")
-    if price.is_evident or (
-        is_phrase_final and phrase.value >= 10 and cues.WEAK_OFFER.matches(words)
-    ):
-        return OfferEvidence.MAGNITUDE
-    return OfferEvidence.NONE
+    stands_alone = is_phrase_final and phrase.value >= 10 and cues.WEAK_OFFER.matches(words)
+    return OfferEvidence.MAGNITUDE if price.is_evident or stands_alone else OfferEvidence.NONE

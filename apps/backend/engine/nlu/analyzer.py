@@ -2,9 +2,10 @@
 
 from engine.labels import DialogueAct
 from engine.nlu.act_selection import select_acts
-from engine.nlu.amounts import find_amounts, proposes_split, resolve_offer_price
+from engine.nlu.amounts import find_amounts
 from engine.nlu.analysis import Amount, AmountRole, AnalysisContext, UtteranceAnalysis
 from engine.nlu.classifier import load_classifier
+from engine.nlu.offers import resolve_offer_price
 from engine.nlu.prediction import predict_labels
 from engine.nlu.product_claims import ProductClaims, find_product_claims
 from engine.nlu.tokens import tokenize_text
@@ -12,6 +13,8 @@ from engine.nlu.training import Classifier
 from engine.nlu.yes_no import detect_yes_no
 
 _PRICE_ACTS = (DialogueAct.PRICE_OFFER, DialogueAct.ACCEPT_OFFER)
+# Without a list price, a rent looks like a monthly payment and a price like any other sum.
+_POSSIBLE_PRICE_ROLES = (AmountRole.MONTHLY_PAYMENT, AmountRole.OTHER_MONEY)
 
 
 def analyze_utterance(
@@ -32,7 +35,7 @@ def analyze_utterance(
         acts=select_acts(
             prediction.act_probabilities,
             names_price=offer_price is not None or AmountRole.DISCOUNT in roles,
-            mentions_money=bool(roles - {AmountRole.NOT_MONEY}) or proposes_split(tokens),
+            mentions_money=not roles.isdisjoint(_POSSIBLE_PRICE_ROLES),
         ),
         act_probabilities=prediction.act_probabilities,
         question_topics=prediction.question_topics,

@@ -17,7 +17,8 @@ _PROPOSAL_PATTERN = re.compile(r"\b(?:if (?:i|we|they|the sellers?)|how about|(?
 # The buyer, another product or a hypothesis is the subject, until the seller or the product is.
 _OTHER_SUBJECT_PATTERN = re.compile(
     r"\b(?:you(?: \w+){0,2} (?:need|needed|want|wanted|said|mentioned|asked|drive|looking|hoping"
-    r"|worried|had|told)|your (?:old|current|last|own)|their|theirs|others|(?:other|most|some|many) \w+"
+    r"|worried|had|told)|your (?:old|current|last|own)|their|theirs|others"
+    r"|(?:other|most|many) \w+"
     r"|competitors?|sounds like|unlike|compared|than the|instead of|versus|average|typical|if"
     r"|whether|you (?:can|could)(?: \w+)? (?:add|install|build|put)|room for|about the)\b"
     r"(?!.*\b(?:this|it|ours|here|i|we|sellers?|(?<!if )you (?:get|will|are covered))\b)"

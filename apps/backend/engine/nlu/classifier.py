@@ -14,7 +14,6 @@ from numpy.typing import NDArray
 
 from engine import labels
 from engine.nlu.corpus_reader import list_corpus_files, read_corpus
-from engine.nlu.lexicon import LEXICON_PATH
 from engine.nlu.linear_model import LinearModel
 from engine.nlu.training import Classifier, train_classifier
 
@@ -67,9 +66,9 @@ def _load_shared_classifier() -> Classifier:
 
 
 def _hash_training_inputs() -> str:
-    source_paths = [Path(labels.__file__), *sorted(_PACKAGE_DIRECTORY.glob("*.py"))]
+    source_paths = sorted([*_PACKAGE_DIRECTORY.glob("*.py"), *_PACKAGE_DIRECTORY.glob("*.yaml")])
     digest = hashlib.sha256()
-    for path in [*list_corpus_files(), LEXICON_PATH, *source_paths]:
+    for path in [*list_corpus_files(), Path(labels.__file__), *source_paths]:
         digest.update(path.read_bytes())
     return digest.hexdigest()[:16]
 

@@ -3,7 +3,7 @@
 from functools import lru_cache
 from itertools import pairwise
 
-from engine.nlu.amounts import AmountMention, OfferEvidence, find_amounts
+from engine.nlu.amounts import AmountMention, find_amounts
 from engine.nlu.analysis import AmountRole, AnalysisContext
 from engine.nlu.lexicon import find_concepts
 from engine.nlu.tokens import PUNCTUATION_MARKS, Tokens, stem_word
@@ -42,11 +42,9 @@ def extract_features(masked_tokens: Tokens) -> set[str]:
 
 
 def _get_placeholder(mention: AmountMention) -> str:
-    """A number that no wording marks as an offer stays neutral, so that the classifier decides."""
-    is_unexplained = (
-        mention.role is AmountRole.OFFER and mention.evidence is not OfferEvidence.WORDING
-    )
-    return "<amount>" if is_unexplained else f"<{mention.role}>"
+    """An offer carries its evidence, so that the classifier learns how far to trust each kind."""
+    is_offer = mention.role is AmountRole.OFFER
+    return f"<offer_{mention.evidence.name.lower()}>" if is_offer else f"<{mention.role}>"
 
 
 @lru_cache(maxsize=20_000)

@@ -3,189 +3,282 @@
 needs: >-
   looking for, shopping for, searching for, in the market for, hoping to find, use it for, using it
   for, be using, need it for, need it to do, ideal, wish list, kind of car, kind of vehicle, kind of
-  home, kind of place, type of vehicle, type of home, dream, requirements, your needs, after
+  home, kind of place, type of vehicle, type of home, dream, requirements, your needs, after, use
+  case, errands, everyday use, daily driver, good fit, right fit, sedan or, suv or, want out of,
+  need from, specs, checklist
 priorities: >-
   most important, matters most, matter most, priority, must have, deal breaker, dealbreaker, non
   negotiable, can't live without, top of your list, top three, care most, criteria, compromise,
-  rank, essential, nice to have, number one, most valuable
+  rank, essential, nice to have, number one, most valuable, really matters, what counts, deciding
+  factor, biggest factor, important to you, important thing, key thing, make or break, trade off,
+  tradeoff, give up, prioritize, wouldn't budge
 motivation: >-
   brings you, brought you, why now, prompted, what changed, what's changed, motivating, motivation,
   made you decide, got you looking, got you thinking, has you looking, sparked, triggered, reason
-  for, why are you, why move, occasion, behind the move, driving the
+  for, why are you, why move, occasion, behind the move, driving the, pushing you, behind this,
+  started looking, start looking, start shopping, time for a change, why buy, why change, replace,
+  replacing, relocate, relocating, downsize, downsizing, upsizing, in the market, bring you, kicked
+  off, catalyst, impetus
 timeline: >-
   timeline, time frame, timeframe, timing, how soon, how quickly, how fast, deadline, hurry, rush,
   urgent, urgency, by when, move in date, closing date, delivery, when do you need, when are you
-  hoping, when would you, when were you, asap, target date
+  hoping, when would you, when were you, asap, target date, date, weeks, this month, next month,
+  this week, schedule, wait, right away, soon, sooner, how long do you have, time crunch, calendar,
+  move in by, be in by, be out by, settled by, take delivery, closing day
 budget: >-
   budget, price range, price point, spend, afford, ballpark, ceiling, max, maximum, top end, set
-  aside, invest, upper limit, looking to pay, hoping to pay, willing to pay, range you
+  aside, invest, upper limit, looking to pay, hoping to pay, willing to pay, range you, price wise,
+  dollar figure, limit, cap, price tag, comfortable spending, comfortable paying, stay under, how
+  much money, pocketbook, wallet, funds
 monthly_payment: >-
   monthly, a month, per month, each month, every month, payment
 financing: >-
   finance, financing, loan, cash, credit, credit union, lender, bank, apr, interest rate, rate, down
   payment, put down, money down, pre approved, preapproved, pre approval, preapproval, pre
   qualified, prequalified, mortgage, leasing, fha, va loan, conventional, pay for it, paying for it,
-  cosigner, co signer
+  cosigner, co signer, fixed rate, adjustable, underwriting, credit score, borrow, borrowing, lease
+  or buy, buy or lease, loan term, savings, inheritance, outright, write a check, earnest money
 decision_makers: >-
   decision, decide, anyone else, anybody else, who else, sign off, weigh in, final say, a say,
   spouse, partner, wife, husband, run it by, run this by, talk it over, check with, involved, other
-  half, better half, approval, consult, on board
+  half, better half, approval, consult, on board, vote, blessing, same page, fiance, fiancee,
+  girlfriend, boyfriend, significant other, decision maker, stakeholder, green light, veto, opinion
+  counts, on your own, by yourself, input, convince, co buyer
 alternatives: >-
   other dealer, other dealership, other cars, other homes, other houses, other places, other models,
   other options, other properties, other listings, elsewhere, anywhere else, shopping around, shop
   around, compare, comparing, comparison, competitor, competition, quote, what else have you, looked
   at, test driven, toured, comps, comparable, across town, shortlist, short list, alternatives,
-  considering
+  considering, ruled out, first stop, other agent, another agent, another dealer, other lots, other
+  brands, open houses, seen so far, stack up, versus, runner up, contender, on your list, the other
+  one, their price, shopped
 past_experience: >-
   last time, experience, bought before, burned, first time, previous purchase, last purchase, last
   dealer, last agent, last salesperson, in the past, ever bought, ever owned, went wrong, first car,
-  first home, first house, lemon
+  first home, first house, lemon, been through this, done this before, bad experience, ripped off,
+  taken advantage, treated, last realtor, last salesman, previous agent, scammed, misled, lied to,
+  first time buyer
 concerns: >-
   concern, worry, worried, hesitate, hesitation, hesitant, holding you back, hold you back, stopping
   you, nervous, afraid, fear, doubt, reservation, bothering, bother, uneasy, on the fence, in the
-  way, gives you pause, up at night, unsure, scares, anxious, red flag, sticking point, on your mind
+  way, gives you pause, up at night, unsure, scares, anxious, red flag, sticking point, on your
+  mind, obstacle, roadblock, blocker, risk, derail, hang up, hangup, hold up, holdup, misgiving,
+  second thoughts, apprehensive, qualm, nagging, troubling, uncomfortable, issue, objection, catch,
+  think about, think over, downside, stuck on
 impression: >-
   what do you think, impression, how do you like, like about, your thoughts, stands out, stood out,
   caught your eye, how does it feel, how did it feel, your take, reaction, so far, see yourself,
-  picture yourself, gut, drew you, attracted
+  picture yourself, gut, drew you, attracted, reckon, opinion of, how do you feel about it, how are
+  you feeling, growing on you, first look, vibe, liked, favorite, appeal, grab you, strike you, love
+  it, verdict
 follow_up: >-
   tell me more, say more, go on, elaborate, how so, how come, why is that, what do you mean, what
   happened, expand on, more about that, makes you say, in what way, for example, such as, the story,
-  unpack, dig into, explain
+  unpack, dig into, explain, an example, behind that, meaning, more to it, what else, like what,
+  affect you, impact, consequence, cost you, make you feel, that like, since when, be specific,
+  clarify, unpack that, keep going
 family: >-
   family, kid, kiddo, child, children, son, daughter, baby, toddler, twins, teen, teenager, little
   one, grandkid, grandchildren, grandson, granddaughter, mom, mother, dad, father, parent, married,
   household, newborn, pregnant, expecting, boys, girls, sister, brother, in laws, wife, husband,
-  live with, living with, at home with
+  live with, living with, at home with, niece, nephew, grandma, grandpa, grandmother, grandfather,
+  grandparents, stepkids, siblings, relatives, infant, youngest, oldest, divorce, widow, single mom,
+  single dad, caregiver, empty nest, due date, loved ones
 work: >-
   job, for a living, for work, line of work, career, occupation, profession, employer, business,
   company, shift, client, retired, at work, do you work, your work, job site, crew, boss, promotion,
-  self employed
+  self employed, workday, gig, trade are you, industry, nurse, contractor work, hours do you, night
+  shift, employed, coworker, employee, customers, salary, laid off, new job, transfer, startup,
+  freelance, rideshare, deliveries
 commute: >-
   commute, commuting, drive to work, get to work, miles a day, miles a week, miles a year, how many
   miles do you, how far, traffic, rush hour, highway, freeway, train, transit, bus, subway, station,
-  daily drive, each way, round trip, route, how much driving, much do you drive
+  daily drive, each way, round trip, route, how much driving, much do you drive, toll, distance,
+  time in the car, behind the wheel, on the road, stop and go, interstate, city driving, rack up,
+  miles do you, drive every day, drive each day, light rail, metro, getting to work
 pets: >-
   pet, dog, cat, puppy, pup, kitten, animal, furry, four legged, breed, retriever, lab, kennel,
-  crate, vet
+  crate, vet, hound, shepherd, labrador, poodle, terrier, mutt, horse, chickens, parrot, rabbit,
+  leash, litter, fur, paws, dog park
 hobbies: >-
   hobby, weekend, for fun, free time, spare time, camping, hiking, ski, skiing, fishing, golf, bike,
   biking, kayak, surf, road trip, vacation, sport, outdoors, outdoorsy, hunting, travel, adventure,
-  days off
+  days off, golfer, cycling, cyclist, runner, climbing, snowboard, paddle, canoe, boating, lake,
+  beach, trail, soccer, hockey, tennis, pickleball, woodworking, music, band, piano, getaway,
+  unwind, passion, pastime, leisure
 future_plans: >-
   future, long term, down the road, down the line, years from now, next few years, plan to keep,
   plan on keeping, plan to stay, plan on staying, how long do you plan, forever home, horizon,
-  coming up, any changes, life changes, grow into, outgrow, retire, retirement, starter home
+  coming up, any changes, life changes, grow into, outgrow, retire, retirement, starter home,
+  decade, short term, planning ahead, plan ahead, someday, eventually, in five years, in ten years,
+  next chapter, hold on to it, hang on to it, keep it for, stay put, put down roots, long haul,
+  later on
 running_costs: >-
   insurance, insure, premium, tax, taxes, hoa, dues, fee, utility, utilities, bill, cost of
   ownership, cost to own, running cost, operating cost, carrying cost, registration, heating, solar,
-  insulation, energy, association, ongoing cost
+  insulation, energy, association, ongoing cost, assessment, special assessment, electric bill,
+  power bill, water bill, heating bill, cooling, condo fee, upkeep costs, cost to run, cheap to run,
+  cheap to own, expenses, overhead, heat pump
 safety: >-
   safe, safety, safest, crash, airbag, collision, blind spot, lane, emergency braking, automatic
   braking, star rating, five star, crime, security, secure, alarm, gated, protect, iihs, nhtsa,
-  driver assist
+  driver assist, close call, wreck, rollover, dangerous, danger, top safety pick, stability control,
+  abs, lane keep, sensors, break in, burglary, doorman, well lit, new driver, teen driver, peace of
+  mind
 condition: >-
   condition, shape, inspection, inspected, inspector, accident, history, carfax, one owner, previous
   owner, mileage, low miles, odometer, rust, dent, scratch, clean title, roof, foundation, furnace,
   hvac, plumbing, wiring, water heater, leak, mold, flood, wear, certified, damage, termite, boiler,
-  new or used
+  new or used, how old, too old, age of, wear and tear, service records, records, salvage, as is,
+  pre owned, second hand, water damage, crack, asbestos, radon, septic, sewer, electrical, windows,
+  siding, transmission
 warranty: >-
   warranty, guarantee, coverage, covered, powertrain, bumper to bumper, return policy, bring it
-  back, money back, roadside, service contract, protection plan
+  back, money back, roadside, service contract, protection plan, warrantied, guaranteed, claim,
+  refund, return it, exchange policy, extended coverage, out of pocket, stand behind
 maintenance: >-
   maintenance, maintain, service, servicing, oil change, upkeep, repair, mechanic, tune up, parts,
-  mow, yard work, handy, brakes
+  mow, yard work, handy, brakes, wrench, rotate, service department, service center, loaner, low
+  maintenance, look after, landscaping, snow removal, gutters, chores, fixing things, repair bill
 style: >-
   color, colour, style, styling, design, sleek, sharp, gorgeous, beautiful, charm, character,
   modern, traditional, natural light, sunlight, bright, view, curb appeal, paint, aesthetic,
-  hardwood, sunroof, moonroof, craftsman, colonial, architecture, looks, finishes, fireplace
+  hardwood, sunroof, moonroof, craftsman, colonial, architecture, looks, finishes, fireplace, red,
+  blue, black, white, silver, gray, trim, wheels, flashy, classy, stylish, good looking, turn heads,
+  image, decor, ceilings, skylight, victorian, ranch style, contemporary, woodwork, sunny, taste
 accessibility: >-
   stairs, steps, mobility, wheelchair, walker, cane, knee, hip, back pain, bad back, your back,
   health, getting in and out, get in and out, step in, single level, one level, single story, one
   story, ground floor, main floor, elevator, ramp, accessible, accessibility, disability, arthritis,
-  surgery, grab bars, medical
+  surgery, grab bars, medical, adaptation, walk in shower, aging in place, age in place, shoulder,
+  joints, lifting, bending, climb, climbing stairs, injury, doctor, scooter, oxygen, seat height,
+  step up, sore, eyesight, balance, get in and out of
 storage: >-
   storage, cargo, trunk, closet, basement, attic, luggage, gear, stroller, groceries, cubic feet,
-  fold flat, fold down, shed, roof rack, carry, equipment, hatch, liftgate, stuff
+  fold flat, fold down, shed, roof rack, carry, equipment, hatch, liftgate, stuff, load, loading,
+  boxes, bulky, bags, suitcase, tools, fit in the back, room for your, shelves, shelving, built ins,
+  mudroom, locker, belongings, cargo area
 parking: >-
   parking, park it, you park, to park, garage, driveway, carport, parallel, parking spot, tight
-  spot, tight spaces
+  spot, tight spaces, park the car, street parking, parking space, parking lot, permit, assigned
+  spot, reserved spot, clearance, maneuver, turning radius, park on
 resale_value: >-
   resale, resell, holds its value, hold its value, hold their value, hold value, depreciation,
-  depreciate, appreciation, equity, investment, property values, sell it later, retain, gone up
+  depreciate, appreciation, equity, investment, property values, sell it later, retain, gone up,
+  worth later, worth down the road, when you sell, go to sell, prices heading, growth in value,
+  market going, overpay, overpaying, lose value, keeps its value, money back out
 current_vehicle: >-
   driving now, drive now, currently drive, currently driving, driving currently, driving right now,
   driving today, driving these days, current car, current vehicle, current truck, current ride, old
-  car, old truck, last car, your car, your truck, your van, get around, getting around, been driving
+  car, old truck, last car, your car, your truck, your van, get around, getting around, been
+  driving, existing car, existing one, one you have, one you've got, old one, present car, drove
+  here, drive here, pulled up in, what you drive, no car, without a car, rental car, borrowing a
+  car, old girl, beater, clunker, your ride, your sedan, your suv
 trade_in: >-
-  trade, trade in, trading, appraise, appraisal, payoff, owe on
+  trade, trade in, trading, appraise, appraisal, payoff, owe on, upside down, negative equity, sell
+  it yourself, sell it privately, get rid of, value of yours, for your old, turn in
 reliability: >-
   reliable, reliability, dependable, dependability, break down, breakdown, broke down, breaking
   down, stranded, durable, durability, bulletproof, last forever, run forever, count on, rely on,
-  let you down, longevity, in the shop, recall
+  let you down, longevity, in the shop, recall, just works, won't last, will last, last you, died,
+  dying, stall, won't start, wouldn't start, conk out, tow truck, trouble free, problem free,
+  trustworthy, track record, stuck on the side, mechanical problems
 fuel_economy: >-
   gas, fuel, mpg, miles per gallon, miles to the gallon, gas mileage, hybrid, electric, ev, charge,
   charging, charger, battery, pump, fill up, tank, efficient, efficiency, economy, diesel, plug in,
-  gallon
+  gallon, range anxiety, emissions, gas station, gas prices, gas guzzler, guzzle, sip, thirsty,
+  kilowatt, outlet, eco, environment, carbon, per charge, on a charge
 seating: >-
   seats, seating, passenger, third row, second row, back seat, backseat, legroom, leg room,
   headroom, car seat, booster, carpool, how many people, riding with, ride with, latch, captains
-  chairs, riding along
+  chairs, riding along, seater, seat belts, fit everyone, fit everybody, in the back seat, bench,
+  knee room, tall, room for everyone, how many riders, rear seat
 towing: >-
   tow, towing, trailer, haul, hauling, hitch, boat, camper, payload, truck bed, pull a, rv, lumber,
-  heavy loads
+  heavy loads, loads, flatbed, horse trailer, fifth wheel, gooseneck, jet ski, towing capacity, tow
+  rating, plywood, gravel load, materials, dump, bed liner
 terrain: >-
   snow, ice, icy, winter, rain, mud, gravel, dirt road, off road, all wheel, four wheel, awd, wheel
-  drive, traction, ground clearance, weather, hills, mountain, tires, terrain, slippery, potholes
+  drive, traction, ground clearance, weather, hills, mountain, tires, terrain, slippery, potholes,
+  plow, plowed, sleet, storm, blizzard, unpaved, back roads, rough roads, steep, skid, slide,
+  sliding, grip, road conditions, flooded road, climate
 technology: >-
   tech, technology, bluetooth, carplay, car play, android auto, navigation, gps, touchscreen,
   screen, infotainment, stereo, sound system, speakers, audio, usb, wireless, camera, gadget, hands
-  free, remote start, smart home, cruise control, phone
+  free, remote start, smart home, cruise control, phone, bells and whistles, electronics, take
+  calls, podcast, app, voice control, display, buttons, knobs, menus, software, hotspot, keyless,
+  adaptive cruise, techie, tech savvy
 comfort: >-
   comfort, comfy, heated seats, leather, lumbar, smooth ride, ride quality, climate control, air
-  conditioning, ventilated, cabin, suspension, plush, cushion, comfortable
+  conditioning, ventilated, cabin, suspension, plush, cushion, comfortable, interior, temperature,
+  heater, warm, cozy, cloth, upholstery, supportive, road noise, bumpy, long drives, heated wheel,
+  dual zone, massage
 performance: >-
   performance, horsepower, power, acceleration, accelerate, torque, turbo, engine, handling, sporty,
-  speed, v6, v8, fun to drive, merge, merging, zero to sixty, punch, cornering, manual, stick shift
+  speed, v6, v8, fun to drive, merge, merging, zero to sixty, punch, cornering, manual, stick shift,
+  steering, enthusiast, pickup and go, zippy, peppy, quick off, passing power, fast car, responsive,
+  throttle, sport mode, gearbox, driving style, thrill, spirited, oomph
 current_home: >-
   live now, living now, currently live, currently living, living currently, current home, current
   house, current place, current apartment, your place, your apartment, renting, rent or own, own or
-  rent, lease, landlord, living situation, moving from, where you live, where you are now
+  rent, lease, landlord, living situation, moving from, where you live, where you are now, old
+  place, old house, place you're in, house you're in, home you have, where do you live, where are
+  you living, staying now, give notice, your rent, local, from around here, cramped, outgrown, your
+  condo
 home_sale: >-
   sell your, selling your, home to sell, house to sell, place to sell, sell first, need to sell,
   have to sell, contingent, contingency, listed your, under contract, bridge loan, two mortgages,
-  proceeds
+  proceeds, sale of your, sale going, yours sell, yours sold, on the market, showings, your buyer,
+  escrow, tied up in, list your, listing your, closing on your, sold your
 neighborhood: >-
   neighborhood, neighbourhood, area, location, located, neighbor, community, walkable, walking
   distance, downtown, shops, restaurants, part of town, side of town, cul de sac, suburb, amenities,
-  nearby, close to, park, grocery store
+  nearby, close to, park, grocery store, zip code, block, street, town, side of the city, urban,
+  rural, coffee shop, cafe, church, library, hospital, walk to, nightlife, up and coming,
+  subdivision, surroundings, what's around
 schools: >-
-  school, district, elementary, kindergarten, daycare, preschool, teacher, education, grade, campus
+  school, district, elementary, kindergarten, daycare, preschool, teacher, education, grade, campus,
+  homeschool, catchment, enroll, enrollment, school zone, school year, test scores, classroom,
+  tuition, college, school bus
 layout: >-
   bedroom, bathroom, bath, beds, square feet, square foot, square footage, floor plan, floorplan,
   layout, open concept, open plan, how much space, how much room, living room, primary suite,
-  master, en suite, ensuite, spacious
+  master, en suite, ensuite, spacious, playroom, nursery, spare room, extra room, bonus room, dining
+  room, family room, own room, how big, size, bigger, smaller, rooms, flow, upstairs, downstairs,
+  two story
 kitchen: >-
   kitchen, cook, cooking, bake, baking, chef, counter, countertop, appliance, island, stove, oven,
-  pantry, granite, quartz, cabinets, dishwasher, fridge
+  pantry, granite, quartz, cabinets, dishwasher, fridge, meals, dinner prep, range hood, burners,
+  sink, gourmet, eat in, breakfast bar, foodie, recipes
 outdoor_space: >-
   yard, backyard, garden, gardening, patio, deck, porch, balcony, lawn, fence, fenced, pool, acre,
-  outdoor space, outside space, terrace, grill, barbecue, lot size, trees
+  outdoor space, outside space, terrace, grill, barbecue, lot size, trees, vegetables, plants,
+  tomatoes, flowers, grass, land, acreage, fire pit, hot tub, swing set, play outside, courtyard,
+  rooftop, shade, green thumb
 home_office: >-
   office, home office, work from home, working from home, remote, remotely, study, den, workspace,
-  desk, zoom, video calls, internet, fiber, studio, wifi
+  desk, zoom, video calls, internet, fiber, studio, wifi, telecommute, hybrid schedule, meetings,
+  conference calls, calls all day, work at home, place to work, door that closes, broadband, home
+  based
 noise: >-
   noise, noisy, quiet, loud, peaceful, peace and quiet, privacy, private, soundproof, light sleeper,
-  busy street, busy road, secluded, hear the
+  busy street, busy road, secluded, hear the, sleep, barking, thin walls, shared walls, sirens,
+  flight path, airport, train tracks, racket, silence, tranquil, calm, nosy, overlooked, double pane
 renovation: >-
   renovate, renovation, remodel, fixer, fixer upper, move in ready, turnkey, turn key, project, diy,
-  update, redo, redone, contractor, needs work, sweat equity, cosmetic, dated
+  update, redo, redone, contractor, needs work, sweat equity, cosmetic, dated, add on, addition,
+  knock down, knock out a wall, gut it, rehab, flip, fix up, fix it up, repaint, improvements,
+  permits, make it your own, ready to move in
 rental_income: >-
   rent out, rent it out, renting out, renting it out, rental, tenant, income, airbnb, cash flow, cap
-  rate, duplex, investor, investment property, adu, roommate, yield, vacancy
+  rate, duplex, investor, investment property, adu, roommate, yield, vacancy, renter, lease it,
+  lease out, leasing it, being a landlord, be a landlord, return on, roi, occupancy, short term
+  rental, property manager, rent roll, second unit, house hack, passive income, portfolio
 guests: >-
   guest, visitor, visit, entertain, entertaining, host, hosting, party, people over, friends over,
-  company over, stay over, holidays, thanksgiving, gathering, dinner party
+  company over, stay over, holidays, thanksgiving, gathering, dinner party, drop by, fly in,
+  overnight, sleepover, guest room, out of town, have over, get together, reunion, socialize, crowd,
+  barbecues
 greeting: >-
   hi, hello, hey, howdy, hiya, good morning, good afternoon, good evening, welcome, nice to meet,
   pleasure to meet, my name is, greetings, thanks for coming
@@ -223,10 +316,12 @@ refusal: >-
   couldn't go, couldn't take, couldn't accept, won't work, doesn't work, not going to work, no way,
   no can do, won't go, won't take, not willing, not able, unable, have to pass, decline
 number_request: >-
-  have in mind, your offer, best offer, make an offer, make me an offer, come up, go up, go higher,
-  any higher, bit higher, little higher, bump it, do better, your budget, willing to pay, looking to
+  have in mind, your offer, best offer, make an offer, make me an offer, go up, go higher, any
+  higher, bit higher, little higher, bump it, do better, your budget, willing to pay, looking to
   pay, looking to spend, hoping to pay, you afford, you offer, your number, what price, what number,
-  how high, your max, price range, were you thinking, counter
+  how high, your max, price range, were you thinking, counter, you come up, come up to, come up a,
+  come up some, raise your offer, raise it, how much lower, how low, willing to offer, name a price,
+  name your price, give me a number, throw out a number, meet me closer
 extra: >-
   throw in, throwing in, threw in, toss in, include, for free, free, no charge, on the house, on me,
   on us, waive, cover the, pay for the, pay the, deliver, sweeten, no extra cost, at no cost, fill

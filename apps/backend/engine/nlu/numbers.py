@@ -1,4 +1,4 @@
-"""Number phrases: runs of cardinals that a speaker means as one number ("four seventy-two five")."""
+"""Number phrases: runs of cardinals that are meant as one number ("four seventy-two five")."""
 
 import re
 from dataclasses import dataclass
@@ -14,7 +14,7 @@ UNIT_PATTERN = re.compile(
     r"|passengers?|people|persons?|kids|children|owners?|rows?|wheel|beds?|bedrooms?|br|baths?"
     r"|bathrooms?|rooms?|stor(?:y|ies)|floors?|blocks?|units?|cars?|homes|houses|times|points?"
     r"|airbags|tires|volts?|amps?|kilowatts?|kwh|degrees?|steps|stairs|customers|buyers|families"
-    r"|offers|showings|things?|questions?|am|pm|o'?clock|x|combined|highway|city|of (?:them|these))\b"
+    r"|offers|showings|things?|questions?|am|pm|oclock|x|combined|highway|city|of (?:them|these))\b"
 )
 _DOLLAR_WORDS = frozenset({"dollar", "dollars", "buck", "bucks"})
 _PRONOUN_DETERMINERS = frozenset({"this", "that", "which", "no", "any", "another", "new", "other"})
@@ -114,13 +114,14 @@ def _is_remainder(tokens: Tokens, number: Cardinal, cardinal: Cardinal) -> bool:
 
 
 def _starts_new_number(current: float, first: float, following: float) -> bool:
-    if current >= 1_000 and current == first:
+    is_full_numeral = current >= 1_000 and current == first
+    is_second_price = current >= 100 and following >= 100 and following % 50 != 0
+    if is_full_numeral or is_second_price:
         return True
-    leading = following
-    while leading >= 100 and leading % 10 == 0 and len(f"{leading:.0f}") > len(f"{first:.0f}"):
-        leading /= 100 if following < 1_000 else 1_000
     if first < 10:
         # "two, three hundred" is a range; "one two fifty" is a price.
-        return following >= 100 and leading < 10 and 0 <= leading - first <= 2 and first > 1
+        range_ends = {(first + step) * scale for step in range(3) for scale in (100, 1_000)}
+        return first > 1 and following in range_ends
+    leading = following / 1_000 if following >= 1_000 else following
     is_year = first == 20 and 10 <= following < 30
     return not is_year and abs(leading - first) <= first * _RESTART_TOLERANCE

@@ -1,4 +1,4 @@
-"""The dollar values that a number phrase can stand for, judged against the price under discussion."""
+"""The dollar value that a number phrase stands for, given the price under discussion."""
 
 import math
 from dataclasses import dataclass

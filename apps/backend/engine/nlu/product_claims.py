@@ -15,12 +15,13 @@ from engine.nlu.tokens import Tokens, stem_phrase
 from engine.product import AddOn, Limitation, Product, ProductFact
 
 _POSSESSION_PATTERN = re.compile(
-    r"\b(?:has|have|got|get|gets|comes?|includes?|features?|there (?:is|are)|(?:it|this|that|one) is"
-    r"|with|equipped|plus|love|enjoy)(?: \w+){0,5} $"
+    r"\b(?:has|have|got|get|gets|comes?|includes?|features?|there (?:is|are)"
+    r"|(?:it|this|that|one) is|with|equipped|plus|love|enjoy)(?: \w+){0,5} $"
 )
 _ABSENCE_PATTERN = re.compile(
-    r"\b(?:(?:it|this|one|car|house|home|truck|place) (?:does not (?:\w+ )?(?:have|come with|include)"
-    r"|has no|lacks)|there (?:is|are) (?:no|not))(?: (?:a|an|any|the))? $"
+    r"\b(?:(?:it|this|one|car|house|home|truck|place) (?:has no|lacks"
+    r"|does not (?:\w+ )?(?:have|come with|include))"
+    r"|there (?:is|are) (?:no|not))(?: (?:a|an|any|the))? $"
 )
 _NEGATIONS = frozenset({"no", "not", "never", "without"})
 # A clause paraphrases a fact when it shares this many content words, and this share of them.

@@ -46,12 +46,13 @@ def train_classifier(lines: Sequence[CorpusLine]) -> Classifier:
     # A topic's phrases in the lexicon are examples of that topic too.
     lexicon = read_lexicon()
     terms = [(phrase, topic) for topic in TOPICS for phrase in lexicon.get(topic, ())]
-    term_samples = [_build_sample(tokenize_text(phrase)) for phrase, _ in terms]
+    topic_features = [sample.features for sample in samples]
+    topic_features += [extract_features(tokenize_text(phrase)) for phrase, _ in terms]
     topic_sets = [line.topics for line in lines] + [(topic,) for _, topic in terms]
     topic_labels = np.array([[topic in topics for topic in TOPICS] for topics in topic_sets])
     return Classifier(
         act_model=_fit_with_clauses(samples, act_labels, ACT_SETTINGS),
-        topic_model=_fit_with_clauses(samples + term_samples, topic_labels, TOPIC_SETTINGS),
+        topic_model=fit_linear_model(topic_features, topic_labels, TOPIC_SETTINGS),
     )
 
 

@@ -8,8 +8,8 @@ _OPENER = r"(?:(?:oh|well|so|hmm|honestly|actually|i mean|you know what|(?:good|
 _ASSENT = r"(?:okay|all right|right|yeah|yep|yes|sure|absolutely|of course|great|mm|hmm|huh)"
 # Words that take the turn without answering, whatever assent comes before them.
 _BACKCHANNEL_PATTERN = re.compile(
-    rf"{_OPENER}(?:(?:{_ASSENT}|no) )*(?:i (?:\w+ly |do )?(?:hear|see|understand|get (?:it|that|you)"
-    r"|know|appreciate)|got it|gotcha|understood|(?:that )?makes sense|interesting|noted|maybe"
+    rf"{_OPENER}(?:(?:{_ASSENT}|no) )*(?:i (?:\w+ly |do )?(?:hear|see|understand|know|appreciate"
+    r"|get (?:it|that|you))|got it|gotcha|understood|(?:that )?makes sense|interesting|noted|maybe"
     r"|let me (?:think|see|check|ask)|(?:hold|hang) on|i am not sure|not sure|i do not know"
     r"|i can not (?:imagine|believe|blame)|no (?:idea|worries|rush|pressure))\b"
     rf"|{_OPENER}(?:(?!yes){_ASSENT} )+(?:well|look|listen|what|how|why|tell me|so)\b"
@@ -19,8 +19,8 @@ _NO_PATTERN = re.compile(
     rf"{_OPENER}(?:(?:{_ASSENT}|sorry|i am sorry|unfortunately|sadly|i am afraid|but) )*"
     r"(?:no(?! problem| doubt| question)|nope|nah|never|negative"
     r"|(?:definitely |certainly |afraid )?not(?! a problem| only| bad)"
-    r"|(?:it|that|this one|this|there|they|i|we) (?:\w+ly |just )?(?:is|does|do|are|has|was|can|will"
-    r"|could) (?:not(?! worry| blame| agree more| a problem| want)|no))\b"
+    r"|(?:it|that|this one|this|there|they|i|we) (?:\w+ly |just )?(?:is|does|do|are|has|was|can"
+    r"|will|could) (?:not(?! worry| blame| agree more| a problem| want)|no))\b"
 )
 _YES_PATTERN = re.compile(
     rf"{_OPENER}(?:(?:okay|all right|great|good) )*(?:yes|yeah|yep|yup|yea|sure|absolutely"

@@ -20,7 +20,9 @@ OUTPUT_PATH = CORPUS_DIRECTORY / "recognition_errors.txt"
 SIGNAL_TO_NOISE_RANGE_DB = (5, 20)
 MARGIN_MS = 400
 # Below this share of matching characters, the labels no longer describe the transcript.
-MIN_SIMILARITY = 0.78
+MIN_SIMILARITY = 0.85
+# One wrong word changes the meaning of a shorter line.
+MIN_WORD_COUNT = 4
 
 
 class Command(BaseCommand):
@@ -62,4 +64,5 @@ def is_usable_error(source_text: str, transcript: str) -> bool:
         for text in (source_text, transcript)
     )
     similarity = SequenceMatcher(None, expected, actual, autojunk=False).ratio()
-    return "|" not in transcript and MIN_SIMILARITY <= similarity < 1
+    is_long_enough = len(source_text.split()) >= MIN_WORD_COUNT
+    return is_long_enough and "|" not in transcript and MIN_SIMILARITY <= similarity < 1

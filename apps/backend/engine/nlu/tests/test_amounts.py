@@ -1,7 +1,8 @@
 import pytest
 
-from engine.nlu.amounts import find_amounts, resolve_offer_price
+from engine.nlu.amounts import find_amounts
 from engine.nlu.analysis import AmountRole, AnalysisContext
+from engine.nlu.offers import resolve_offer_price
 from engine.nlu.tokens import tokenize_text
 
 CAR = AnalysisContext(list_price=2_600_000)
@@ -235,6 +236,13 @@ def test_assigns_role(text, role, dollars):
 )
 def test_reads_offer_without_list_price(text, expected):
     assert read_offer_dollars(text, AnalysisContext()) == expected
+
+
+@pytest.mark.parametrize(("offer_probability", "role"), [(0.01, "not_money"), (0.9, "offer")])
+def test_classifier_decides_a_number_that_no_wording_explains(offer_probability, role):
+    [mention] = find_amounts(tokenize_text("Picture twenty-five."), CAR, offer_probability)
+
+    assert mention.role == role
 
 
 def test_discount_without_list_price_gives_no_offer():

@@ -61,7 +61,7 @@ def test_refused_price_is_no_price_offer():
     assert (analysis.acts, analysis.offer_price) == (("price_hold",), None)
 
 
-def test_classifier_rejects_a_price_sized_number_in_a_pitch():
+def test_price_sized_number_in_a_pitch_is_no_offer():
     text = "These engines are barely broken in at twenty-five thousand."
 
     assert analyze_utterance(text, CONTEXT).offer_price is None

@@ -1,0 +1,202 @@
+# Wording around a number that shows its role. Each line is one regular expression over tokenized
+# text: contractions are expanded, and other numbers appear as `#`. A `before` line must end at the
+# number, apart from hedges such as "about"; an `after` line must start at it.
+
+measurement:
+  before: |
+    (?:^|(?<!low ))mil+e?age(?: (?!i\b|for\b|asking|so\b)\w+){0,3}
+    (?:miles|odometer)(?: (?:is|are|at|reads|says|shows|of))+
+    (?:it|she|that|which|car|one)(?: is| has)?(?: only| just| still)? (?:has|got|gets|averages)
+    tows|seats up to|holds|rated for|range(?: is| of)
+    good for another|last(?: you)?(?: for| until| to| another)|driven|broken in at
+    (?:built|replaced|redone|renovated|remodeled|updated|new|back) in
+    since|until|aged?|unit number|route
+    (?:come|stop|swing) by(?: at)?|(?:tomorrow|tonight) at|call me at
+    warranty (?:to|through|until|up to)
+    score(?: \w+){0,2}
+  after: |
+    on (?:it|her|the (?:clock|odometer|dash|engine|motor|body|highway|freeway|original))
+    in (?:the )?(?:city|town)
+    (?:for the )?mil+e?age
+    model|edition|series|rpm
+    (?:to|or) (?:# |more )(?:miles|years|minutes|mpg|days|months)
+    \w+ (?:street|road|avenue|lane)
+
+monthly_payment:
+  before: |
+    (?:payments?|monthly|mortgage)(?: (?:is|are|of|at|to|be|would|will|going|out|down))*
+    (?:payments?|mortgage)(?: \w+)? (?:comes?|works?|lands?|drops?|stays?|runs?)(?: \w+){0,2}
+  after: |
+    (?:(?:or so|ish|and change) )?(?:(?:a|per|each|every) (?:month|mo)|monthly)
+
+trade_in:
+  before: |
+    (?:trade|trade in|your (?:old|current) \w+)(?: (?:is|worth|at|value|valued|of|for|to|up|be))+
+    (?:trade|trade in) (?:comes|came|appraised|appraises|gets|should|would)(?: \w+){0,2}
+    (?:for|on) (?:your|the) trade(?: in)?(?: ,)?(?: \w+){1,4}
+  after: |
+    (?:more )?(?:for|on) (?:your|the|that) (?:trade|old|current)
+    for yours|for your (?:car|truck|van|suv|sedan|vehicle)
+    (?:on|in) trade|trade in
+
+discount:
+  before: |
+    (?:knock|knocked|knocking|take|took|taking|shave|shaved|cut) off(?: is)?
+    (?:discount|rebate|reduction) of
+    (?:come|go|coming|move) down(?: by)?
+    (?:come|go) off (?:it|the price|that)
+    (?:go|do|give you|came down)(?= another)
+    (?:drop|lower|reduce|cut|discount|knock|shave)(?: it| that| (?:the|my) \w+)?(?: down)?(?: by)?
+    (?:bring|mark|take) (?:it|that|the price) down(?: by)?
+  after: |
+    (?:(?:more|right|straight) )?off
+    discount|rebate|reduction|price (?:cut|drop)
+    (?:under|below) (?:the )?(?:list|asking|ask|sticker)
+    less(?! than)|cheaper|lower
+
+# A discount that applies to the standing offer, not to the list price.
+increment:
+  before: |
+    another|an extra|an additional|a further
+    (?:come|go|coming) down(?: by)?
+  after: |
+    more|less|lower|off (?:of )?that
+
+# A difference that is described, not offered: "that is 1,800 below sticker".
+described_difference:
+  before: |
+    already(?: \w+){0,4}
+    that is|which is|it is|we are|you are(?: (?!getting)\w+){0,2}|priced
+    you (?:want|wanted|asked for|need)
+    (?:came|dropped|reduced|lowered)(?: (?!another)\w+){0,3}$
+    (?:they are|costs?|(?:price|theirs|one|quote) is|not worth)(?: \w+)?
+
+other_money:
+  before: |
+    worth|valued? (?:at|of)|(?:cost|costs) (?:me|us)|(?:would|will|alone) (?:cost|run)s?(?: you)?
+    (?:deposit|fees?|tax|taxes|dues|hoa|insurance|utilities|bills?)(?: (?:is|are|of|at|runs?|was))*
+    (?:credit|allowance|down payment|invoice|(?:my|our) cost|difference|gap) (?:is|of|was)
+    (?:i|we|they|owners?|sellers?)(?: \w+)? (?:paid|spent|put|owe|invested)(?: in)?
+    (?:bought|got|purchased) (?:it|this|her)(?: \w+){0,2} for
+    sav(?:e|es|ing)(?: you)?|los(?:e|ing)
+    (?:throw|throwing|toss) in|put(?:ting)? down|financ(?:e|ing)
+    (?:rents|rented)(?: it)?(?: out| now)? (?:for|at)|brings in
+    between(?: # and)?
+  after: |
+    (?:(?:security|pet|cash|doc|closing|repair) )?(?:deposit|fee|credit|allowance|grant)
+    down(?! from| to)|up front|value|worth|towards?|apart|more(?! or)|less than
+    in (?:\w+ )?(?:upgrades|repairs|savings|work|gas|fuel|taxes|fees|costs|extras|equity|parts)
+    (?:a|per|an) (?:year|week|hour|day|night|gallon|tank|square|foot)
+    (?:gift|gas) card
+    (?:under|below|above|over) (?:the |my )?(?:\w+ )?(?:market|book|kbb|invoice|price|cost|what)
+    into (?:it|the|this)
+
+rival:
+  before: |
+    (?:sold|went|closed|appraised|appraises)(?: \w+){0,3} (?:for|at)
+    (?:next door|down the (?:street|road|block)|across (?:town|the street)|elsewhere){rival_gap}
+    other (?:dealers?|dealerships?|places?|lots?|guys?|ones?|cars|houses?|homes?|units){rival_gap}
+    (?:other|another) (?:buyers?|offers?|dealer|couple|guy|person){rival_gap}
+    (?:competitors?|comps?|comparables?|similar \w+|same (?:car|vehicle|model|house)){rival_gap}
+    (?:blue ?book|kbb|kelley|zillow|anywhere else|others|someone|somebody){rival_gap}
+    (?:a new one|new ones|brand new (?:it|these|they|this)){rival_gap}
+    (?:turned down|have|had|got|gotten) (?:an? |\w+ )?offers? (?:of|for|at)
+    offered me|been offered|turned down|(?:quoted|they offered|they told)(?: you)?
+    (?:these|they|those|most|other)(?: \w+){0,4} (?:go|going|sell|selling|run|rent|list) for
+    (?:see|saw|found|they have|they \w+ have) it for
+    their (?:price|quote)(?: \w+)?|market(?: value)? is
+  after: |
+    (?:brand )?new$|when (?:it was )?new|quote
+    elsewhere|(?:anywhere|somewhere) else|across town|down the (?:street|road)
+    (?:at|from) (?:the other|another|other|them)
+
+buyer_bid:
+  before: |
+    you(?: \w+)? (?:said|mentioned|offered|told me)|did you say
+    you (?:are|were) (?:offering|saying|capped at|thinking|hoping for)
+    (?<!do )(?<!if )you want(?:ed)?(?: it for| to (?:pay|be|stay|spend)(?: at)?)?
+    (?:appreciate|thanks for|thank you for)(?: \w+){0,2} (?:offer|offering)(?: of)?
+    you need to (?:be|stay)(?: at)?
+    so you (?:can not|will not|do not want to)(?: \w+){1,3}
+    your (?:budget|offer|number|bid|limit|max|ceiling)(?: (?:is|of|was|at))?
+    (?<!stretch your )budget(?: (?!i\b|we\b|how\b|what\b|,)\S+){0,4}
+    (?:approved|qualified)(?: \w+){0,2}|stay under
+    (?:hoping|trying|planning|looking) to (?:spend|pay)
+    where did(?: \w+){0,2}|how did you(?: \w+){1,3}|i hear you (?:on|at)
+  after: |
+    is (?:your|where you|what you)
+    (?:is )?(?:the|a|your) (?:\w+ )?(?:ceiling|limit|budget)
+
+rejected:
+  before: |
+    (?<!why )(?<!^is ){negation}{modal}
+    {negation}{modal} (?:do|go|take|accept|get|come|sell|let|make|give|drop|meet|match){particles}
+    {negation}{modal} (?:swing|knock|doing|taking|selling|going|say|work|agree|approve){particles}
+    {negation}(?: \w+){0,2} (?:letting|selling|parting|dropping|going){particles}
+    (?:would love|wish i could)(?: to)?(?: \w+){1,3}|you keep saying
+    (?<!less )(?<!lower )than|better then|instead of
+    you are asking(?: \w+){0,4}|(?:not|no deal) (?:at|for)
+  after: |
+    {verdict} (?:low|lower|below|under|less than|tough|rough|light|steep|stretch|far|short|half)
+    {verdict} (?:insult\w*|ridiculous|impossible|lowball|joke|out of the question|non starter)
+    {verdict} not (?:going|work|enough|possible|happen\w*|cut|do|doable|something|realistic)
+    (?:\w+ ){0,6}but (?:i can not$|it is impossible)|no can do|(?:, )?i am under ?water
+    (?:but )?i (?:have|will have) to (?:decline|pass|say no)
+    {verdict} not (?:fly|get|close|even|acceptable|an option)
+    (?:[,?] (?:no , )?that )?(?:just )?does not
+    (?:[,?] )?(?:no way|no thanks|i (?:just )?can not(?: do| go)?(?: that| it| there)?(?: low)?$)
+    puts me (?:under|below)|(?:, )?(?:i|we|they)(?: \w+){0,2} (?:lose|losing)
+
+minimum:
+  before: |
+    (?<!you can )(?<!you will )(?:{negation}|nothing|no){same_clause} (?:lower|less|better) th[ae]n
+    (?<!you can )(?<!you will )(?:{negation}|nothing|no){same_clause} (?:below|under|past)
+    (?:lowest|best|least|bottom|minimum|floor|final)(?: (?!but\b|not\b)\w+){0,7}
+  after: |
+    minimum|is (?:\w+ )?as low
+    is (?:\w+ )?(?:the|my|our) (?:\w+ )?(?:lowest|best|least|bottom|floor|final)
+
+former_price:
+  before: |
+    (?<!said )(?<!gave )(?<!number )(?<!offer )(?:was|were)(?: (?:listed|priced|at|for))*
+    (?:had it|originally|started|initially)(?: (?:listed|priced|at|for))*
+    from|off(?: of)?(?: the)?
+    msrp(?: \w+)?|retails?(?: \w+)?|(?:normally|usually)(?: \w+){0,2}
+
+list_price:
+  before: |
+    (?:list|lists|listed|listing|sticker|asking|ask)(?: (?:price|is|it|at|for|says|of))*
+    (?:was|were) (?:\w+ )?(?:hoping|looking)(?: for| to get)?
+  after: |
+    (?:is the )?(?:list|sticker|asking)
+
+offer:
+  before: |
+    {offerer}(?: \w+ly| just| even| still)? (?:do|go|take|accept|offer|say|pay|manage|swing)
+    (?:offer|give) (?:you|me)
+    (?:make|made|call) (?:it|that)|(?:how|what) a?bout|live with
+    (?:be|are) paying|set you back|say to|counter
+    (?:come|go|get)(?: \w+)? up to
+    (?:down|drop|lower|reduce|go|come|comes|get|price|it|that|you) to
+    (?:meet|settle|close|agree|deal|firm){object} (?:at|on|with|to)
+    (?:hold|stay|stick)(?:ing)?{object} (?:at|with|to)
+    (?:done|shake|land|you in|counter|priced|write|yours|steal){object} (?:at|for|on|with)
+    (?:sell|selling|go|have it|offer|offering|do|take|give|get|rent|part with){object} (?:at|for)
+    (?:price|offer|number|total|counter|rent)(?: (?:is|was|of|would|will|be|today|now|stays))+
+    i (?:said|mean|meant|need|want)(?: was)?|sorry|wait|new price
+    i am (?:at|saying|thinking|offering)|we are (?:at|looking at)|(?:looking|going) for
+    (?:if|say) (?:i|we) (?:did|said|went|got)
+    (?:puts|brings|gets|takes) (?:it|you|us) (?:at|to)
+    would (?:consider|want|need)|(?:need|have|got) to (?:get|have)
+  after: |
+    (?:, )?and (?:it is yours|we have a deal|we are done|i will|you|we)
+    (?:, )?it is(?: then)?(?:$| ,)
+    (?:, )?(?:out the door|even$|flat|firm|final|cash|all in|deal|today|take it|if you)
+    works?|get it done|sounds? (?:good|fair)
+    is (?:\w+ ){0,2}(?:fair|fine|doable|my|price|bargain|steal|deal)
+
+# Wording that fits an offer, but also an age, a count or a measurement.
+weak_offer:
+  before: |
+    ^|,|it is|that is|at|for|be
+    okay|so|yes|yeah|no|fine|well|right|but
