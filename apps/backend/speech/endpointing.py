@@ -5,10 +5,13 @@ The call is half-duplex, so ending a turn too early loses the words that follow.
 
 import re
 
-SHORT_SILENCE_TIMEOUT_MS = 220
-STATEMENT_SILENCE_TIMEOUT_MS = 540
+SHORT_SILENCE_TIMEOUT_MS = 260
+STATEMENT_SILENCE_TIMEOUT_MS = 570
 UNCERTAIN_SILENCE_TIMEOUT_MS = 800
 LONG_SILENCE_TIMEOUT_MS = 1400
+# A turn with fewer words is usually the start of a longer one: "Okay, so.", "Let me explain."
+MIN_STATEMENT_WORD_COUNT = 5
+MIN_QUESTION_WORD_COUNT = 3
 
 OPEN_NUMBER_WORDS = (
     "one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|[a-z]+teen|"
@@ -30,10 +33,6 @@ CONTINUATION_PATTERN = re.compile(
 STATEMENT_CONTINUATION_PATTERN = re.compile(
     r"\b(?:so|like|maybe|just|also|actually|basically|of|to|for|with|at|from|about|around|in|on|"
     r"is|are|was|has|have|be|can|could|would|will|which|when|what)$"
-)
-# Alone, one of these usually introduces a sentence.
-DISCOURSE_MARKER_PATTERN = re.compile(
-    r"(?:(?:ok|okay|well|oh|all right|alright|right|now|look|listen|hi|hello|hey|great) ?)+"
 )
 DIRECT_ANSWER_PATTERN = re.compile(
     r"(?:(?:yes|yeah|yep|no|nope|sure|correct|exactly|absolutely|of course|deal|done|sold|agreed|"
@@ -58,14 +57,12 @@ def choose_silence_timeout_ms(text: str) -> int:
         return STATEMENT_SILENCE_TIMEOUT_MS if text.endswith(",") else SHORT_SILENCE_TIMEOUT_MS
     if OPEN_NUMBER_PATTERN.search(words) or CONTINUATION_PATTERN.search(words):
         return LONG_SILENCE_TIMEOUT_MS
-    if text.endswith("?"):
+    word_count = len(words.split())
+    if text.endswith("?") and word_count >= MIN_QUESTION_WORD_COUNT:
         return SHORT_SILENCE_TIMEOUT_MS
     if text.endswith((",", "...", "-")) or STATEMENT_CONTINUATION_PATTERN.search(words):
         return LONG_SILENCE_TIMEOUT_MS
-    if (
-        not text.endswith((".", "!"))
-        or NUMBER_PATTERN.search(words)
-        or DISCOURSE_MARKER_PATTERN.fullmatch(words)
-    ):
-        return UNCERTAIN_SILENCE_TIMEOUT_MS
-    return STATEMENT_SILENCE_TIMEOUT_MS
+    is_complete = text.endswith((".", "!")) and word_count >= MIN_STATEMENT_WORD_COUNT
+    if is_complete and not NUMBER_PATTERN.search(words):
+        return STATEMENT_SILENCE_TIMEOUT_MS
+    return UNCERTAIN_SILENCE_TIMEOUT_MS
