@@ -26,6 +26,11 @@ module.exports = ({ projectRoot }) => ({
     package: APPLICATION_ID,
     // A backup would copy call transcripts off the phone and outlive account deletion.
     allowBackup: false,
+    // expo-file-system asks for these, but the app writes only to its own cache.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: {
       foregroundImage: resolveAsset(projectRoot, 'adaptive-icon.png'),
       monochromeImage: resolveAsset(projectRoot, 'adaptive-icon.png'),

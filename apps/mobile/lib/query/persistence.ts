@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
 import type { Query } from '@tanstack/react-query'
-import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client'
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client'
 
 import { APP_VERSION } from '@/lib/appVersion'
 import { useSessionStore } from '@/stores/sessionStore'
@@ -17,6 +20,15 @@ function shouldPersistQuery(query: Query): boolean {
   return query.state.data !== undefined && query.meta?.persist !== false
 }
 
+/** Leaves errors out: an axios error serializes its request, bearer token included. */
+function serializeCache(cache: PersistedClient): string {
+  const queries = cache.clientState.queries.map((query) => ({
+    ...query,
+    state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+  }))
+  return JSON.stringify({ ...cache, clientState: { ...cache.clientState, queries } })
+}
+
 export function createPersistOptions(
   accountId: string
 ): Omit<PersistQueryClientOptions, 'queryClient'> {
@@ -30,6 +42,7 @@ export function createPersistOptions(
     },
     persister: createAsyncStoragePersister({
       key: getCacheKey(accountId),
+      serialize: serializeCache,
       storage: {
         getItem: (key) => AsyncStorage.getItem(key),
         removeItem: (key) => AsyncStorage.removeItem(key),
