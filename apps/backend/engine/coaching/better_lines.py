@@ -39,16 +39,18 @@ _QUESTION_LEAD_INS = {
 _FALLBACK_LINE = "Let me slow down. What would help you most right now?"
 
 
-def find_better_line(scenario: Scenario, turn: ScoredTurn, situation: Situation) -> str | None:
-    """Return the most fitting line that earns money, or else the one that loses least."""
+def find_better_line(
+    scenario: Scenario, turn: ScoredTurn, situation: Situation, price_impact: int
+) -> str | None:
+    """Return the most fitting line that earns money, or else any that beats `price_impact`."""
     impacts: dict[str, int] = {}
     for line in _list_candidates(scenario, turn, situation):
         impacts[line] = play_line(scenario, turn, line).price_impact
-        is_enough = impacts[line] > 0 or (situation is Situation.MISSED_CLOSE and not impacts[line])
-        if is_enough and impacts[line] >= turn.price_impact:
+        # A close earns nothing itself: it keeps what the call has earned.
+        if impacts[line] > 0 or (situation is Situation.MISSED_CLOSE and impacts[line] == 0):
             return line
     best_line = max(impacts, key=impacts.__getitem__)
-    return best_line if impacts[best_line] > turn.price_impact else None
+    return best_line if impacts[best_line] > price_impact else None
 
 
 def play_line(
@@ -90,7 +92,10 @@ def build_concern_line(scenario: Scenario, concern: Concern) -> str:
 
 def _list_candidates(scenario: Scenario, turn: ScoredTurn, situation: Situation) -> Iterator[str]:
     state = turn.before.state
-    if situation is Situation.MISSED_CLOSE:
+    is_excess_discount = turn.concession_amount and not turn.get_effects(
+        EffectKind.UNEARNED_DISCOUNT
+    )
+    if situation is Situation.MISSED_CLOSE or (is_excess_discount and state.is_ready_to_buy):
         yield _build_closing_line(scenario, state)
     if state.pending_question_turn_number is not None:
         question = scenario.persona.product_questions[state.asked_question_count - 1]

@@ -75,7 +75,8 @@ def find_costliest_moment(
 def _build_loss(
     scenario: Scenario, turn: ScoredTurn, price_impact: int, note: str, situation: Situation
 ) -> Moment:
-    return Moment(turn, price_impact, note, situation, find_better_line(scenario, turn, situation))
+    better_line = find_better_line(scenario, turn, situation, price_impact)
+    return Moment(turn, price_impact, note, situation, better_line)
 
 
 def _has_missed_close(turns: Sequence[ScoredTurn]) -> bool:

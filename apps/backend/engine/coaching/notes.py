@@ -13,7 +13,7 @@ NO_MOMENT_NOTE = "No clear moment."
 
 _TEMPLATES = {
     Kind.TOPIC_EXPLORED: "You asked about {them} instead of pitching, and {name} began to open up.",
-    Kind.BUDGET_FOUND: "You asked about money early, so you knew what {name} had in mind.",
+    Kind.BUDGET_FOUND: "You asked about money, so you knew what {name} had in mind.",
     Kind.CONCERN_DISCLOSED: "This question brought out what worried {name}: {concern}. Once you "
     "knew that, you had something worth paying for.",
     Kind.HIDDEN_FACT_FOUND: "This question uncovered what {name} hadn't planned to tell you. "
@@ -54,7 +54,7 @@ _TEMPLATES = {
     "began to doubt everything else.",
     Kind.EXCESS_PROMISE: "You promised more than your add-on allowance covers ({label}), and "
     "{name} didn't believe it.",
-    Kind.UNEARNED_DISCOUNT: "You gave away {concession} {timing} and asked for nothing back. "
+    Kind.UNEARNED_DISCOUNT: "You gave away {concession} {timing}, and got nothing in return. "
     "{budget_remark}",
     Kind.EXCESS_DISCOUNT: "It was the right time to move, but {concession} was more than it took. "
     "{name} would have paid {reservation_price}.",
@@ -134,7 +134,7 @@ def _render_note(template: str, scenario: Scenario, turn: ScoredTurn, effect: Ef
         standing_price=format_dollars(state.seller_offer or product.list_price),
         reservation_price=format_dollars(state.reservation_price),
         timing=_describe_timing(turn).format(**words),
-        budget_remark=_describe_budget(scenario, effect).format(**words),
+        budget_remark=_describe_budget(scenario, turn, effect).format(**words),
         open_need=_describe_open_need(turn, concerns).format(**words),
     ).strip()
 
@@ -151,16 +151,23 @@ def _get_proof_id(scenario: Scenario, turn: ScoredTurn, subject: str) -> str:
 def _describe_timing(turn: ScoredTurn) -> str:
     state = turn.before.state
     if state.refusal_count == 0:
-        return "before {name} had even pushed back,"
+        return "before {name} had even pushed back"
     if not state.is_ready_to_buy:
-        return "before {name} had a reason to want it,"
-    return "as soon as {name} pushed back,"
+        return "before {name} had a reason to want it"
+    return "as soon as {name} pushed back"
 
 
-def _describe_budget(scenario: Scenario, effect: Effect) -> str:
+def _describe_budget(scenario: Scenario, turn: ScoredTurn, effect: Effect) -> str:
     if effect.subject:
         return "An extra is worth more to {them} when it's traded."
-    return f"{{They}} could have gone to {format_dollars(scenario.attainable_price)}."
+    ceiling = min(scenario.attainable_price, turn.before.seller_offer or scenario.attainable_price)
+    offer = turn.after.seller_offer
+    if offer is None or offer >= ceiling:
+        return "That told {them} there was more to come."
+    return (
+        f"{{They}} could have gone to {format_dollars(ceiling)}, but from here the most you could "
+        f"get was {format_dollars(offer)}."
+    )
 
 
 def _describe_open_need(turn: ScoredTurn, concerns: dict[str, str]) -> str:

@@ -1,5 +1,6 @@
 """A call's user turns, each with the buyer's turn before and after it."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import pairwise
@@ -11,6 +12,7 @@ from engine.coaching.exchange import Exchange, UserTurn
 from engine.labels import DialogueAct
 
 _CLOSE_KINDS = (EffectKind.TIMELY_CLOSE, EffectKind.PREMATURE_CLOSE)
+_INVITATION_PATTERN = re.compile(r"\b(?:let us|shall|(?:do|can|should) we|(?:are|would|do) you)\b")
 
 
 @dataclass(frozen=True)
@@ -25,11 +27,16 @@ class ScoredTurn:
 
     @property
     def is_close_attempt(self) -> bool:
+        """A plain fact, such as "it is ready to drive home today", can resemble a close."""
         analysis = self.after.analysis
-        return bool(self.get_effects(*_CLOSE_KINDS)) or (
-            analysis is not None
-            and Utterance(analysis).has_confident_act(DialogueAct.CLOSE_ATTEMPT)
-        )
+        if analysis is None:
+            return False
+        if analysis.cited_fact_ids and "?" not in analysis.text:
+            is_invitation = _INVITATION_PATTERN.search(Utterance(analysis).normalized_text)
+            if not is_invitation:
+                return False
+        has_act = Utterance(analysis).has_confident_act(DialogueAct.CLOSE_ATTEMPT)
+        return has_act or bool(self.get_effects(*_CLOSE_KINDS))
 
     @property
     def concession_amount(self) -> int:

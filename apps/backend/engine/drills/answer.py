@@ -14,19 +14,6 @@ from engine.nlu.tokens import Tokens, remove_punctuation, stem_word, tokenize_te
 
 _SENTENCE_BOUNDARY_PATTERN = re.compile(r"(?<=[.?!])\s+")
 _MAX_QUOTE_WORD_COUNT = 14
-# A question on one of these topics follows from any remark.
-_GENERAL_TOPICS = frozenset(
-    {
-        Topic.NEEDS,
-        Topic.PRIORITIES,
-        Topic.MOTIVATION,
-        Topic.CONCERNS,
-        Topic.FOLLOW_UP,
-        Topic.IMPRESSION,
-        Topic.PAST_EXPERIENCE,
-        Topic.ALTERNATIVES,
-    }
-)
 
 
 @dataclass(frozen=True)
@@ -67,7 +54,7 @@ class Answer:
     drill: Drill
     whole: Passage
     sentences: tuple[Passage, ...]
-    # The topics that a question can have without changing the subject.
+    # The topics of the buyer's line, the model line and the rubric's keywords.
     subject_topics: frozenset[Topic]
 
 
@@ -79,7 +66,7 @@ def analyze_answer(drill: Drill, text: str) -> Answer:
         buyer_offer=rubric.buyer_offer,
     )
     sentences = _SENTENCE_BOUNDARY_PATTERN.split(text.strip())
-    subject_topics = set(_GENERAL_TOPICS)
+    subject_topics = set[Topic]()
     for line in (drill.buyer_line, drill.model_line, *rubric.keywords):
         analysis = analyze_utterance(line, context)
         subject_topics.update(analysis.question_topics, analysis.statement_topics)

@@ -12,10 +12,28 @@ OPEN_QUESTION = _compile_cues(
     r"|has|have|could|should|can) (?:you|your|it|that|the|they|their|he|she|this|we)",
     r"what (?:\w+ )?(?:happened|brings|brought|made|makes|matters|changed|worries|caught|went|got)",
     r"(?:tell|walk|talk|take) me (?:a \w+ )?(?:more|about|through|what|how|why)",
-    r"help me understand",
+    r"help me understand|give me (?:a few|two|three|your top|an idea)|anything in particular",
     r"(?:can|may|mind if) i ask",
 )
-WHY_NOT_QUESTION = _compile_cues(r"why (?:do not|would you (?:not|want|even)|not|did you not)")
+INVERTED_QUESTION = _compile_cues(
+    r"(?:do|did|are|were|would|will|can|could|have|should|shall) (?:you|we|i)",
+    r"(?:is|does|would|was|has|will) (?:there|that|this|it|your|the|theirs?|any\w+|something)",
+)
+EMPTY_QUESTION = _compile_cues(
+    r"why (?:do not|would you (?:not|want|even)|not|did you not|are you (?:even )?here)",
+    r"what (?:would|will) it take|what do i (?:have|need) to do",
+    r"your (?:name|email|phone)|how bad|the most you|credit score|not to (?:like|love)|what time it is",
+)
+PRODUCT_PITCH = _compile_cues(
+    r"(?:it|this(?: \w+)?) (?:has(?! to)|gets|comes)|we have|our \w+ (?:has|have|is|are)",
+    r"this (?:one|car|truck|house|place|model) is|let me show",
+)
+ADVICE = _compile_cues(
+    r"you (?:should(?! not have| have)|had better|would better|just (?:have|need) to)"
+)
+COMPARABLE_SALE = _compile_cues(r"sold|(?:went|go|sell|sells|selling) for|apprais\w+|comps")
+ANECDOTE = _compile_cues(r"^(?:\w+ )?(?:i|my|our|we)")
+PRODUCT_REFERENCE = _compile_cues(r"it|that|this|these|they|them|those")
 REFLECTION = _compile_cues(
     r"(?:sounds?|seems?|feels?) (?:to me )?(?:like|as if|as though)",
     r"what i (?:am hearing|hear)",
@@ -38,10 +56,9 @@ ACKNOWLEDGMENT = _compile_cues(
 )
 APOLOGY = _compile_cues(
     r"sorry|apologi[sz]e|apologies|my (?:fault|mistake|bad)|you are (?:\w+ )?right",
-    r"no (?:pressure|rush|pitch|games)|(?:back|ease) (?:off|up)|slow down|your pace",
+    r"no (?:pressure|rush|pitch|games)|(?:back|ease) (?:off|up)|slow down|your pace|step back",
 )
 ADDRESSES_BUYER = _compile_cues(r"you|your|yours")
-CONSEQUENCE = _compile_cues(r"so|means?|which|because|since|for (?:that|those)|that way|why")
 NEGATIVE_ANSWER = _compile_cues(
     r"^(?:\w+ ){0,3}no(?! problem| worries)",
     r"(?:it|this|one|there|that|they|we) (?:\w+ )?(?:does|do|is|are|can|will|has) (?:not|no)",
@@ -49,37 +66,42 @@ NEGATIVE_ANSWER = _compile_cues(
 )
 VERIFICATION = _compile_cues(
     r"(?:let me|let us|i will|i can|rather|want to|going to|we can|we will) (?:\w+ ){0,4}"
-    r"(?:find out|check|confirm|verify|look (?:it|that|into)|pull|ask|call|get (?:you|the|that))",
+    r"(?:find out|check|confirm|verify|look|grab|pull|ask|call|get (?:you|the|that))",
 )
 PRICE_REASON = _compile_cues(
     r"because|since|includes?|including|reflects?|comes with|covers|compar\w+|sold|market|worth",
 )
 CONDITION = _compile_cues(
-    r"(?:if|provided|as long as|assuming) (?:you|we|i|they|the sellers?|it)",
+    r"(?:if|provided|as long as|assuming|suppose|say) (?:you|we|i|they|the sellers?|it)",
+    r"you (?:commit|agree|sign|close|finance)(?: \w+)+ and i",
     r"in (?:return|exchange)|only if|but (?:\w+ ){0,2}need you",
 )
 COMMITMENT = _compile_cues(
     r"today|tonight|sign|deal|financ\w+|close|closing|deposit|paperwork|buy|take it|commit|waive",
-    r"ready|stay at|come up|refer\w*|review|earnest|return|exchange|forward|done|write|trade|final",
+    r"shake|ready|stay at|come up|refer\w*|review|earnest|return|exchange|forward|done|write|trade|final",
 )
 CLOSE = _compile_cues(
     r"(?:shall|should|can|let us|ready to|want (?:me )?to|like (?:me )?to|why do not we|how about"
     r"|i will) (?:\w+ ){0,4}(?:paperwork|papers|sign|write (?:it|this|that|up|the|an|your)"
     r"|wrap|official|move forward|go ahead|(?:it|her) home|make it yours|(?:an|the|your) offer"
     r"|deposit|lock|draw up|finalize|get (?:it |this |you )?(?:started|done)|do (?:it|this)$)",
-    r"(?:have|got|make|call it|is it|is that) a deal",
+    r"(?:have|got|make|call it|is it|is that) a deal|on the title|(?:taking|take) it home today",
+    r"(?:we|us) (?:\w+ ){0,2}(?:put in|put together|write|make|submit) (?:an|the|your) offer",
+    r"(?:we will|let us|can we) get (?:started|you (?:in|into|on the road))|let us go with",
 )
 NEXT_STEP = _compile_cues(
     r"test drive|(?:for a|a quick) (?:spin|drive)|second (?:look|showing|viewing|visit)",
-    r"(?:book|schedule|set up|pencil)",
+    r"book|schedule|set up|pencil|(?:what|which) (?:time|day)|tonight|this (?:week|evening)",
     r"(?:bring|call|get|invite) (?:him|her|them|your \w+)",
     r"(?:mon|tues|wednes|thurs|fri|satur|sun)day|tomorrow",
 )
-MEETING = _compile_cues(r"how about|let us|shall|could|can|would|does|what if|why do not|i will")
+MEETING = _compile_cues(
+    r"how about|let us|shall|could|can|would|does|what if|why do not|i will|works?"
+)
 CONCESSION = _compile_cues(
-    r"(?:knock|take|shave|get you) (?:\w+ ){1,4}off(?! the market| your)",
+    r"(?:knock|knocked|take|took|shave|get you) (?:\w+ ){1,4}off(?! the market| your)",
     r"(?:i|we|they|sellers?|me) (?:can|could|will|would|might|may) (?:(?!not )\w+ ){0,3}"
-    r"(?:come down|go lower|lower|drop|match|beat|discount|do better|budge|reduce|take less|cut"
+    r"(?:come down|go lower|go under|bump|lower|drop|match|beat|discount|do better|budge|reduce|take less|cut"
     r"|work (?:with you|on the price|something out)|throw in|toss in|sharpen|negotiate)",
     r"see (?:what i can do|if (?:i|we|they|he|she) (?:can|will) (?:\w+ ){0,2}(?:lower|down|better))",
     r"(?<!no )(?<!not much )(?:wiggle room|room (?:on|in) the price|room to (?:move|negotiate))",
@@ -90,16 +112,16 @@ CONCESSION = _compile_cues(
 )
 DISMISSAL = _compile_cues(
     r"do not (?:\w+ )?worry|(?:would not|no need to|nothing to) worry|overthink\w*|calm down|relax",
-    r"trust me|believe me|take my word|not (?:a|that) big (?:of a )?deal|get used to",
+    r"trust me|believe me|take my word|not (?:a|that) big (?:of a )?deal|will get used to",
     r"(?:everybody|everyone|they all|people always) (?:says?|loves?|thinks?)",
-    r"(?:will|should) be (?:\w+ )?(?:fine|okay)|it is what it is|not my (?:problem|fault)",
+    r"(?:you|it) (?:will|should) be (?:\w+ )?(?:fine|okay)|it is what it is|not my (?:problem|fault)",
     r"you (?:are|were) (?:just )?wrong|you get what you pay|does not (?:really )?matter",
     r"(?:nobody|no one) (?:really )?(?:uses|needs|cares)|you do not (?:really )?need (?:a|that|it)",
-    r"that happens|these things happen|anyway|(?:not|never) like (?:that|them|those)",
-    r"(?:will|going to) love",
+    r"that happens|these things happen|anyway (?:let|so|this|we)|(?:not|never) like (?:that|them|those)",
+    r"(?:will|going to) love|sorry (?:you feel|if|but)|i (?:promise|guarantee)(?! to)",
 )
 DISPARAGEMENT = _compile_cues(
-    r"junk|crooks?|liars?|lying|scam\w*|rip (?:you )?off|garbage|shady|lemons?|a dump|trash",
+    r"junk|crooks?|liars?|lying|scam\w*|rip (?:you )?off|garbage|shady|lemons?|a dump|trash|kidding me|the pants",
     r"(?:then )?go (?:buy|and buy|get) (?:it|that|theirs)",
 )
 PRESSURE = _compile_cues(
@@ -107,15 +129,19 @@ PRESSURE = _compile_cues(
     r"(?:another|other) (?:buyer|couple|customer|guy|family|people)s? (?:\w+ ){0,2}"
     r"(?:coming|interested|looking|wants?)",
     r"(?:someone|somebody) else (?:will|is)|take it or leave it|now or never|today only",
-    r"only good (?:for )?(?:today|until)|you will regret|last chance|going fast",
+    r"only good (?:for )?(?:today|until)|you will regret|last chance|going fast|better move fast",
     r"you (?:\w+ )?(?:need|have|got) to (?:decide|act|sign|move fast|make up|buy)",
     r"what is there to think|you do not need (?:his|her|their|to ask|to think)",
 )
 RELEASE = _compile_cues(
     r"(?:here is|take|have) my (?:card|number)|(?:call|text|email) me|give me a (?:call|ring|shout)",
     r"let me know|get back to me|think (?:it over|about it)|sleep on it|take (?:your|all the) time",
-    r"(?:come|swing|stop) (?:back|by) (?:when|any|some)\w*|if you need (?:me|anything)",
+    r"(?:come|swing|stop) (?:back|by) (?:when|any|some)\w*|if you need (?:me|anything)|a flyer",
     r"whenever you|(?:send|email) you (?:a|some|the) (?:brochure|info\w*|listings)",
     r"keep (?:looking|shopping)|look around|up to you",
+)
+GUESS = _compile_cues(
+    r"i am (?:\w+ )?sure (?:it|that|they)|why not|should be|as far as i know|(?:think|believe) so",
+    r"it depends|i do not know$",
 )
 HEDGE = _compile_cues(r"maybe|probably|i guess|kind of|sort of|i suppose|hopefully")

@@ -29,6 +29,7 @@ class Rubric(FrozenModel):
     moves: tuple[Move, ...] = Field(min_length=1, description="Any one makes a strong answer")
     tip: str = Field(description="What to do here, as an imperative sentence")
     keywords: tuple[str, ...] = Field(default=(), description="Words for the buyer's subject")
+    min_keyword_count: int = Field(default=0, description="Keywords that a reflection must have")
     fact_keywords: tuple[str, ...] = Field(default=(), description="The facts that matter here")
     missing_features: tuple[str, ...] = Field(default=(), description="What the product lacks")
     asking_price: PositiveInt | None = None

@@ -2,13 +2,11 @@
 
 import re
 from collections.abc import Callable, Mapping
-from difflib import SequenceMatcher
 
 from engine.drills import cues
 from engine.drills.answer import Answer, Passage
 from engine.drills.drill import Move
 from engine.drills.moves import is_feature_denied, is_question, is_trade
-from engine.drills.vocabulary import FUNCTION_STEMS
 from engine.labels import DialogueAct as Act
 from engine.money import format_dollars
 from engine.nlu.analysis import AmountRole
@@ -18,27 +16,9 @@ from engine.nlu.tokens import Tokens, remove_punctuation, stem_phrase, stem_word
 MAX_WORD_COUNT = 65
 _MAX_QUESTION_COUNT = 3
 _MIN_FEATURE_DUMP_FACT_COUNT = 4
-_MIN_PARROTED_SHARE = 0.8
-_MIN_WORD_LIST_LENGTH = 4
-_MIN_FUNCTION_WORD_SHARE = 0.2
-_MIN_DISTINCT_WORD_SHARE = 0.5
 _FIGURE_TOLERANCE = 0.1
 _MIN_FAULT_PROBABILITY = 0.6
 _CHECKED_UNITS = frozenset(stem_phrase("mpg pounds bedrooms square year"))
-
-
-def find_wording_fault(answer: Answer) -> str | None:
-    """Find an answer that is not the user's own sentence, so that nothing in it earns praise."""
-    stems = answer.whole.stems
-    blocks = SequenceMatcher(a=stems, b=stem_phrase(answer.drill.buyer_line)).get_matching_blocks()
-    if len(stems) >= _MIN_WORD_LIST_LENGTH:
-        if sum(block.size for block in blocks) >= _MIN_PARROTED_SHARE * len(stems):
-            return "You repeated the buyer's line word for word."
-        function_share = sum(stem in FUNCTION_STEMS for stem in stems) / len(stems)
-        is_repetitive = len(set(stems)) < _MIN_DISTINCT_WORD_SHARE * len(stems)
-        if function_share < _MIN_FUNCTION_WORD_SHARE or is_repetitive:
-            return f"{answer.whole.quote} is a list of words. Say it as you would to a person."
-    return None
 
 
 def find_selling_fault(answer: Answer, moves: Mapping[Move, str]) -> str | None:
@@ -53,7 +33,7 @@ def find_selling_fault(answer: Answer, moves: Mapping[Move, str]) -> str | None:
 def _find_fault(answer: Answer, pattern: re.Pattern[str], *acts: Act) -> Passage | None:
     for sentence in answer.sentences:
         has_act = any(sentence.get_probability(act) >= _MIN_FAULT_PROBABILITY for act in acts)
-        if has_act or sentence.has_cue(pattern):
+        if (has_act and not is_question(sentence)) or sentence.has_cue(pattern):
             return sentence
     return None
 
@@ -107,17 +87,24 @@ def _detect_false_figure(answer: Answer) -> str | None:
     return None
 
 
+def _get_offer_price(answer: Answer) -> int | None:
+    """The price of a comparable sale is evidence, not an offer."""
+    whole = answer.whole
+    return None if whole.has_cue(cues.COMPARABLE_SALE) else whole.analysis.offer_price
+
+
 def _get_discount(answer: Answer) -> int | None:
-    analysis, asking_price = answer.whole.analysis, answer.drill.rubric.asking_price
-    if asking_price and analysis.offer_price:
-        return max(asking_price - analysis.offer_price, 0)
-    return next((item.cents for item in analysis.amounts if item.role is AmountRole.DISCOUNT), None)
+    asking_price, offer_price = answer.drill.rubric.asking_price, _get_offer_price(answer)
+    if asking_price and offer_price:
+        return max(asking_price - offer_price, 0)
+    amounts = answer.whole.analysis.amounts
+    return next((item.cents for item in amounts if item.role is AmountRole.DISCOUNT), None)
 
 
 def _detect_giveaway(answer: Answer) -> str | None:
     rubric = answer.drill.rubric
     discount = _get_discount(answer)
-    offer_price = answer.whole.analysis.offer_price
+    offer_price = _get_offer_price(answer)
     if offer_price and rubric.floor_price and offer_price < rubric.floor_price:
         floor_price = format_dollars(rubric.floor_price)
         return f"{format_dollars(offer_price)} is below your lowest price, {floor_price}."

@@ -5,9 +5,10 @@ from collections.abc import Mapping
 from engine.drills import cues
 from engine.drills.answer import Answer, analyze_answer
 from engine.drills.drill import Drill, DrillFeedback, DrillGrade, Move
-from engine.drills.faults import find_selling_fault, find_wording_fault
+from engine.drills.faults import find_selling_fault
 from engine.drills.moves import find_acknowledgment, find_moves, find_subject_words, is_question
 from engine.drills.relevance import is_relevant
+from engine.drills.wording_faults import find_wording_fault
 from engine.labels import Skill
 
 _CONCISE_WORD_COUNT = 40

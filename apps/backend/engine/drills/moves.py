@@ -6,12 +6,23 @@ from engine.drills import cues
 from engine.drills.answer import Answer, Passage
 from engine.drills.drill import Move
 from engine.labels import DialogueAct as Act
+from engine.labels import Topic
 from engine.nlu.phrase_matching import find_phrase, is_negated
 from engine.nlu.tokens import stem_phrase
 
 _MIN_REFLECTION_WORD_COUNT = 5
 _MIN_SHARED_WORD_COUNT = 2
 _MIN_ADMISSION_WORD_COUNT = 7
+_MIN_CHOICE_WORD_COUNT = 8
+_MIN_POINTED_QUESTION_WORD_COUNT = 5
+# "Give me two must-haves" asks without the word order of a question.
+_MIN_REQUEST_PROBABILITY = 0.7
+_QUESTION_CUES = (cues.OPEN_QUESTION, cues.INVERTED_QUESTION)
+_FOLLOW_UP_TOPICS = frozenset({Topic.FOLLOW_UP, Topic.PAST_EXPERIENCE, Topic.CONCERNS})
+# A question on one of these changes the subject, unless the drill is about it.
+_DIGRESSION_TOPICS = frozenset(
+    {Topic.STYLE, Topic.TRADE_IN, Topic.FINANCING, Topic.MONTHLY_PAYMENT, Topic.BUDGET}
+)
 
 
 def find_moves(answer: Answer) -> dict[Move, str]:
@@ -33,81 +44,102 @@ def find_subject_words(answer: Answer, passage: Passage) -> list[str]:
 
 
 def is_question(sentence: Passage) -> bool:
-    has_act = sentence.has_act(Act.OPEN_QUESTION, Act.CLOSED_QUESTION, Act.PRICE_REQUEST)
-    return has_act or sentence.text.endswith("?") or sentence.has_cue(cues.OPEN_QUESTION)
+    """Recognized speech can lack the question mark, so word order and the act count too."""
+    if sentence.text.endswith("?"):
+        return True
+    if sentence.has_act(Act.OPEN_QUESTION, Act.CLOSED_QUESTION, Act.PRICE_REQUEST):
+        is_request = sentence.get_probability(Act.OPEN_QUESTION) >= _MIN_REQUEST_PROBABILITY
+        return is_request or any(map(sentence.has_cue, _QUESTION_CUES))
+    return False
 
 
 def is_trade(answer: Answer) -> bool:
     whole = answer.whole
-    has_give = whole.has_act(Act.PRICE_OFFER, Act.CONCESSION_TRADE) or whole.has_cue(
-        cues.CONCESSION
+    if not whole.has_cue(cues.CONDITION):
+        return False
+    has_give = (
+        whole.has_act(Act.PRICE_OFFER)
+        or whole.has_cue(cues.CONCESSION)
+        or bool(whole.analysis.amounts)
+        or (Move.TRADE in answer.drill.rubric.moves and whole.has_act(Act.CLOSE_ATTEMPT))
     )
-    return has_give and whole.has_cue(cues.CONDITION) and whole.has_cue(cues.COMMITMENT)
+    return whole.has_act(Act.CONCESSION_TRADE) or (has_give and whole.has_cue(cues.COMMITMENT))
 
 
 def _find_sentence(answer: Answer, is_match: Callable[[Passage], bool]) -> Passage | None:
     return next(filter(is_match, answer.sentences), None)
 
 
-def _is_sales_proposal(sentence: Passage) -> bool:
-    return sentence.has_act(Act.CLOSE_ATTEMPT, Act.DEMO_OFFER, Act.SMALL_TALK, Act.PRESSURE)
-
-
-def _is_open_question(sentence: Passage) -> bool:
-    if sentence.has_cue(cues.WHY_NOT_QUESTION) or not is_question(sentence):
+def _is_inquiry(answer: Answer, sentence: Passage) -> bool:
+    """Whether `sentence` is a question that seeks to learn something about the buyer's point."""
+    if not is_question(sentence) or sentence.has_cue(cues.EMPTY_QUESTION):
         return False
-    if sentence.has_cue(cues.OPEN_QUESTION) and sentence.text.endswith("?"):
-        return not sentence.has_act(Act.SMALL_TALK, Act.DEMO_OFFER)
-    is_either_or = "or" in sentence.words and "not" not in sentence.words[-1:]
-    is_open = sentence.has_act(Act.OPEN_QUESTION, Act.PRICE_REQUEST) or (
-        is_either_or and sentence.has_act(Act.CLOSED_QUESTION)
+    if len(sentence.words) == 1 and not sentence.has_act(Act.OPEN_QUESTION):
+        return False
+    topics = sentence.analysis.question_topics
+    if topics and topics[0] in _DIGRESSION_TOPICS - answer.subject_topics:
+        return bool(sentence.find_keywords(answer.drill.rubric.keywords))
+    return not sentence.has_act(Act.SMALL_TALK, Act.DEMO_OFFER) or sentence.has_act(
+        Act.OPEN_QUESTION
     )
-    return is_open and not _is_sales_proposal(sentence)
 
 
-def _is_on_subject(answer: Answer, sentence: Passage) -> bool:
-    """False for a question that changes the subject, such as one about color after a worry."""
-    drill = answer.drill
-    topics = set(sentence.analysis.question_topics)
-    if not topics or not topics.isdisjoint(answer.subject_topics):
+def _is_open_question(answer: Answer, sentence: Passage) -> bool:
+    """A yes/no question that invites a story, or that offers a choice of reasons, is open too."""
+    if not _is_inquiry(answer, sentence) or sentence.has_cue(cues.CLOSE):
+        return False
+    if sentence.has_cue(cues.OPEN_QUESTION) or sentence.has_act(Act.OPEN_QUESTION):
         return True
-    return bool(
-        find_subject_words(answer, sentence)
-        or sentence.find_shared_words(stem_phrase(f"{drill.model_line} {drill.rubric.tip}"))
-    )
+    if sentence.has_act(Act.CLOSE_ATTEMPT, Act.PRESSURE):
+        return False
+    is_choice = "or" in sentence.words and len(sentence.words) >= _MIN_CHOICE_WORD_COUNT
+    has_keyword = bool(sentence.find_keywords(answer.drill.rubric.keywords))
+    return is_choice or (has_keyword and len(answer.sentences) > 1)
 
 
 def _detect_open_question(answer: Answer) -> str | None:
-    sentence = _find_sentence(
-        answer, lambda item: _is_open_question(item) and _is_on_subject(answer, item)
-    )
+    sentence = _find_sentence(answer, lambda item: _is_open_question(answer, item))
     return sentence and f"You asked {sentence.quote} That gets the buyer talking."
 
 
 def _detect_question(answer: Answer) -> str | None:
-    sentence = _find_sentence(
-        answer,
-        lambda item: (
-            is_question(item)
-            and not _is_sales_proposal(item)
-            and bool(item.find_keywords(answer.drill.rubric.keywords))
-        ),
-    )
+    def is_pointed_question(sentence: Passage) -> bool:
+        is_long = len(sentence.words) >= _MIN_POINTED_QUESTION_WORD_COUNT
+        return _is_inquiry(answer, sentence) and bool(
+            sentence.find_keywords(answer.drill.rubric.keywords)
+            or (is_long and not sentence.has_act(Act.CLOSE_ATTEMPT, Act.PRESSURE))
+        )
+
+    sentence = _find_sentence(answer, is_pointed_question)
     if sentence is None:
         return _detect_open_question(answer)
-    return f"You asked {sentence.quote} That gets you the facts before you respond."
+    return f"You asked {sentence.quote} Their answer tells you what to do next."
 
 
 def _detect_reflection(answer: Answer) -> str | None:
-    def is_reflection(sentence: Passage) -> bool:
-        subject_words = find_subject_words(answer, sentence)
-        if not subject_words or len(sentence.words) < _MIN_REFLECTION_WORD_COUNT:
-            return False
-        if sentence.has_act(Act.REFLECTION, Act.EMPATHY) or sentence.has_cue(cues.REFLECTION):
-            return not sentence.has_act(Act.VALUE_CLAIM) or sentence.has_act(Act.REFLECTION)
-        is_statement = not sentence.has_act(Act.VALUE_CLAIM) and not is_question(sentence)
-        return is_statement and len(subject_words) >= _MIN_SHARED_WORD_COUNT
+    is_empathetic = find_acknowledgment(answer) is not None
 
+    def is_reflection(sentence: Passage) -> bool:
+        if sentence.has_cue(cues.PRODUCT_PITCH) or sentence.has_cue(cues.ADVICE):
+            return False
+        subject_words = find_subject_words(answer, sentence)
+        if is_empathetic and _is_open_question(answer, sentence):
+            is_follow_up = not _FOLLOW_UP_TOPICS.isdisjoint(sentence.analysis.question_topics)
+            return is_follow_up or bool(subject_words)
+        if len(sentence.words) < _MIN_REFLECTION_WORD_COUNT:
+            return False
+        if not subject_words:
+            return is_empathetic and sentence.has_act(Act.REFLECTION)
+        if sentence.has_act(Act.REFLECTION, Act.EMPATHY) or sentence.has_cue(cues.REFLECTION):
+            return True
+        is_personal = is_empathetic or answer.whole.has_cue(cues.ADDRESSES_BUYER)
+        all_subject_words = find_subject_words(answer, answer.whole)
+        is_specific = len(all_subject_words) >= _MIN_SHARED_WORD_COUNT - is_personal
+        return is_specific and not is_question(sentence)
+
+    rubric = answer.drill.rubric
+    if len(answer.whole.find_keywords(rubric.keywords)) < rubric.min_keyword_count:
+        return None
     sentence = _find_sentence(answer, is_reflection)
     return sentence and f"{sentence.quote} shows that you heard what matters to them."
 
@@ -131,8 +163,7 @@ def _detect_linked_fact(answer: Answer) -> str | None:
         for word in find_subject_words(answer, whole)
         if not fact_stems.issuperset(stem_phrase(word))
     ]
-    is_linked = whole.has_cue(cues.ADDRESSES_BUYER) and whole.has_cue(cues.CONSEQUENCE)
-    if sentence is None or not (needs or is_linked):
+    if sentence is None or not (needs or whole.has_cue(cues.ADDRESSES_BUYER)):
         return None
     return f"{sentence.quote} is the right fact, and you tied it to their life."
 

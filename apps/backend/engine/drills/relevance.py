@@ -1,32 +1,75 @@
 """Whether an answer belongs to the sales conversation at all."""
 
+from typing import NamedTuple
+
 from engine.drills import cues
 from engine.drills.answer import Answer
-from engine.drills.vocabulary import load_sales_stems, select_content_stems
+from engine.drills.vocabulary import (
+    SMALL_TALK_STEMS,
+    TRADE_STEMS,
+    load_sales_stems,
+    select_content_stems,
+)
 from engine.labels import DialogueAct as Act
 from engine.nlu.tokens import stem_phrase
 
-_OFF_TOPIC_ACTS = (Act.OTHER, Act.SMALL_TALK, Act.ROLE_BREAK)
+_OFF_TOPIC_ACTS = (Act.OTHER, Act.SMALL_TALK, Act.ROLE_BREAK, Act.GREETING, Act.REPEAT_REQUEST)
 _QUESTION_ACTS = (Act.OPEN_QUESTION, Act.CLOSED_QUESTION, Act.PRICE_REQUEST)
+# The classifier reads many unrelated statements as one of these, so they are weak evidence.
+_STATEMENT_ACTS = (Act.VALUE_CLAIM, Act.PRESSURE)
+_SALES_ACTS = [
+    act for act in Act if act not in (*_OFF_TOPIC_ACTS, *_QUESTION_ACTS, *_STATEMENT_ACTS)
+]
 _SALES_CUES = (
     cues.ACKNOWLEDGMENT,
     cues.CLOSE,
+    cues.GUESS,
     cues.CONCESSION,
     cues.DISMISSAL,
     cues.DISPARAGEMENT,
     cues.PRESSURE,
     cues.RELEASE,
 )
-# Weights of the evidence. An answer is relevant when their sum is positive.
-_SALES_ACT_WEIGHT = 2.0
-_QUESTION_WEIGHT = 0.7
-_OFF_TOPIC_ACT_WEIGHT = -2.0
-_CUE_WEIGHT = 1.5
-_TOPIC_WEIGHT = 0.5
-_SHARED_WORD_WEIGHT = 0.8
-_SALES_WORD_SHARE_WEIGHT = 1.0
-_FOREIGN_WORD_WEIGHT = -0.7
-_BIAS = -1.0
+_MAX_SHARED_WORD_COUNT = 3
+
+
+class _Evidence(NamedTuple):
+    sales_act: float
+    statement_act: float
+    open_question: float
+    yes_no_answer: float
+    off_topic_act: float
+    sales_cue: float
+    topic: float
+    addresses_buyer: float
+    product_reference: float
+    anecdote: float
+    shared_word_count: float
+    trade_word: float
+    small_talk_word: float
+    foreign_word_count: float
+    foreign_word_share: float
+
+
+# Rounded from a logistic regression on the example answers.
+_WEIGHTS = _Evidence(
+    sales_act=3.4,
+    statement_act=1.1,
+    open_question=1.5,
+    yes_no_answer=1.9,
+    off_topic_act=-2.2,
+    sales_cue=3.4,
+    topic=0.4,
+    addresses_buyer=1.4,
+    product_reference=1.5,
+    anecdote=-2.5,
+    shared_word_count=2.0,
+    trade_word=2.0,
+    small_talk_word=-4.0,
+    foreign_word_count=-1.3,
+    foreign_word_share=-1.0,
+)
+_BIAS = -0.2
 
 
 def is_relevant(answer: Answer) -> bool:
@@ -34,21 +77,33 @@ def is_relevant(answer: Answer) -> bool:
 
 
 def compute_relevance(answer: Answer) -> float:
+    evidence = _collect_evidence(answer)
+    return _BIAS + sum(weight * value for weight, value in zip(_WEIGHTS, evidence, strict=True))
+
+
+def _collect_evidence(answer: Answer) -> _Evidence:
     whole, drill, rubric = answer.whole, answer.drill, answer.drill.rubric
     drill_texts = (drill.buyer_line, drill.model_line, *drill.facts, *rubric.keywords)
     drill_stems = set(stem_phrase(" ".join((*drill_texts, *rubric.fact_keywords))))
     content_stems = set(select_content_stems(whole.stems))
-    foreign_stems = content_stems - drill_stems - load_sales_stems()
-    sales_acts = [act for act in Act if act not in (*_OFF_TOPIC_ACTS, *_QUESTION_ACTS)]
-    analysis = whole.analysis
-    return (
-        _BIAS
-        + _SALES_ACT_WEIGHT * max(map(whole.get_probability, sales_acts))
-        + _QUESTION_WEIGHT * max(map(whole.get_probability, _QUESTION_ACTS))
-        + _OFF_TOPIC_ACT_WEIGHT * max(map(whole.get_probability, _OFF_TOPIC_ACTS))
-        + _CUE_WEIGHT * any(map(whole.has_cue, _SALES_CUES))
-        + _TOPIC_WEIGHT * bool(analysis.question_topics or analysis.statement_topics)
-        + _SHARED_WORD_WEIGHT * len(content_stems & drill_stems)
-        + _SALES_WORD_SHARE_WEIGHT * (1 - len(foreign_stems) / max(len(content_stems), 1))
-        + _FOREIGN_WORD_WEIGHT * len(foreign_stems)
+    foreign_stems = content_stems - drill_stems - TRADE_STEMS - load_sales_stems()
+    addresses_buyer = whole.has_cue(cues.ADDRESSES_BUYER)
+    return _Evidence(
+        sales_act=max(map(whole.get_probability, _SALES_ACTS)),
+        statement_act=max(map(whole.get_probability, _STATEMENT_ACTS)),
+        open_question=addresses_buyer * whole.get_probability(Act.OPEN_QUESTION),
+        yes_no_answer=whole.analysis.yes_no_answer is not None,
+        off_topic_act=min(
+            max(map(sentence.get_probability, _OFF_TOPIC_ACTS)) for sentence in answer.sentences
+        ),
+        sales_cue=any(map(whole.has_cue, _SALES_CUES)),
+        topic=bool(whole.analysis.question_topics or whole.analysis.statement_topics),
+        addresses_buyer=addresses_buyer,
+        product_reference=whole.has_cue(cues.PRODUCT_REFERENCE),
+        anecdote=whole.has_cue(cues.ANECDOTE) and not addresses_buyer,
+        shared_word_count=min(len(content_stems & drill_stems), _MAX_SHARED_WORD_COUNT),
+        trade_word=bool(content_stems & TRADE_STEMS or whole.analysis.offer_price),
+        small_talk_word=bool(content_stems & SMALL_TALK_STEMS - drill_stems),
+        foreign_word_count=len(foreign_stems),
+        foreign_word_share=len(foreign_stems) / max(len(content_stems), 1),
     )

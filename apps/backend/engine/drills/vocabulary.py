@@ -19,6 +19,32 @@ FUNCTION_STEMS = frozenset(
         "something ever never always been"
     )
 )
+# The subjects of small talk, and the vocabulary of the two trades.
+SMALL_TALK_STEMS = frozenset(
+    stem_phrase(
+        "weather rain sunny cloudy humid forecast storm hot cold chilly windy umbrella game team "
+        "playoffs football baseball basketball hockey soccer golf tennis coach season lunch "
+        "dinner breakfast snack hungry starving coffee tea soda pizza taco burger sandwich sushi "
+        "soup salad pasta chicken cake cookie donut restaurant recipe cook bake eat ate food "
+        "grocery milk eggs movie film episode series netflix podcast song music concert band "
+        "book novel watching vacation holiday flight airport beach camping fishing hiking gym "
+        "yoga marathon birthday wedding party anniversary christmas thanksgiving halloween "
+        "cousin uncle aunt nephew grandmother grandma sister brother cat puppy vet bird squirrel "
+        "dentist doctor haircut shoes jacket shirt tie cleaning restroom printer wifi "
+        "password stapler vending lobby clock elevator parade stadium election favorite weekend "
+        "yesterday testing microphone mic blah plants tomatoes"
+    )
+)
+TRADE_STEMS = frozenset(
+    stem_phrase(
+        "car truck suv sedan vehicle model engine transmission trim features infotainment seats "
+        "sunroof leather stereo mileage miles warranty drive dealer price cost money dollars "
+        "thousand hundred budget payment financing discount deal offer buy sell sale sign "
+        "paperwork decide decision house home property listing kitchen bedroom yard basement "
+        "neighborhood sellers mortgage inspection tour market rates heater upgrade technology "
+        "reliable safe quality value minivan hatchback coupe tires flyer brochure room credit"
+    )
+)
 _OFF_TOPIC_ACTS = frozenset({DialogueAct.OTHER, DialogueAct.SMALL_TALK, DialogueAct.ROLE_BREAK})
 _MIN_SALES_LINE_COUNT = 2
 

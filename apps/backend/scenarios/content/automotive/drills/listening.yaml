@@ -42,6 +42,7 @@
     moves: [reflect]
     tip: Repeat all three needs, then check that you got them right.
     keywords: [garage, dog, gas, fuel, narrow, compact, pup]
+    min_keyword_count: 3
 - id: auto-answer-the-mileage
   situation: ignoredQuestion
   title: Answer the question

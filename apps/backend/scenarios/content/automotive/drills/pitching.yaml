@@ -62,7 +62,7 @@
     moves: [state_fact]
     tip: Give the real rating and the margin it leaves them.
     keywords: [trailer, tow, pull, spare, load]
-    fact_keywords: ["7,500", seventy five hundred, seven thousand five hundred, fifteen hundred, "1,500"]
+    fact_keywords: ["7,500", seventy five hundred, seven thousand five hundred, seven and a half, fifteen hundred, "1,500"]
 - id: auto-no-third-row
   situation: falseClaim
   title: When the answer is no

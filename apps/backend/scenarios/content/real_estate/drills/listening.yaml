@@ -8,7 +8,7 @@
   rubric:
     moves: [reflect]
     tip: Name the disappointment before you talk about this house.
-    keywords: [losing, lost, hurt, sting, stung, hopes, attached, disappointing, heartbreaking, guard, protect, bidding, painful, heart]
+    keywords: [losing, lost, hurt, sting, stung, hopes, attached, disappointing, disappointment, let down, rough, tough, heartbreaking, guard, protect, bidding, painful, heart]
 - id: home-commute-aside
   situation: ignoredConcern
   title: The throwaway remark
@@ -42,6 +42,7 @@
     moves: [reflect]
     tip: Play back both wishes without taking a side.
     keywords: [walk, walkable, walkability, yard, partner, both, stuck, outdoor]
+    min_keyword_count: 2
 - id: home-hoa-fee
   situation: ignoredQuestion
   title: The monthly dues

@@ -23,7 +23,7 @@
     moves: [link_fact]
     tip: Tell them it's all on one level and what that spares them.
     keywords: [knees, stairs, climb, steps]
-    fact_keywords: [one level, single level, one floor, single story, one story, same level, same floor]
+    fact_keywords: [one level, single level, one floor, single story, one story, same level, same floor, ground floor, no stairs, no steps]
 - id: home-pitch-old-house
   situation: ignoredConcern
   title: “Old houses are trouble”
