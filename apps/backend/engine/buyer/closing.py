@@ -29,7 +29,8 @@ def is_consent(context: TurnContext) -> bool:
     if analysis.yes_no_answer is False or utterance.matches(BACKCHANNEL_PATTERN):
         return False
     if utterance.has_act(DialogueAct.ACCEPT_OFFER):
-        return True
+        known_prices = (context.state.buyer_offer, context.standing_price)
+        return all(amount.cents in known_prices for amount in analysis.amounts[:1])
     if context.was_focus(FocusKind.CONFIRMATION):
         return (
             analysis.yes_no_answer is True

@@ -6,6 +6,7 @@ from engine.buyer.disclosure import get_concerns
 from engine.buyer.effects import Effect, EffectKind
 from engine.buyer.state import ConcernStatus
 from engine.buyer.tuning import EFFECT_RULES
+from engine.buyer.utterance import CONDITION_PATTERN
 from engine.labels import DialogueAct
 from engine.product import AddOn
 
@@ -23,6 +24,7 @@ def record_discount(context: TurnContext, price: int) -> None:
     is_earned = is_traded or is_concession_needed(context)
     previous_ceiling = context.ceiling_price
     state.seller_offer = price
+    state.refused_close_turn_number = None
     ceiling_change = context.ceiling_price - previous_ceiling
     if not is_earned:
         # Before the buyer sees any value, a quick discount also suggests that more will follow.
@@ -68,8 +70,15 @@ def record_effect(
 def assess_add_ons(context: TurnContext) -> None:
     state, utterance, action = context.state, context.utterance, context.action
     add_ons = {add_on.id: add_on for add_on in context.product.add_ons}
-    is_traded = utterance.is_trade
-    if utterance.is_question and not is_traded and not utterance.has_act(DialogueAct.VALUE_CLAIM):
+    # Without a condition, an add-on is a trade only when it stands in for a discount.
+    is_traded = utterance.is_trade and (
+        context.has_price_been_named or utterance.matches(CONDITION_PATTERN)
+    )
+    if (
+        utterance.is_question
+        and not utterance.is_trade
+        and not utterance.has_act(DialogueAct.VALUE_CLAIM)
+    ):
         return
     for add_on in (add_ons[add_on_id] for add_on_id in utterance.analysis.add_on_ids):
         if add_on.id in state.add_on_ids:

@@ -163,12 +163,23 @@ def answer_general_question(context: TurnContext) -> None:
         action.answer = SharedLine("no_concerns" if context.is_price_acceptable else "only_price")
 
 
+def has_detail(context: TurnContext) -> bool:
+    """Whether the buyer has more to say about their last remark."""
+    if (topic := context.get_focus_subject(FocusKind.TOPIC)) is not None:
+        return not is_exhausted(context, Topic(topic))
+    if (concern_id := context.get_focus_subject(FocusKind.CONCERN)) is not None:
+        return not context.state.concerns[concern_id].is_detailed
+    return context.was_focus(FocusKind.BID, FocusKind.HINT)
+
+
 def answer_follow_up(context: TurnContext) -> None:
     state, action, focus = context.state, context.action, context.previous_focus
     is_specific = bool(context.utterance.content_stems)
     no_detail_line = SharedLine("skip_detail" if is_specific else "nothing_to_add")
     if was_question_just_asked(context) and context.utterance.has_keyword(["why"]):
         action.answer = SharedLine("question_reason")
+    elif is_specific and not has_detail(context) and (topic := find_topic_by_words(context)):
+        answer_topic_question(context, [topic])
     elif focus is None:
         answer_topic_question(context, [Topic.NEEDS])
     elif focus.kind == FocusKind.TOPIC:

@@ -231,7 +231,10 @@ def refuse_price(context: TurnContext, new_price: int | None, is_closing: bool) 
     elif new_price is None and not is_bid_requested:
         action.react(SharedLine("heard_hold"))
     state.refusal_count += 1
-    may_object = not is_bid_requested and not context.has_effect(EffectKind.OBJECTION_RESOLVED)
+    owes_bid = is_bid_requested or (
+        state.buyer_offer is not None and new_price is None and state.has_reason_to_concede
+    )
+    may_object = not owes_bid and not context.has_effect(EffectKind.OBJECTION_RESOLVED)
     if not (may_object and raise_objection(context, PRICE_OBJECTIONS)):
         make_bid(context)
 

@@ -91,7 +91,8 @@ def count_hard_pushes(context: TurnContext, kind: EffectKind, push_count: int = 
         return
     context.apply_effect(kind)
     state.has_reason_to_concede = False
-    state.refused_close_turn_number = state.turn_number
+    if context.utterance.is_close_attempt:
+        state.refused_close_turn_number = state.turn_number
     if is_insult:
         action.react(SharedLine("insulted"), Priority.CRITICAL)
     if remaining_count == 0:

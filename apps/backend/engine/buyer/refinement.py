@@ -17,9 +17,11 @@ SUPPORTING_WORD_PATTERNS = {
     for act, words in {
         DialogueAct.CLOSE_ATTEMPT: r"deal|sign|write|paper\w*|forward|ahead|buy\w*|take it|offer"
         r"|yours|ready|a yes|good|wrap|shake|today|keys|deposit|close|contract|do (?:it|this)|sold"
-        r"|business|agree\w*|home|work for you|you in|you say|official|lock|proceed|set|done|happen",
+        r"|business|agree\w*|home|work for you|you in|you say|official"
+        r"|lock|proceed|set|done|happen",
         DialogueAct.PRICE_REQUEST: rf"{MONEY_WORDS}|much|come up|better|mind|higher|most|best|meet"
-        r"|thinking|range|fair|go to|you (?:at|be|do|go)|work for you|more|closer|stretch",
+        r"|thinking|range|fair|go to|work for you|more|closer|stretch"
+        r"|(?:can|could|would|are) you (?:at|be|do|go)",
         DialogueAct.PRICE_HOLD: rf"{MONEY_WORDS}|low\w*|firm|worth|room|budge|move|best|that|it is"
         r"|down|discount|less|under|negotia\w+|final|priced|margin",
     }.items()
