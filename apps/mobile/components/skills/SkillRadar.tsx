@@ -6,12 +6,25 @@ import { formatAverage, getRatingTone, MAX_RATING, type SkillProgress } from '@/
 import { formatSkill } from '@/lib/format'
 import { colors, textRoles, tones } from '@/lib/theme'
 
-const MAX_RADIUS = 96
+const MAX_RADIUS = 80
 /** Room on each side for the longest side label. */
 const LABEL_WIDTH = 62
-const LABEL_HEIGHT = 38
-const LABEL_GAP = 8
+const LABEL_HEIGHT = 40
+const LABEL_GAP = 10
 const LABEL_LINE_HEIGHT = 15
+
+interface Point {
+  x: number
+  y: number
+}
+
+/** The middle of a label's first baseline: above the top axis, below or beside the others. */
+function getLabelPosition(tip: Point, center: Point): Point {
+  const side = Math.sign(Math.round(tip.x - center.x))
+  if (side === 0) return { x: tip.x, y: tip.y - LABEL_GAP - LABEL_LINE_HEIGHT }
+  if (tip.y > center.y) return { x: tip.x + side * LABEL_GAP, y: tip.y + 2 * LABEL_GAP }
+  return { x: tip.x + (side * (LABEL_WIDTH + LABEL_GAP)) / 2, y: tip.y }
+}
 
 export function SkillRadar({ skills }: { skills: readonly SkillProgress[] }) {
   const { cardWidth: width } = useContentWidth()
@@ -23,8 +36,7 @@ export function SkillRadar({ skills }: { skills: readonly SkillProgress[] }) {
     const angle = (2 * Math.PI * index) / skills.length
     return { x: width / 2 + distance * Math.sin(angle), y: centerY - distance * Math.cos(angle) }
   }
-  const formatPoints = (points: { x: number; y: number }[]) =>
-    points.map(({ x, y }) => `${x},${y}`).join(' ')
+  const formatPoints = (points: Point[]) => points.map(({ x, y }) => `${x},${y}`).join(' ')
   // An unrated skill has no vertex: drawing it at the center would read as a zero.
   const vertices = skills.flatMap(({ skill, average }, index) =>
     average === null
@@ -52,13 +64,7 @@ export function SkillRadar({ skills }: { skills: readonly SkillProgress[] }) {
         ))}
         {skills.map(({ skill, average }, index) => {
           const tip = getPoint(index, radius)
-          const isTop = index === 0
-          const isBottom = tip.y > centerY
-          const isSide = !isTop && !isBottom
-          const sideSign = Math.sign(tip.x - width / 2)
-          const labelX = isSide ? tip.x + (sideSign * (LABEL_WIDTH + LABEL_GAP)) / 2 : tip.x
-          const verticalOffset = isTop ? -LABEL_GAP - LABEL_LINE_HEIGHT : LABEL_GAP + 11
-          const labelY = tip.y + (isSide ? -2 : verticalOffset)
+          const { x: labelX, y: labelY } = getLabelPosition(tip, { x: width / 2, y: centerY })
           return (
             <G key={skill}>
               <Line x1={width / 2} y1={centerY} x2={tip.x} y2={tip.y} stroke={colors.divider} />

@@ -67,6 +67,15 @@ it('records a sync of an account without calls', async () => {
   expect(await repository.getSyncCursor()).toBe(0)
 })
 
+it('reports one change for several pages', async () => {
+  server.setRoutes({ 'GET /calls/changes': respondWithCallPages(buildCallHistory(120)) })
+  const onChange = jest.fn()
+
+  await syncCalls(repository, { onChange })
+
+  expect(onChange).toHaveBeenCalledTimes(1)
+})
+
 it('reports no change when the server has none', async () => {
   await syncCalls(repository)
   const onChange = jest.fn()

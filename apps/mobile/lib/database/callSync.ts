@@ -6,8 +6,11 @@ import type { CallRepository } from './callRepository'
 
 interface SyncOptions {
   signal?: AbortSignal
-  /** Called after each page that changed what the screens show. */
-  onChange?: (page: { isLastPage: boolean }) => void
+  /**
+   * Called once, at the end, if any page was stored. Pages arrive oldest first, so a refresh after
+   * each one would replace every visible row each time.
+   */
+  onChange?: () => void
 }
 
 async function pushDeletions(repository: CallRepository, signal?: AbortSignal): Promise<void> {
@@ -21,20 +24,24 @@ async function pushDeletions(repository: CallRepository, signal?: AbortSignal): 
   }
 }
 
-async function pullChanges(repository: CallRepository, options: SyncOptions): Promise<void> {
-  let cursor = await repository.getSyncCursor()
+async function pullChanges(
+  repository: CallRepository,
+  { signal, onChange }: SyncOptions
+): Promise<void> {
+  const initialCursor = await repository.getSyncCursor()
+  let cursor = initialCursor
   let hasMore = true
-  while (hasMore) {
-    const { data: page } = await listCallChanges({
-      query: { cursor: cursor ?? 0 },
-      signal: options.signal,
-    })
-    if (page.cursor !== cursor) {
-      await repository.applyChanges({ ...page, calls: page.calls.filter(isEndedCall) })
-      options.onChange?.({ isLastPage: !page.hasMore })
+  try {
+    while (hasMore) {
+      const { data: page } = await listCallChanges({ query: { cursor: cursor ?? 0 }, signal })
+      if (page.cursor !== cursor) {
+        await repository.applyChanges({ ...page, calls: page.calls.filter(isEndedCall) })
+      }
+      cursor = page.cursor
+      hasMore = page.hasMore
     }
-    cursor = page.cursor
-    hasMore = page.hasMore
+  } finally {
+    if (cursor !== initialCursor) onChange?.()
   }
 }
 
