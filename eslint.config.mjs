@@ -54,8 +54,13 @@ export default defineConfig(
   },
   {
     files: ['apps/mobile/**/*.{ts,tsx}'],
-    ignores: [...TEST_FILES, 'apps/mobile/test/**'],
+    ignores: [...TEST_FILES, 'apps/mobile/{test,benchmarks}/**'],
     rules: restrictImports(DEV_PATTERN, TEST_PATTERN),
+  },
+  {
+    // Fakes implement asynchronous interfaces with synchronous code.
+    files: ['apps/mobile/test/**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/require-await': 'off' },
   },
   {
     files: ['apps/mobile/dev/**'],

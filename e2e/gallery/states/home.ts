@@ -70,7 +70,12 @@ export const states: GalleryState[] = [
   {
     name: 'home-personal-bests',
     url: '/',
-    routes: { 'GET /calls/changes': respondWithCalls(buildCallHistory(12)) },
+    routes: {
+      'GET /calls/changes': respondWithCalls([
+        buildCall({ marginKeptPercent: 71 }),
+        ...buildCallHistory(12).slice(1),
+      ]),
+    },
     scrollToText: 'Personal best',
     expectedText: 'Personal best',
   },

@@ -3,10 +3,13 @@ import type { CallStatistics } from '@/lib/database/callReads'
 
 /** Renders nothing before the first deal. */
 export function PersonalBestsCard({ statistics }: { statistics: CallStatistics }) {
-  const { bestMarginKeptPercent, averageMarginKeptPercent, lastDeal, dealCount } = statistics
+  const { bestMarginKeptPercent, averageMarginKeptPercent, lastDeal } = statistics
   if (bestMarginKeptPercent === null || !lastDeal) return null
 
-  const isLastDealBest = dealCount > 1 && lastDeal.marginKeptPercent === bestMarginKeptPercent
+  // A best that equals the average has beaten no other deal.
+  const isLastDealBest =
+    lastDeal.marginKeptPercent === bestMarginKeptPercent &&
+    bestMarginKeptPercent !== averageMarginKeptPercent
   return (
     <Card>
       <CardHeader
