@@ -1,6 +1,7 @@
 """What the buyer brings up unprompted."""
 
 from engine.buyer.action import BuyerAction, Priority, SharedLine
+from engine.buyer.bidding import state_bid
 from engine.buyer.closing import request_confirmation, signal_readiness
 from engine.buyer.context import TurnContext
 from engine.buyer.disclosure import get_concerns, volunteer_concern
@@ -138,6 +139,8 @@ def fill_empty_reply(context: TurnContext) -> None:
     elif is_backchannel and topic is not None and not is_exhausted(context, Topic(topic)):
         context.can_earn = False
         answer_topic(context, Topic(topic))
+    elif is_backchannel and state.buyer_offer is not None and not context.is_price_acceptable:
+        state_bid(context, state.buyer_offer, "same_bid")
     elif context.utterance.has_act(DialogueAct.DENY):
         action.react(SharedLine("noted_fact"))
     else:

@@ -97,7 +97,7 @@ def hesitate_before_closing(context: TurnContext) -> bool:
 def refuse_before_value(context: TurnContext, is_closing: bool) -> None:
     """Decline to buy on price alone, and give a seller who is stuck a way forward."""
     state, action = context.state, context.action
-    state.refusal_count += 1
+    state.record_refusal()
     if is_closing:
         state.refused_close_turn_number = state.turn_number
         context.apply_effect(EffectKind.PREMATURE_CLOSE)

@@ -135,7 +135,7 @@ class TurnContext:
             self.state.trust = round(min(1.0, max(0.0, self.state.trust + rule.trust_change)), 3)
         if is_gain and weight > 0:
             weight *= GAIN_FACTOR_BY_DIFFICULTY[self.persona.difficulty]
-            self.state.has_reason_to_concede = True
+            self.state.has_reason_to_concede = self.state.has_gain_since_refusal = True
         change = get_margin_amount(self.scenario, rule.margin_share * weight)
         self.effects.append(
             Effect(

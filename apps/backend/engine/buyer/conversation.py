@@ -87,14 +87,15 @@ def analyze_line(scenario: Scenario, state: BuyerState, text: str) -> Utterance:
         buyer_offer=state.buyer_offer,
         product=scenario.product,
     )
-    return refine_utterance(Utterance(analyze_utterance(text, analysis_context)), scenario.product)
+    return refine_utterance(Utterance(analyze_utterance(text, analysis_context)), scenario, state)
 
 
 def is_repeat_request(utterance: Utterance) -> bool:
     analysis = utterance.analysis
-    return utterance.has_act(DialogueAct.REPEAT_REQUEST) and not (
-        analysis.offer_price or analysis.cited_fact_ids
+    asks_again = utterance.has_act(DialogueAct.REPEAT_REQUEST) or utterance.has_keyword(
+        ["where were we"]
     )
+    return asks_again and not (analysis.offer_price or analysis.cited_fact_ids)
 
 
 def is_correction(state: BuyerState, utterance: Utterance) -> bool:

@@ -20,6 +20,7 @@ from engine.buyer.tuning import MIN_TRUST_FOR_GENERAL_QUESTION, MIN_TRUST_TO_EXP
 from engine.labels import DialogueAct, Topic
 
 DISLIKE_PATTERN = re.compile(r"\b(?:not (?:you )?like|dislike|wrong with|bother|change about)")
+WORRY_PATTERN = re.compile(r"\b(?:problem|issue|worr\w+|concern\w*|hesitat\w+)\b")
 THIRD_PERSON_PATTERN = re.compile(r"\b(?:he|she|him|his|her)\b")
 MAX_QUESTION_COUNT = 3
 MAX_FOLLOW_UP_STEM_COUNT = 2
@@ -50,10 +51,10 @@ def answer_question(context: TurnContext) -> None:
         return
     if not topics:
         answer_unclassified_question(context)
-    elif topics[0] == Topic.FOLLOW_UP or is_about_disclosed_person(context):
-        answer_follow_up(context)
     elif is_general_question(context, topics[0]):
         answer_general_question(context)
+    elif topics[0] == Topic.FOLLOW_UP or is_about_disclosed_person(context):
+        answer_follow_up(context)
     elif topics[0] == Topic.IMPRESSION:
         give_impression(context)
     else:
@@ -70,6 +71,7 @@ def is_general_question(context: TurnContext, topic: Topic) -> bool:
     return (
         topic == Topic.CONCERNS
         or (topic == Topic.IMPRESSION and utterance.matches(DISLIKE_PATTERN))
+        or (topic == Topic.FOLLOW_UP and utterance.matches(WORRY_PATTERN))
         or (topic in BROAD_TOPICS and utterance.has_keyword(["what else", "anything else"]))
     )
 
@@ -92,7 +94,7 @@ def asks_about_hidden_fact(context: TurnContext) -> bool:
     if context.was_focus(FocusKind.HINT):
         is_trusted = context.state.trust >= MIN_TRUST_TO_EXPLAIN_HINT
         return utterance.count_shared_stems(hidden_fact.hint) > 0 or (
-            is_trusted and Topic.FOLLOW_UP in topics
+            is_trusted and (not topics or Topic.FOLLOW_UP in topics)
         )
     return has_cue and is_on_topic
 

@@ -28,7 +28,7 @@ def assess_listening(context: TurnContext) -> None:
         return
     if (concern := find_reflected_concern(context)) is not None:
         acknowledge_concern_reflection(context, concern)
-    elif context.utterance.has_act(DialogueAct.REFLECTION) and not confirm_guess(context):
+    elif context.utterance.has_act(DialogueAct.REFLECTION) and not context.is_price_talk:
         acknowledge_remark_reflection(context)
     if context.utterance.has_act(DialogueAct.EMPATHY):
         acknowledge_empathy(context)
@@ -99,6 +99,8 @@ def confirm_guess(context: TurnContext) -> bool:
 
 
 def acknowledge_remark_reflection(context: TurnContext) -> None:
+    if confirm_guess(context):
+        return
     utterance, state = context.utterance, context.state
     known_remarks = [
         line

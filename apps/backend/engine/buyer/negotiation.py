@@ -49,7 +49,7 @@ def negotiate_price(context: TurnContext) -> None:
         context.apply_effect(EffectKind.PRESSURE)
         context.action.react(SharedLine("pressured"), Priority.MAJOR)
         context.action.mood = Mood.ANNOYED
-        state.refusal_count += 1
+        state.record_refusal()
 
     is_holding = repeats_price or (
         utterance.has_act(DialogueAct.PRICE_HOLD)
@@ -139,6 +139,7 @@ def is_separate_question(context: TurnContext) -> bool:
     return (
         not context.is_question_handled
         and context.utterance.is_question
+        and (context.offer_price is None or context.utterance.has_act(DialogueAct.OPEN_QUESTION))
         and not context.utterance.has_act(DialogueAct.PRICE_REQUEST)
         and bool(topics)
         and topics[0] not in price_topics
@@ -230,7 +231,7 @@ def refuse_price(context: TurnContext, new_price: int | None, is_closing: bool) 
         action.move.append(SharedLine("not_at_that_price", {"price": context.standing_price}))
     elif new_price is None and not is_bid_requested:
         action.react(SharedLine("heard_hold"))
-    state.refusal_count += 1
+    state.record_refusal()
     owes_bid = is_bid_requested or (
         state.buyer_offer is not None and new_price is None and state.has_reason_to_concede
     )

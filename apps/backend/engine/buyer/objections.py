@@ -28,7 +28,7 @@ EXPLORING_TOPICS = {
     ObjectionKind.NEED_TO_THINK: (Topic.TIMELINE, Topic.IMPRESSION),
     ObjectionKind.BAD_EXPERIENCE: (Topic.PAST_EXPERIENCE,),
 }
-RIVAL_PATTERN = re.compile(r"\b(?:other|they|their|theirs|that one|same|who|where)\b")
+RIVAL_PATTERN = re.compile(r"\b(?:other|they|their|theirs|that one|same|who|where|compar\w+)\b")
 UNEXPLORED_RESOLUTION_WEIGHT = 0.6
 # The buyer stops raising an objection after this many user turns that do not deal with it.
 MAX_UNANSWERED_TURN_COUNT = 3
@@ -112,7 +112,8 @@ def is_resolution(context: TurnContext, kind: ObjectionKind, is_explored: bool) 
     offers_proof = offers_support or utterance.has_act(DialogueAct.DEMO_OFFER)
     match kind:
         case ObjectionKind.TOO_EXPENSIVE | ObjectionKind.CHEAPER_ELSEWHERE:
-            return shows_value or utterance.is_trade
+            gives_something = context.offer_price is not None or bool(analysis.add_on_ids)
+            return shows_value or (utterance.is_trade and gives_something)
         case ObjectionKind.MONTHLY_PAYMENT:
             shows_savings = shows_value and Topic.FUEL_ECONOMY in analysis.statement_topics
             return shows_savings or explains_financing(context)

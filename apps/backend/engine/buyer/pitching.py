@@ -157,7 +157,10 @@ def react_to_pitch(context: TurnContext) -> None:
     has_result = any(effect.kind != EffectKind.EMPATHY for effect in context.effects)
     if not is_pitch or is_price_talk or has_result or not context.can_earn or analysis.add_on_ids:
         return
-    if action.reaction_priority >= Priority.MAJOR or action.has_content:
+    is_passing_mention = utterance.has_act(
+        DialogueAct.EMPATHY, DialogueAct.OPEN_QUESTION, DialogueAct.CLOSED_QUESTION
+    ) and not utterance.has_act(DialogueAct.VALUE_CLAIM, DialogueAct.REASSURANCE)
+    if action.reaction_priority >= Priority.MAJOR or action.has_content or is_passing_mention:
         return
     if set(analysis.cited_fact_ids) & get_related_fact_ids(context):
         action.react(SharedLine("supporting_fact" if context.new_fact_ids else "known_fact"))

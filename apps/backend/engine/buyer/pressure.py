@@ -40,7 +40,9 @@ def is_hard_push(context: TurnContext, repeats_price: bool) -> bool:
         return False
     if utterance.has_confident_act(DialogueAct.PRESSURE):
         return True
-    if has_new_approach(context) or context.was_focus(FocusKind.PRICE_QUESTION):
+    if state.has_gain_since_refusal or has_new_approach(context):
+        return False
+    if context.was_focus(FocusKind.PRICE_QUESTION):
         return False
     names_new_price = context.offer_price is not None and not repeats_price
     if names_new_price and not utterance.matches(FIRM_PRICE_PATTERN):
@@ -51,7 +53,6 @@ def is_hard_push(context: TurnContext, repeats_price: bool) -> bool:
         utterance.is_confident_close
         and state.refused_close_turn_number is not None
         and state.turn_number - state.refused_close_turn_number <= MAX_REPEATED_CLOSE_TURN_COUNT
-        and not state.has_reason_to_concede
     )
 
 
@@ -83,7 +84,7 @@ def is_polite_bid_rejection(context: TurnContext) -> bool:
 def count_hard_pushes(context: TurnContext, kind: EffectKind, push_count: int = 1) -> None:
     state, persona, action = context.state, context.persona, context.action
     state.hard_push_count += push_count
-    state.refusal_count += 1
+    state.record_refusal()
     remaining_count = persona.max_hard_push_count - state.hard_push_count
     is_insult = kind == EffectKind.INSULT
     if remaining_count < 0:

@@ -22,6 +22,10 @@ MAX_PENDING_TURN_COUNT = 3
 def ask_product_question(context: TurnContext) -> bool:
     """Return False when the buyer has no question that the seller has not already answered."""
     state, questions = context.state, context.persona.product_questions
+    if (pending_question := get_pending_question(context)) is not None:
+        state.pending_question_turn_number = state.turn_number
+        context.action.move.append(pending_question.line)
+        return True
     while state.asked_question_count < len(questions):
         question = questions[state.asked_question_count]
         state.asked_question_count += 1
@@ -97,8 +101,21 @@ def is_true_answer(
             return is_true
     is_on_topic = any(topic in fact.topics for fact in facts for topic in analysis.statement_topics)
     shares_words = any(context.utterance.count_shared_stems(fact.sentence) for fact in facts)
+    if is_limitation and analysis.yes_no_answer is None and not analysis.cited_fact_ids:
+        is_on_topic = is_on_topic or names_alternative(context, answer_ids)
     is_statement = not context.utterance.is_question and context.offer_price is None
     return True if is_statement and (shares_words or (is_on_topic and is_short)) else None
+
+
+def names_alternative(context: TurnContext, limitation_ids: set[str]) -> bool:
+    """Whether the line says what the product has instead, as in: just a driveway."""
+    utterance = context.utterance
+    return any(
+        utterance.count_shared_stems(limitation.label)
+        or set(limitation.topics) & set(utterance.analysis.statement_topics)
+        for limitation in context.product.limitations
+        if limitation.id in limitation_ids
+    )
 
 
 def get_pending_turn_count(context: TurnContext) -> int:
@@ -130,5 +147,7 @@ def repeat_pending_question(context: TurnContext) -> None:
         context.state.pending_question_turn_number = None
     elif question and pending_turn_count == 1 and not action.disclosure and not action.move:
         if context.has_effect(EffectKind.IGNORED_QUESTION):
+            if context.has_effect(EffectKind.GENERIC_PITCH):
+                action.answer = None
             action.move.append(SharedLine("ignored_question"))
         action.move.append(question.line)

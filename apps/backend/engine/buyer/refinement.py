@@ -2,13 +2,16 @@
 
 import re
 
+from engine.buyer.state import BuyerState, ConcernStatus
 from engine.buyer.utterance import Utterance, get_content_stems
 from engine.labels import DialogueAct
 from engine.product import Product, ProductFact
+from engine.scenario import Scenario
 
 # A smaller figure, such as 3 or 5, is too common to identify a fact without its topic.
 MIN_DISTINCTIVE_VALUE = 30
 MIN_SHARED_STEM_COUNT = 2
+COMMON_WORDS = "good great nice easy new low high car home house drive day year time way real sure"
 # Below this probability, an act in SUPPORTING_WORD_PATTERNS also needs one of its words.
 MIN_UNSUPPORTED_PROBABILITY = 0.9
 MONEY_WORDS = r"pay|price|number|offer|spend|budget|figure|dollars|money|cost|sticker|\d+"
@@ -26,20 +29,30 @@ SUPPORTING_WORD_PATTERNS = {
         r"|down|discount|less|under|negotia\w+|final|priced|margin",
     }.items()
 }
+# An elliptical question, such as "new work coming in?", tends to be read as one of these.
+ACTS_OF_MISSED_QUESTIONS = {DialogueAct.OTHER, DialogueAct.VALUE_CLAIM, DialogueAct.EMPATHY}
 BID_REQUEST_PATTERN = re.compile(
     r"\b(?:what|how much) (?:\w+ ){1,5}(?:to pay|you pay|you offer|offering|your number)\b(?! for)"
+    r"|\bwhere do you (?:need|want) to be\b"
 )
 
 
-def refine_utterance(utterance: Utterance, product: Product) -> Utterance:
+def refine_utterance(utterance: Utterance, scenario: Scenario, state: BuyerState) -> Utterance:
     analysis = utterance.analysis
     acts = [act for act in analysis.acts if is_supported(utterance, act)]
     if utterance.matches(BID_REQUEST_PATTERN) and DialogueAct.PRICE_REQUEST not in acts:
         acts.append(DialogueAct.PRICE_REQUEST)
-    changes = {
+    fact_ids = [*analysis.cited_fact_ids, *find_implied_fact_ids(utterance, scenario.product)]
+    if not fact_ids and analysis.text.endswith("?") and set(acts) <= ACTS_OF_MISSED_QUESTIONS:
+        acts = [DialogueAct.CLOSED_QUESTION, *(act for act in acts if act == DialogueAct.EMPATHY)]
+    elif not fact_ids:
+        fact_ids = find_responsive_fact_ids(utterance, scenario, state)
+    changes: dict[str, object] = {
         "acts": tuple(acts) or (DialogueAct.OTHER,),
-        "cited_fact_ids": (*analysis.cited_fact_ids, *find_implied_fact_ids(utterance, product)),
+        "cited_fact_ids": tuple(fact_ids),
     }
+    if DialogueAct.CLOSED_QUESTION in acts and not utterance.is_question:
+        changes["question_topics"] = analysis.question_topics or analysis.statement_topics
     return Utterance(analysis.model_copy(update=changes))
 
 
@@ -72,7 +85,7 @@ def is_on_topic(utterance: Utterance, fact: ProductFact) -> bool:
 
 def states_quantity(utterance: Utterance, fact: ProductFact) -> bool:
     analysis = utterance.analysis
-    if fact.quantity is None or analysis.offer_price is not None or utterance.is_question:
+    if fact.quantity is None or analysis.offer_price is not None or analysis.text.endswith("?"):
         return False
     is_stated = any(amount.cents == round(fact.quantity.value * 100) for amount in analysis.amounts)
     return is_stated and (
@@ -85,5 +98,35 @@ def paraphrases_fact(utterance: Utterance, fact: ProductFact) -> bool:
         return False
     if not is_on_topic(utterance, fact):
         return False
-    fact_stems = get_content_stems(" ".join((fact.sentence, *fact.keywords)))
-    return len(fact_stems & utterance.content_stems) >= MIN_SHARED_STEM_COUNT
+    return len(get_fact_stems(fact) & utterance.content_stems) >= MIN_SHARED_STEM_COUNT
+
+
+def find_responsive_fact_ids(
+    utterance: Utterance, scenario: Scenario, state: BuyerState
+) -> list[str]:
+    """In a claim that answers an open concern, one word particular to a fact is enough."""
+    analysis = utterance.analysis
+    if not utterance.has_act(DialogueAct.VALUE_CLAIM) or utterance.has_act(DialogueAct.REASSURANCE):
+        return []
+    if analysis.contradicted_ids or analysis.admitted_limitation_ids or analysis.add_on_ids:
+        return []
+    fact_stems = {fact.id: get_fact_stems(fact) for fact in scenario.product.facts}
+    for concern_id in state.get_concern_ids(ConcernStatus.DISCLOSED):
+        concern = scenario.persona.get_concern(concern_id)
+        is_current = state.focus is not None and state.focus.subject == concern_id
+        if not is_current and not set(concern.topics) & set(analysis.statement_topics):
+            continue
+        named_keywords = [item for item in concern.keywords if utterance.has_keyword([item])]
+        stems = utterance.content_stems.difference(
+            get_content_stems(f"{COMMON_WORDS} {scenario.product.noun}"),
+            *map(get_content_stems, named_keywords),
+        )
+        for fact_id in concern.fact_ids:
+            other_stems = (item for key, item in fact_stems.items() if key != fact_id)
+            if stems & fact_stems[fact_id].difference(*other_stems):
+                return [fact_id]
+    return []
+
+
+def get_fact_stems(fact: ProductFact) -> frozenset[str]:
+    return get_content_stems(" ".join((fact.sentence, *fact.keywords)))

@@ -66,12 +66,10 @@ class SentenceWriter:
         self.random = random.Random(f"{state.seed}:{len(state.spoken_line_hashes)}")
 
     def write_line(self, line: Line, max_sentence_count: int | None = None) -> list[str]:
-        if isinstance(line, SharedLine):
-            text, statement_tags = self.choose_variant(line), STATEMENT_TAGS
-        else:
-            text, statement_tags = line, RESTATEMENT_TAGS
-        sentences = split_sentences(text)
-        if not isinstance(line, SharedLine) and self.is_spoken(sentences[0]):
+        is_own_line = isinstance(line, str)
+        sentences = split_sentences(line if isinstance(line, str) else self.choose_variant(line))
+        statement_tags = RESTATEMENT_TAGS if is_own_line else STATEMENT_TAGS
+        if is_own_line and self.is_spoken(sentences[0]):
             max_sentence_count = 1
         return [
             self.write_sentence(item, statement_tags) for item in sentences[:max_sentence_count]

@@ -17,6 +17,8 @@ ROUTINE_QUESTION_PATTERNS = {
         "give_name": r"your name|who (?:am i|is this|do i have)|what (?:should|do|can) i call you",
         "too_personal": r"how old are you|how much (?:money )?do you (?:make|earn)|your salary",
         "allow_first_name": r"(?:can|may|if) i call you (?!back|later|tomorrow)\w+",
+        "will_hold": r"(?:hold on|hang on|(?:one|just a|give me a) (?:second|moment|sec|minute))"
+        r"(?: please)?$",
         "line_is_clear": r"can you hear me|are you (?:still )?there",
         "allow_questions": r"(?:can|could|may|if) i (?:just )?ask (?:you )?"
         r"(?:a (?:few|couple|quick|question)|some)"

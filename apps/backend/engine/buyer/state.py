@@ -88,6 +88,7 @@ class BuyerState(MutableModel):
     bid_turn_number: int = 0
     add_on_ids: list[str] = []
     refusal_count: int = 0
+    has_gain_since_refusal: bool = False
     refused_close_turn_number: int | None = None
     hard_push_count: int = 0
     # The seller has earned something since the last bid, so the next bid can be higher.
@@ -116,6 +117,10 @@ class BuyerState(MutableModel):
     def open_objection_kind(self) -> str | None:
         open_statuses = (ObjectionStatus.RAISED, ObjectionStatus.EXPLORED)
         return next((kind for kind, item in self.objections.items() if item in open_statuses), None)
+
+    def record_refusal(self) -> None:
+        self.refusal_count += 1
+        self.has_gain_since_refusal = False
 
     def count_event(self, name: str) -> int:
         """Record an occurrence of `name` and return how many there have been."""

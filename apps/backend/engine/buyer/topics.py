@@ -12,7 +12,7 @@ MIN_SHARED_STEM_COUNT = 2
 GENERAL_TOPICS = (Topic.FOLLOW_UP, Topic.CONCERNS, Topic.IMPRESSION)
 # The classifier knows no sector, so a topic of the other sector maps to its nearest equivalent.
 EQUIVALENT_TOPICS = {
-    Topic.CURRENT_VEHICLE: Topic.CURRENT_HOME,
+    Topic.CURRENT_VEHICLE: Topic.PARKING,
     Topic.CURRENT_HOME: Topic.CURRENT_VEHICLE,
     Topic.TRADE_IN: Topic.HOME_SALE,
     Topic.HOME_SALE: Topic.TRADE_IN,

@@ -23,8 +23,8 @@ TERMS_QUESTION_PATTERN = re.compile(
     r"\bwhat (?:would it|will it|is it going to) take|\bwhat (?:do|can) i (?:have|need|got) to do"
 )
 TEMPERATURE_CHECK_PATTERN = re.compile(
-    r"\b(?:how does (?:that|this|it) (?:sound|feel|sit)|is that (?:good|helpful)|make sense"
-    r"|(?:does|would) that (?:help|work|solve|ease|put)|what do you think|sound good)\b"
+    r"\b(?:how does (?:that|this|it) (?:sound|feel|sit)|is that (?:good|helpful|okay|fair)"
+    r"|make sense|(?:does|would) that (?:help|work|solve|ease|put)|what do you think|sound good)\b"
 )
 CONDITION_PATTERN = re.compile(
     r"\b(?:(?:if|provided|as long as) (?:you|we)|in (?:exchange|return)|instead)\b"

@@ -116,3 +116,5 @@ too_personal:
   any: ["That's a little personal.", "I'll keep that one to myself.", "I don't see why you'd need that."]
 search_duration:
   any: ["A few weeks, on and off.", "Not very long."]
+will_hold:
+  any: ["Sure, I'll wait.", "Take a moment.", "No problem, I'll hold."]

@@ -7,7 +7,7 @@ facts:
     label: 41 mpg
     sentence: It gets 41 miles per gallon.
     topics: [fuel_economy, running_costs, commute]
-    keywords: [mpg, miles per gallon, miles to the gallon, miles a gallon, gas mileage, fuel economy, fuel efficient, good on gas, great on gas, a hybrid]
+    keywords: [mpg, miles per gallon, miles to the gallon, miles a gallon, gas mileage, fuel economy, fuel efficient, good on gas, great on gas, it is a hybrid]
     quantity: {value: 41, units: [mpg, miles per gallon, miles to the gallon, miles a gallon]}
   - id: all-wheel-drive
     label: All-wheel drive
