@@ -34,7 +34,6 @@ export const states: GalleryState[] = [
     async interact(page) {
       await page.evaluate(() => localStorage.setItem('audioRoute', 'wired'))
       await waitForText(page, 'Audio: Headphones')
-      await page.getByText('How a call works').waitFor({ state: 'hidden' })
     },
     expectedText: 'Dana Okafor',
   },

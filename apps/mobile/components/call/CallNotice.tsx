@@ -1,4 +1,6 @@
 import Play from 'lucide-react-native/icons/play'
+import { useEffect } from 'react'
+import { AccessibilityInfo } from 'react-native'
 import { useStore } from 'zustand'
 
 import { MicrophoneDeniedCard } from '@/components/microphone/MicrophoneDeniedCard'
@@ -8,6 +10,7 @@ import type { CallSession } from '@/lib/call/callSession'
 
 function ResumeAction({ session }: { session: CallSession }) {
   const { isDenied, requestPermission } = useMicrophonePermission()
+  useEffect(() => AccessibilityInfo.announceForAccessibility('Call paused.'), [])
   if (isDenied) return <MicrophoneDeniedCard message="Turn it on in Settings to carry on." />
   return (
     <>

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { notificationAsync } from 'expo-haptics'
+import { useKeepAwake } from 'expo-keep-awake'
 import { router } from 'expo-router'
 
 import * as TextModule from '@/components/ui/Text'
@@ -28,6 +29,8 @@ jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(() => Promise.resolve()),
 }))
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }))
 
 const RESULT_PATH = `/calls/${LIVE_CALL.id}/result`
 const ROUTES = {
@@ -235,6 +238,12 @@ describe('starting', () => {
     await renderCall()
 
     expect(screen.getByText('Calling Dana…')).toBeOnTheScreen()
+  })
+
+  it('keeps the screen awake', async () => {
+    await renderCall()
+
+    expect(useKeepAwake).toHaveBeenCalled()
   })
 
   it('starts a retry of the given call', async () => {

@@ -1,3 +1,4 @@
+import { getSectorStyle } from '@/components/sectors/sectorStyles'
 import {
   Card,
   CardHeader,
@@ -10,24 +11,31 @@ import {
   XStack,
   YStack,
 } from '@/components/ui'
-import type { FactSheet } from '@/lib/api/generated/types.gen'
+import type { FactSheet, SectorSummary } from '@/lib/api/generated/types.gen'
 import { formatMoney } from '@/lib/format'
 
 const MONTHS_PER_YEAR = 12
 /** Car loans are quoted in months and mortgages in years. */
 const MAX_TERM_IN_MONTHS = 96
 
+interface FactSheetCardsProps {
+  product: FactSheet
+  sector: SectorSummary
+  givenAddOnIds?: string[]
+}
+
 function formatTerm(termMonths: number): string {
   const isQuotedInYears = termMonths > MAX_TERM_IN_MONTHS && termMonths % MONTHS_PER_YEAR === 0
   return isQuotedInYears ? `${termMonths / MONTHS_PER_YEAR} years` : `${termMonths} months`
 }
 
-function ProductCard({ product }: { product: FactSheet }) {
+function ProductCard({ product, sector }: FactSheetCardsProps) {
+  const sectorPill = <Pill size="small" label={sector.name} icon={getSectorStyle(sector.id).icon} />
   const { title, listPrice, floorPrice, facts, limitations } = product
   return (
     <Card>
       <YStack gap="$xs">
-        <CardHeader label="You’re selling" />
+        <CardHeader label="You’re selling" trailing={sectorPill} />
         <Text variant="title">{title}</Text>
       </YStack>
       <XStack flexWrap="wrap" columnGap="$xl" rowGap="$sm">
@@ -67,11 +75,6 @@ function TermsCard({ product: { financing, tradeInValue } }: { product: FactShee
   )
 }
 
-interface FactSheetCardsProps {
-  product: FactSheet
-  givenAddOnIds?: string[]
-}
-
 function AddOnsCard({ product, givenAddOnIds = [] }: FactSheetCardsProps) {
   if (product.addOns.length === 0) return null
   const allowance = <Pill size="small" label={`Up to ${formatMoney(product.addOnAllowance)}`} />
@@ -93,7 +96,7 @@ function AddOnsCard({ product, givenAddOnIds = [] }: FactSheetCardsProps) {
 export function FactSheetCards(props: FactSheetCardsProps) {
   return (
     <>
-      <ProductCard product={props.product} />
+      <ProductCard {...props} />
       <AddOnsCard {...props} />
       <TermsCard product={props.product} />
     </>

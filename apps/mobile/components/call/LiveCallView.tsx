@@ -27,6 +27,10 @@ export function LiveCallView({ session, call, microphoneLevel }: LiveCallViewPro
   const [openSheet, setOpenSheet] = useState<'facts' | 'end' | null>(null)
   const hasEnded = useStore(store, (state) => state.status === 'ended')
   const isDecided = useStore(store, (state) => state.outcome !== null || state.status === 'ending')
+  const isMicrophoneLive = useStore(
+    store,
+    (state) => state.activeSpeaker === 'user' && !state.isMuted
+  )
   const addOnIds = useStore(store, (state) => state.negotiation.addOnIds)
   const buyerName = getFirstName(call.persona.publicName)
 
@@ -51,14 +55,19 @@ export function LiveCallView({ session, call, microphoneLevel }: LiveCallViewPro
   )
 
   return (
-    <Screen layout="list" glow="buyer" header={<CallHeader store={store} />} footer={footer}>
-      <YStack gap={10} paddingHorizontal="$gutter" paddingBottom="$sm">
+    <Screen
+      layout="list"
+      glow={isMicrophoneLive ? 'positive' : 'buyer'}
+      header={<CallHeader store={store} />}
+      footer={footer}
+    >
+      <YStack zIndex={1} gap={10} paddingHorizontal="$gutter">
         <BuyerStage session={session} persona={call.persona} microphoneLevel={microphoneLevel} />
-        <OffersCard store={store} call={call} />
+        <OffersCard store={store} listPrice={call.product.listPrice} />
       </YStack>
       <LiveTranscript store={store} buyerName={buyerName} />
       <Sheet isOpen={openSheet === 'facts' && !isDecided} title="Your facts" onClose={closeSheet}>
-        <FactSheetCards product={call.product} givenAddOnIds={addOnIds} />
+        <FactSheetCards product={call.product} sector={call.sector} givenAddOnIds={addOnIds} />
       </Sheet>
       <ConfirmationSheet
         isOpen={openSheet === 'end' && !isDecided}

@@ -3,7 +3,7 @@ import { FlatList, StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 
 import { SpeechBubble } from '@/components/ui'
-import { spacing } from '@/lib/theme'
+import { radii, spacing } from '@/lib/theme'
 import type { CallStore } from '@/stores/callStore'
 
 const INITIAL_TURN_COUNT = 10
@@ -44,6 +44,14 @@ export function LiveTranscript({ store, buyerName }: { store: CallStore; buyerNa
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  // Old turns scroll out of view under the card above the list.
+  list: { flex: 1, marginTop: -radii.card / 2 },
+  // The list is upside down, so `flex-end` puts the first turns at the top.
+  content: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.gutter,
+  },
 })

@@ -1,41 +1,15 @@
-import { SpeakingRing } from '@/components/call/SpeakingRing'
-import {
-  ChipList,
-  Headline,
-  Pill,
-  Portrait,
-  SpeechBubble,
-  Text,
-  XStack,
-  YStack,
-} from '@/components/ui'
-import type { DrillSpeech } from '@/hooks/useDrillSpeech'
-import type { DrillGrade, DrillReason, Mood, PathDrill } from '@/lib/api/generated/types.gen'
+import { ChipList, Headline, Pill, Text, XStack, YStack } from '@/components/ui'
+import type { DrillReason, PathDrill } from '@/lib/api/generated/types.gen'
 import { formatSkill } from '@/lib/format'
 
-import { PlaybackError, PlayLineButton } from './PlayLineButton'
-
-const PORTRAIT_SIZE = 42
 const ACCENT_WORD_COUNT = 2
 
 const REASON_LABELS: Record<DrillReason, string> = {
   weakestSkill: 'Your weakest skill',
   costliestMoment: 'From your last call',
 }
-const MOOD_BY_GRADE: Record<DrillGrade, Mood> = {
-  strong: 'pleased',
-  weak: 'skeptical',
-  irrelevant: 'concerned',
-}
 
-interface DrillPromptProps {
-  drill: PathDrill
-  speech: DrillSpeech
-  canPlay: boolean
-  grade?: DrillGrade
-}
-
-export function DrillPrompt({ drill, speech, canPlay, grade }: DrillPromptProps) {
+export function DrillPrompt({ drill }: { drill: PathDrill }) {
   const words = drill.prompt.split(' ')
   return (
     <>
@@ -52,25 +26,6 @@ export function DrillPrompt({ drill, speech, canPlay, grade }: DrillPromptProps)
           <ChipList labels={drill.facts} />
         </YStack>
       ) : null}
-      <XStack gap="$xs" alignItems="flex-end" marginLeft={-4}>
-        <SpeakingRing size={PORTRAIT_SIZE} isActive={speech.playingLine === 'buyer'}>
-          <Portrait
-            portrait={drill.buyer.portrait}
-            size={PORTRAIT_SIZE}
-            mood={grade && MOOD_BY_GRADE[grade]}
-          />
-        </SpeakingRing>
-        <YStack flex={1} paddingBottom="$xs">
-          <SpeechBubble
-            speaker="buyer"
-            speakerName={drill.buyer.publicName}
-            text={drill.buyerLine}
-            maxWidth="100%"
-            trailing={<PlayLineButton line="buyer" speech={speech} disabled={!canPlay} />}
-          />
-        </YStack>
-      </XStack>
-      <PlaybackError line="buyer" speech={speech} />
     </>
   )
 }

@@ -2,9 +2,10 @@ import Ear from 'lucide-react-native/icons/ear'
 import Mic from 'lucide-react-native/icons/mic'
 import Pencil from 'lucide-react-native/icons/pencil'
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react'
-import { type ScrollView, View } from 'react-native'
+import { Keyboard, type ScrollView, View } from 'react-native'
 
 import { OfflineNotice } from '@/components/app/OfflineNotice'
+import { useIsCompact } from '@/components/call/useIsCompact'
 import { Button, InlineError, Notice, Screen, SpeechBubble, XStack } from '@/components/ui'
 import { type AnswerState, useDrillAnswer } from '@/hooks/useDrillAnswer'
 import { useDrillSpeech } from '@/hooks/useDrillSpeech'
@@ -13,6 +14,7 @@ import { useMicrophonePermission } from '@/hooks/useMicrophonePermission'
 import type { DrillAttempt, PathDrill } from '@/lib/api/generated/types.gen'
 import { spacing } from '@/lib/theme'
 
+import { BuyerLine } from './BuyerLine'
 import { DiscardDraftGuard } from './DiscardDraftGuard'
 import { DrillFeedback } from './DrillFeedback'
 import { DrillPrompt } from './DrillPrompt'
@@ -45,6 +47,7 @@ function AnswerNotice({ state }: { state: AnswerState }) {
 export function DrillStep(props: DrillStepProps) {
   const { drill, header, prefersTyping, onChangePrefersTyping, onGraded, onNext } = props
   const isOnline = useIsOnline()
+  const isCompact = useIsCompact()
   const { isDenied, requestPermission } = useMicrophonePermission()
   const speech = useDrillSpeech(drill.id)
   const [draft, setDraft] = useState('')
@@ -60,10 +63,19 @@ export function DrillStep(props: DrillStepProps) {
   })
   useEffect(() => playBuyerLine(), [])
 
+  // The buyer's line is last, and stays in view in the space that the keyboard leaves.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollToEnd()
+    )
+    return () => subscription.remove()
+  }, [])
+
   const { state } = answer
   const isTyping = prefersTyping || isDenied
   const attempt = state.phase === 'graded' ? state.attempt : undefined
   const transcript = attempt?.transcript ?? ('transcript' in state ? state.transcript : '')
+  const isBuyerFeatured = !isCompact && !isTyping && !attempt
   const canPlay = isOnline && (state.phase === 'idle' || state.phase === 'graded')
 
   function startSpeaking(): void {
@@ -75,6 +87,7 @@ export function DrillStep(props: DrillStepProps) {
   }
 
   function changeDraft(text: string): void {
+    answer.resetAnswer()
     setDraft(text)
     setIsDraftUnsent(text.trim() !== '')
   }
@@ -131,8 +144,21 @@ export function DrillStep(props: DrillStepProps) {
   )
 
   return (
-    <Screen header={header} footer={footer} scrollRef={scrollRef} glow="buyer" glowCenterY={0}>
-      <DrillPrompt drill={drill} speech={speech} canPlay={canPlay} grade={attempt?.grade} />
+    <Screen
+      header={header}
+      footer={footer}
+      scrollRef={scrollRef}
+      glow={state.phase === 'listening' ? 'positive' : 'buyer'}
+      glowCenterY={isBuyerFeatured ? 440 : 0}
+    >
+      <DrillPrompt drill={drill} />
+      <BuyerLine
+        drill={drill}
+        speech={speech}
+        canPlay={canPlay}
+        isFeatured={isBuyerFeatured}
+        grade={attempt?.grade}
+      />
       {transcript ? (
         <View
           style={{ gap: spacing.gap }}

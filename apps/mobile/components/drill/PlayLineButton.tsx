@@ -19,8 +19,8 @@ export function PlayLineButton({ line, speech, disabled }: LineProps & { disable
       icon={isPlaying ? CircleStop : Volume2}
       accessibilityLabel={`${isPlaying ? 'Stop' : 'Play'} ${LINE_NAMES[line]}`}
       variant="ghost"
-      iconColor={disabled ? colors.textSecondary : colors.buyer}
-      disabled={disabled}
+      iconColor={disabled && !isPlaying ? colors.textSecondary : colors.buyer}
+      disabled={disabled && !isPlaying}
       style={{ marginVertical: -spacing.md }}
       onPress={() => (isPlaying ? speech.stopLine() : void speech.playLine(line))}
     />

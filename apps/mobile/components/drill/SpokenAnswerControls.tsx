@@ -11,7 +11,7 @@ import { sizes } from '@/lib/theme'
 
 const PHASE_LABELS = {
   connecting: 'One moment…',
-  listening: 'Listening. Pause when you’re done.',
+  listening: 'Listening. Pause to finish.',
   grading: 'Checking your answer…',
 }
 

@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
   input: {
     ...textRoles.body,
     flex: 1,
-    minHeight: 92,
+    minHeight: 72,
     maxHeight: 132,
     paddingHorizontal: spacing.gap,
     paddingTop: spacing.md,

@@ -84,7 +84,7 @@ export function MicrophoneScreen() {
           />
         </SpeakingRing>
       </YStack>
-      <Headline accent="hear you.">Your buyer needs to</Headline>
+      <Headline accent="to hear you.">{'Your buyer needs\n'}</Headline>
       {isCompact || isDenied ? null : (
         <Text>
           You practice by talking, as you would on the floor. Your phone will ask for the

@@ -8,9 +8,8 @@ import { QueryFallback } from '@/components/app/QueryFallback'
 import { FactSheetCards } from '@/components/call/FactSheetCards'
 import { useIsCompact } from '@/components/call/useIsCompact'
 import { MicrophoneDeniedCard } from '@/components/microphone/MicrophoneDeniedCard'
-import { getSectorStyle } from '@/components/sectors/sectorStyles'
-import { Enter, Notice, Pill, Screen, ScreenHeader, Skeleton, YStack } from '@/components/ui'
-import { useCallStatistics } from '@/hooks/useCallStatistics'
+import { Enter, Notice, Screen, ScreenHeader, Skeleton, YStack } from '@/components/ui'
+import { useCallStatistics, useHasSynced } from '@/hooks/useCallStatistics'
 import { useDailyPath } from '@/hooks/useDailyPath'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { useMicrophonePermission } from '@/hooks/useMicrophonePermission'
@@ -70,13 +69,13 @@ function PreCall({ path }: { path: DailyPath }) {
   const blockers = useBlockers(path)
   const isBlocked = blockers.length > 0
   const isCompact = useIsCompact()
-  const isFirstCall = useCallStatistics().data?.callCount === 0
-  const sectorPill = <Pill label={sector.name} icon={getSectorStyle(sector.id).icon} />
+  const hasSynced = useHasSynced().data
+  const isFirstCall = useCallStatistics().data?.callCount === 0 && hasSynced
 
   return (
     <Screen
-      glow="buyer"
-      header={<ScreenHeader title={TITLE} trailing={isCompact ? null : sectorPill} />}
+      glow={isBlocked ? undefined : 'buyer'}
+      header={<ScreenHeader title={TITLE} />}
       footer={<StartCallFooter nextCall={path.nextCall} isBlocked={isBlocked} />}
     >
       {blockers}
@@ -89,8 +88,7 @@ function PreCall({ path }: { path: DailyPath }) {
       {isFirstCall && !isBlocked ? (
         <HowCallsWork buyerName={getFirstName(persona.publicName)} />
       ) : null}
-      {isCompact ? <YStack alignItems="center">{sectorPill}</YStack> : null}
-      <FactSheetCards product={product} />
+      <FactSheetCards product={product} sector={sector} />
     </Screen>
   )
 }
