@@ -41,9 +41,11 @@ function isSameDay(call: CallSummary, other: CallSummary | undefined): boolean {
   )
 }
 
+const subscribeToFocus = (listener: () => void) => focusManager.subscribe(listener)
+
 /** The last local midnight. The tab stays mounted overnight, so it is read again on foreground. */
 function useToday(): string {
-  return useSyncExternalStore(focusManager.subscribe, () =>
+  return useSyncExternalStore(subscribeToFocus, () =>
     new Date(new Date().setHours(0, 0, 0, 0)).toISOString()
   )
 }
