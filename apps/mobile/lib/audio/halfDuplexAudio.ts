@@ -56,7 +56,8 @@ export class HalfDuplexAudio {
   release(): void {
     this.stop()
     this.enqueueOperation(async () => {
-      await this.driver.setAudioMode(PLAYBACK_MODE)
+      // On Android this also sets the speakerphone, which must not touch an incoming phone call.
+      if (this.isRecordOnly) await this.driver.setAudioMode(PLAYBACK_MODE)
       this.isRecordOnly = false
       await this.driver.setIsAudioActive(false)
     })
