@@ -34,7 +34,7 @@ def take_initiative(context: TurnContext) -> None:
     state, action = context.state, context.action
     if action.move or action.disclosure or action.reaction_priority == Priority.CRITICAL:
         return
-    if context.utterance.has_act(DialogueAct.DEFERRAL):
+    if context.utterance.has_act(DialogueAct.DEFERRAL, DialogueAct.PRESSURE):
         return
     if context.was_focus(FocusKind.CONFIRMATION) and context.is_price_acceptable:
         request_confirmation(context)

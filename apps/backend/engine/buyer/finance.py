@@ -62,9 +62,11 @@ def check_quoted_figures(context: TurnContext) -> None:
         line = SharedLine("trade_in_quote", {"amount": trade_in_value})
     else:
         return
+    if utterance.is_question and utterance.analysis.question_topics:
+        return
     if is_plausible:
         action.react(line)
-    elif not utterance.is_question:
+    else:
         action.react(SharedLine("implausible_figure", line.values), Priority.CRITICAL)
         action.mood = Mood.SKEPTICAL
         context.can_earn = False

@@ -105,11 +105,13 @@ def acknowledge_remark(context: TurnContext) -> None:
         action.react(SharedLine("will_wait"))
     elif utterance.matches(WEATHER_PATTERN):
         action.react(SharedLine("weather"))
-    elif utterance.has_act(DialogueAct.SMALL_TALK, DialogueAct.GREETING):
+    elif utterance.has_act(DialogueAct.GREETING):
+        action.react(SharedLine("line_is_clear"))
+    elif utterance.has_act(DialogueAct.SMALL_TALK):
         is_thanks = utterance.matches(THANKS_PATTERN)
         action.react(SharedLine("welcome" if is_thanks else "small_talk"))
     elif utterance.is_trade:
-        action.react(SharedLine("vague_trade"), Priority.MAJOR)
+        action.move.append(SharedLine("vague_trade"))
     elif utterance.has_act(DialogueAct.PRESSURE):
         action.react(SharedLine("pressured"), Priority.MAJOR)
     elif utterance.has_act(DialogueAct.INSULT, DialogueAct.ROLE_BREAK):

@@ -49,7 +49,7 @@ second_warning:
   warm: ["I'm getting really uncomfortable with this.",
     "Please stop, this isn't how I want to buy a {noun}.", "I don't like where this is going."]
   skeptical: ["You're pushing again, and I don't like it.", "You're wearing my patience thin.",
-    "Back off a little."]
+    "You need to ease up."]
   aloof: ["This is becoming tiresome.", "I'm losing what interest I had.",
     "I don't care for this tone."]
 final_warning:

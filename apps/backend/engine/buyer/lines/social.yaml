@@ -26,7 +26,7 @@ give_name:
 allow_first_name:
   any: ["{first_name} is fine.", "You can call me {first_name}."]
 line_is_clear:
-  any: ["Yes, I can hear you.", "I'm here.", "Loud and clear.", "Still on the line."]
+  any: ["Yes, I can hear you.", "Yes, I'm here.", "Still on the line."]
 allow_questions:
   warm: ["Sure, ask away.", "Of course, go ahead."]
   skeptical: ["Go ahead, but keep it quick.", "Ask what you need to."]
