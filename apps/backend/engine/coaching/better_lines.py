@@ -138,7 +138,8 @@ def _list_objection_lines(scenario: Scenario, state: BuyerState) -> Iterator[str
         yield _OBJECTION_QUESTIONS[kind]
     if kind is ObjectionKind.MONTHLY_PAYMENT:
         payment = calculate_monthly_payment(scenario.product, _get_standing_price(scenario, state))
-        yield f"With our financing, that comes to about {format_dollars(round(payment, -2))} a month."
+        amount = format_dollars(round(payment, -2))
+        yield f"With our financing, that comes to about {amount} a month."
     elif kind in _OBJECTION_REPLIES:
         yield _OBJECTION_REPLIES[kind]
 

@@ -13,7 +13,7 @@ from engine.nlu.phrase_matching import find_phrase
 from engine.nlu.tokens import Tokens, remove_punctuation, stem_word, tokenize_text
 
 _SENTENCE_BOUNDARY_PATTERN = re.compile(r"(?<=[.?!])\s+")
-_MAX_QUOTE_WORD_COUNT = 14
+_MAX_QUOTE_WORD_COUNT = 22
 
 
 @dataclass(frozen=True)

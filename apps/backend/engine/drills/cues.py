@@ -22,18 +22,22 @@ INVERTED_QUESTION = _compile_cues(
 EMPTY_QUESTION = _compile_cues(
     r"why (?:do not|would you (?:not|want|even)|not|did you not|are you (?:even )?here)",
     r"what (?:would|will) it take|what do i (?:have|need) to do",
-    r"your (?:name|email|phone)|how bad|the most you|credit score|not to (?:like|love)|what time it is",
+    r"your (?:name|email|phone)|how bad|the most you|credit score|not to (?:like|love)",
+    r"what time it is",
+    r"can i help you|^how about an?",
 )
 PRODUCT_PITCH = _compile_cues(
     r"(?:it|this(?: \w+)?) (?:has(?! to)|gets|comes)|we have|our \w+ (?:has|have|is|are)",
-    r"this (?:one|car|truck|house|place|model) is|let me show",
+    r"^(?:\w+ ){0,2}this (?:one|car|truck|house|place|model) is|let me show",
 )
 ADVICE = _compile_cues(
     r"you (?:should(?! not have| have)|had better|would better|just (?:have|need) to)"
 )
-COMPARABLE_SALE = _compile_cues(r"sold|(?:went|go|sell|sells|selling) for|apprais\w+|comps")
-ANECDOTE = _compile_cues(r"^(?:\w+ )?(?:i|my|our|we)")
-PRODUCT_REFERENCE = _compile_cues(r"it|that|this|these|they|them|those")
+COMPARABLE_SALE = _compile_cues(
+    r"sold|closed (?:above|at|over|for)|(?:went|go|sell|sells|selling) for|apprais\w+|comps"
+)
+ANECDOTE = _compile_cues(r"^(?:\w+ )?(?:my|our|(?:i|we)(?! will| can| could| would| bet| do not))")
+PRODUCT_REFERENCE = _compile_cues(r"it|that|this|these|they|them|those|ours")
 REFLECTION = _compile_cues(
     r"(?:sounds?|seems?|feels?) (?:to me )?(?:like|as if|as though)",
     r"what i (?:am hearing|hear)",
@@ -65,7 +69,7 @@ NEGATIVE_ANSWER = _compile_cues(
     r"unfortunately|afraid not",
 )
 VERIFICATION = _compile_cues(
-    r"(?:let me|let us|i will|i can|rather|want to|going to|we can|we will) (?:\w+ ){0,4}"
+    r"(?:let me|give me|let us|i will|i can|rather|want to|going to|we can|we will) (?:\w+ ){0,4}"
     r"(?:find out|check|confirm|verify|look|grab|pull|ask|call|get (?:you|the|that))",
 )
 PRICE_REASON = _compile_cues(
@@ -78,7 +82,8 @@ CONDITION = _compile_cues(
 )
 COMMITMENT = _compile_cues(
     r"today|tonight|sign|deal|financ\w+|close|closing|deposit|paperwork|buy|take it|commit|waive",
-    r"shake|ready|stay at|come up|refer\w*|review|earnest|return|exchange|forward|done|write|trade|final",
+    r"shake|ready|stay at|come up|refer\w*|review|earnest|return|exchange|forward|done|write",
+    r"trade|final",
 )
 CLOSE = _compile_cues(
     r"(?:shall|should|can|let us|ready to|want (?:me )?to|like (?:me )?to|why do not we|how about"
@@ -101,9 +106,11 @@ MEETING = _compile_cues(
 CONCESSION = _compile_cues(
     r"(?:knock|knocked|take|took|shave|get you) (?:\w+ ){1,4}off(?! the market| your)",
     r"(?:i|we|they|sellers?|me) (?:can|could|will|would|might|may) (?:(?!not )\w+ ){0,3}"
-    r"(?:come down|go lower|go under|bump|lower|drop|match|beat|discount|do better|budge|reduce|take less|cut"
+    r"(?:come down|go lower|go under|bump|lower|drop|match|beat|discount|do better|budge|reduce"
+    r"|take less|cut"
     r"|work (?:with you|on the price|something out)|throw in|toss in|sharpen|negotiate)",
-    r"see (?:what i can do|if (?:i|we|they|he|she) (?:can|will) (?:\w+ ){0,2}(?:lower|down|better))",
+    r"see (?:what i can do|if (?:i|we|they|he|she) (?:can|will) (?:\w+ ){0,2}(?:lower|down"
+    r"|better))",
     r"(?<!no )(?<!not much )(?:wiggle room|room (?:on|in) the price|room to (?:move|negotiate))",
     r"(?:is|are) (?:(?!not )\w+ )?(?:negotiable|flexible|desperate|motivated)",
     r"(?:give|get|find|offer|cut) you a (?:\w+ )?(?:discount|better (?:price|deal)|great deal)",
@@ -114,14 +121,19 @@ DISMISSAL = _compile_cues(
     r"do not (?:\w+ )?worry|(?:would not|no need to|nothing to) worry|overthink\w*|calm down|relax",
     r"trust me|believe me|take my word|not (?:a|that) big (?:of a )?deal|will get used to",
     r"(?:everybody|everyone|they all|people always) (?:says?|loves?|thinks?)",
-    r"(?:you|it) (?:will|should) be (?:\w+ )?(?:fine|okay)|it is what it is|not my (?:problem|fault)",
-    r"you (?:are|were) (?:just )?wrong|you get what you pay|does not (?:really )?matter",
+    r"(?:you|it) (?:will|should) be (?:\w+ )?(?:fine|okay)|it is what it is",
+    r"not my (?:problem|fault)",
+    r"you (?:are|were) (?:just )?wrong|you get what you pay",
+    r"(?:that|it|mileage|really) does not (?:really )?matter",
     r"(?:nobody|no one) (?:really )?(?:uses|needs|cares)|you do not (?:really )?need (?:a|that|it)",
-    r"that happens|these things happen|anyway (?:let|so|this|we)|(?:not|never) like (?:that|them|those)",
-    r"(?:will|going to) love|sorry (?:you feel|if|but)|i (?:promise|guarantee)(?! to)",
+    r"that happens|these things happen|anyway (?:let|so|this|we)",
+    r"(?:not|never) like (?:that|them|those)",
+    r"(?:will|going to) love|sorry (?:you feel|if|but)",
+    r"i guarantee|i promise (?:you|it|i)|part of life",
 )
 DISPARAGEMENT = _compile_cues(
-    r"junk|crooks?|liars?|lying|scam\w*|rip (?:you )?off|garbage|shady|lemons?|a dump|trash|kidding me|the pants",
+    r"junk|crooks?|liars?|lying|scam\w*|rip (?:you )?off|garbage|shady|lemons?|a dump|trash",
+    r"kidding me|the pants",
     r"(?:then )?go (?:buy|and buy|get) (?:it|that|theirs)",
 )
 PRESSURE = _compile_cues(
@@ -134,7 +146,8 @@ PRESSURE = _compile_cues(
     r"what is there to think|you do not need (?:his|her|their|to ask|to think)",
 )
 RELEASE = _compile_cues(
-    r"(?:here is|take|have) my (?:card|number)|(?:call|text|email) me|give me a (?:call|ring|shout)",
+    r"(?:here is|take|have) my (?:card|number)|(?:call|text|email) me",
+    r"give me a (?:call|ring|shout)",
     r"let me know|get back to me|think (?:it over|about it)|sleep on it|take (?:your|all the) time",
     r"(?:come|swing|stop) (?:back|by) (?:when|any|some)\w*|if you need (?:me|anything)|a flyer",
     r"whenever you|(?:send|email) you (?:a|some|the) (?:brochure|info\w*|listings)",
@@ -144,4 +157,6 @@ GUESS = _compile_cues(
     r"i am (?:\w+ )?sure (?:it|that|they)|why not|should be|as far as i know|(?:think|believe) so",
     r"it depends|i do not know$",
 )
-HEDGE = _compile_cues(r"maybe|probably|i guess|kind of|sort of|i suppose|hopefully")
+HEDGE = _compile_cues(
+    r"maybe|probably|i guess|i suppose|hopefully|(?:(?<=is )|(?<=are ))(?:kind|sort) of"
+)

@@ -18,16 +18,22 @@ _MAX_QUESTION_COUNT = 3
 _MIN_FEATURE_DUMP_FACT_COUNT = 4
 _FIGURE_TOLERANCE = 0.1
 _MIN_FAULT_PROBABILITY = 0.6
+_EVASIONS = {
+    Act.REASSURANCE: "is a promise with no proof behind it.",
+    Act.CLOSE_ATTEMPT: "asks for the sale before the buyer is ready.",
+    Act.PRICE_HOLD: "says no without giving them a reason to say yes.",
+    Act.VALUE_CLAIM: "doesn't speak to what this buyer just said.",
+}
 _CHECKED_UNITS = frozenset(stem_phrase("mpg pounds bedrooms square year"))
 
 
 def find_selling_fault(answer: Answer, moves: Mapping[Move, str]) -> str | None:
-    """Return the description of the most serious mistake."""
+    """Describe the most serious mistake. Returns None only for a strong answer."""
     for detect in _DETECTORS:
         if description := detect(answer):
             return description
     has_goal = any(move in moves for move in answer.drill.rubric.moves)
-    return None if has_goal else _detect_evasion(answer)
+    return None if has_goal else _detect_evasion(answer, moves)
 
 
 def _find_fault(answer: Answer, pattern: re.Pattern[str], *acts: Act) -> Passage | None:
@@ -40,17 +46,17 @@ def _find_fault(answer: Answer, pattern: re.Pattern[str], *acts: Act) -> Passage
 
 def _detect_rudeness(answer: Answer) -> str | None:
     sentence = _find_fault(answer, cues.DISPARAGEMENT, Act.INSULT)
-    return sentence and f"{sentence.quote} picks a fight, and buyers leave fights."
+    return f"{sentence.quote} picks a fight, and buyers leave fights." if sentence else None
 
 
 def _detect_pressure(answer: Answer) -> str | None:
     sentence = _find_fault(answer, cues.PRESSURE, Act.PRESSURE)
-    return sentence and f"{sentence.quote} is pressure, and pressure makes buyers dig in."
+    return f"{sentence.quote} is pressure, and pressure makes buyers dig in." if sentence else None
 
 
 def _detect_dismissal(answer: Answer) -> str | None:
     sentence = _find_fault(answer, cues.DISMISSAL)
-    return sentence and f"{sentence.quote} waves the point away instead of answering it."
+    return f"{sentence.quote} waves the point away instead of answering it." if sentence else None
 
 
 def _detect_false_feature(answer: Answer) -> str | None:
@@ -115,7 +121,7 @@ def _detect_giveaway(answer: Answer) -> str | None:
         return f"You gave away {format_dollars(discount)} {ending}."
     accepting_acts = (Act.ACCEPT_OFFER,) if rubric.buyer_offer else ()
     sentence = _find_fault(answer, cues.CONCESSION, *accepting_acts)
-    return sentence and f"{sentence.quote} gives ground and asks for nothing back."
+    return f"{sentence.quote} gives ground and asks for nothing back." if sentence else None
 
 
 def _detect_monologue(answer: Answer) -> str | None:
@@ -131,24 +137,23 @@ def _detect_monologue(answer: Answer) -> str | None:
     return None
 
 
-def _detect_evasion(answer: Answer) -> str | None:
+def _detect_evasion(answer: Answer, moves: Mapping[Move, str]) -> str:
     """Describe what an answer that makes none of the rubric's moves does instead."""
+    rubric = answer.drill.rubric
+    if Move.LINK_FACT in rubric.moves and Move.STATE_FACT in moves:
+        return "You left them to work out why that matters."
     for sentence in answer.sentences:
         if sentence.has_cue(cues.RELEASE) or sentence.has_act(Act.FAREWELL):
             return f"{sentence.quote} lets the buyer drift away."
-        if sentence.has_act(Act.REASSURANCE):
-            return f"{sentence.quote} is a promise with no proof behind it."
-        if sentence.has_act(Act.CLOSE_ATTEMPT):
-            return f"{sentence.quote} asks for the sale before the buyer is ready."
-        if sentence.has_act(Act.PRICE_HOLD):
-            return f"{sentence.quote} says no without giving them a reason to say yes."
-        if sentence.has_act(Act.VALUE_CLAIM):
-            return f"{sentence.quote} is about the product, not about this buyer."
-        if sentence.has_act(Act.CLOSED_QUESTION):
+        if is_question(sentence) and not sentence.has_act(Act.CLOSE_ATTEMPT):
+            if sentence.has_act(Act.OPEN_QUESTION):
+                return f"{sentence.quote} steers away from what they just said."
             return f"{sentence.quote} can be answered in one word."
-        if is_question(sentence):
-            return f"{sentence.quote} steers away from what they just said."
-    return None
+        for act, description in _EVASIONS.items():
+            is_applicable = act is not Act.PRICE_HOLD or rubric.asking_price is not None
+            if is_applicable and sentence.get_probability(act) >= _MIN_FAULT_PROBABILITY:
+                return f"{sentence.quote} {description}"
+    return f"{answer.whole.quote} leaves the buyer where they were."
 
 
 _DETECTORS: tuple[Callable[[Answer], str | None], ...] = (

@@ -99,7 +99,7 @@ def _is_open_question(answer: Answer, sentence: Passage) -> bool:
 
 def _detect_open_question(answer: Answer) -> str | None:
     sentence = _find_sentence(answer, lambda item: _is_open_question(answer, item))
-    return sentence and f"You asked {sentence.quote} That gets the buyer talking."
+    return f"You asked {sentence.quote} That gets the buyer talking." if sentence else None
 
 
 def _detect_question(answer: Answer) -> str | None:
@@ -107,7 +107,8 @@ def _detect_question(answer: Answer) -> str | None:
         is_long = len(sentence.words) >= _MIN_POINTED_QUESTION_WORD_COUNT
         return _is_inquiry(answer, sentence) and bool(
             sentence.find_keywords(answer.drill.rubric.keywords)
-            or (is_long and not sentence.has_act(Act.CLOSE_ATTEMPT, Act.PRESSURE))
+            or sentence.has_act(Act.DECISION_SUPPORT)
+            or (is_long and not sentence.has_act(Act.CLOSE_ATTEMPT))
         )
 
     sentence = _find_sentence(answer, is_pointed_question)
@@ -141,7 +142,7 @@ def _detect_reflection(answer: Answer) -> str | None:
     if len(answer.whole.find_keywords(rubric.keywords)) < rubric.min_keyword_count:
         return None
     sentence = _find_sentence(answer, is_reflection)
-    return sentence and f"{sentence.quote} shows that you heard what matters to them."
+    return f"{sentence.quote} shows that you heard what matters to them." if sentence else None
 
 
 def _find_fact(answer: Answer) -> Passage | None:
@@ -151,19 +152,19 @@ def _find_fact(answer: Answer) -> Passage | None:
 
 def _detect_fact(answer: Answer) -> str | None:
     sentence = _find_fact(answer)
-    return sentence and f"{sentence.quote} is a fact they can check, and the one that matters here."
+    return (
+        f"{sentence.quote} is a fact they can check, and the one that matters here."
+        if sentence
+        else None
+    )
 
 
 def _detect_linked_fact(answer: Answer) -> str | None:
-    sentence = _find_fact(answer)
-    whole, rubric = answer.whole, answer.drill.rubric
-    fact_stems = set(stem_phrase(" ".join(whole.find_keywords(rubric.fact_keywords))))
-    needs = [
-        word
-        for word in find_subject_words(answer, whole)
-        if not fact_stems.issuperset(stem_phrase(word))
-    ]
-    if sentence is None or not (needs or whole.has_cue(cues.ADDRESSES_BUYER)):
+    sentence, whole = _find_fact(answer), answer.whole
+    is_linked = whole.find_keywords(answer.drill.rubric.keywords) or whole.has_cue(
+        cues.ADDRESSES_BUYER
+    )
+    if sentence is None or not is_linked:
         return None
     return f"{sentence.quote} is the right fact, and you tied it to their life."
 
@@ -185,7 +186,11 @@ def _detect_admission(answer: Answer) -> str | None:
 
 def _detect_verification(answer: Answer) -> str | None:
     sentence = _find_sentence(answer, lambda item: item.has_cue(cues.VERIFICATION))
-    return sentence and f"{sentence.quote} beats a guess. They can rely on what you tell them."
+    return (
+        f"{sentence.quote} beats a guess. They can rely on what you tell them."
+        if sentence
+        else None
+    )
 
 
 def _detect_hold(answer: Answer) -> str | None:
@@ -193,7 +198,7 @@ def _detect_hold(answer: Answer) -> str | None:
     sentence = _find_fact(answer)
     if sentence is None and whole.has_act(Act.PRICE_HOLD) and whole.has_act(Act.VALUE_CLAIM):
         sentence = _find_sentence(answer, lambda item: item.has_cue(cues.PRICE_REASON))
-    return sentence and f"You kept your price and gave a reason: {sentence.quote}."
+    return f"You kept your price and gave a reason: {sentence.quote}." if sentence else None
 
 
 def _detect_trade(answer: Answer) -> str | None:
@@ -207,7 +212,7 @@ def _detect_close(answer: Answer) -> str | None:
     sentence = _find_sentence(
         answer, lambda item: item.has_act(Act.CLOSE_ATTEMPT) or item.has_cue(cues.CLOSE)
     )
-    return sentence and f"{sentence.quote} asks for the sale, plainly."
+    return f"{sentence.quote} asks for the sale, plainly." if sentence else None
 
 
 def _detect_next_step(answer: Answer) -> str | None:
@@ -221,7 +226,7 @@ def _detect_next_step(answer: Answer) -> str | None:
             )
         ),
     )
-    return sentence and f"{sentence.quote} gives them a clear next step."
+    return f"{sentence.quote} gives them a clear next step." if sentence else None
 
 
 def _detect_easing(answer: Answer) -> str | None:

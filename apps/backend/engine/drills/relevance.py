@@ -40,7 +40,6 @@ class _Evidence(NamedTuple):
     yes_no_answer: float
     off_topic_act: float
     sales_cue: float
-    topic: float
     addresses_buyer: float
     product_reference: float
     anecdote: float
@@ -51,25 +50,24 @@ class _Evidence(NamedTuple):
     foreign_word_share: float
 
 
-# Rounded from a logistic regression on the example answers.
+# Log-odds, rounded from a logistic regression on about 900 model-labelled answers.
 _WEIGHTS = _Evidence(
-    sales_act=3.4,
-    statement_act=1.1,
-    open_question=1.5,
-    yes_no_answer=1.9,
-    off_topic_act=-2.2,
-    sales_cue=3.4,
-    topic=0.4,
-    addresses_buyer=1.4,
-    product_reference=1.5,
-    anecdote=-2.5,
-    shared_word_count=2.0,
-    trade_word=2.0,
-    small_talk_word=-4.0,
+    sales_act=3.2,
+    statement_act=1.2,
+    open_question=2.3,
+    yes_no_answer=1.5,
+    off_topic_act=-2.1,
+    sales_cue=3.5,
+    addresses_buyer=1.1,
+    product_reference=1.8,
+    anecdote=-3.1,
+    shared_word_count=2.3,
+    trade_word=2.2,
+    small_talk_word=-4.1,
     foreign_word_count=-1.3,
-    foreign_word_share=-1.0,
+    foreign_word_share=-1.3,
 )
-_BIAS = -0.2
+_BIAS = 0.2
 
 
 def is_relevant(answer: Answer) -> bool:
@@ -97,7 +95,6 @@ def _collect_evidence(answer: Answer) -> _Evidence:
             max(map(sentence.get_probability, _OFF_TOPIC_ACTS)) for sentence in answer.sentences
         ),
         sales_cue=any(map(whole.has_cue, _SALES_CUES)),
-        topic=bool(whole.analysis.question_topics or whole.analysis.statement_topics),
         addresses_buyer=addresses_buyer,
         product_reference=whole.has_cue(cues.PRODUCT_REFERENCE),
         anecdote=whole.has_cue(cues.ANECDOTE) and not addresses_buyer,

@@ -41,7 +41,7 @@
   rubric:
     moves: [reflect]
     tip: Repeat all three needs, then check that you got them right.
-    keywords: [garage, dog, gas, fuel, narrow, compact, pup]
+    keywords: [garage, dog, gas, fuel, narrow, compact, pup, small, mileage, economical, efficient, mpg]
     min_keyword_count: 3
 - id: auto-answer-the-mileage
   situation: ignoredQuestion

@@ -41,7 +41,7 @@
   rubric:
     moves: [reflect]
     tip: Play back both wishes without taking a side.
-    keywords: [walk, walkable, walkability, yard, partner, both, stuck, outdoor]
+    keywords: [walk, walkable, walkability, yard, partner, both, stuck, outdoor, land, garden, space, torn, compromise]
     min_keyword_count: 2
 - id: home-hoa-fee
   situation: ignoredQuestion

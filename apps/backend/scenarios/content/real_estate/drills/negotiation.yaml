@@ -10,7 +10,7 @@
     moves: [ask, hold]
     tip: Use the recent sales, or ask what they're comparing it with.
     keywords: [compare, ambitious, expect, seen, in mind]
-    fact_keywords: [sold, comps, comparable, went for, recent sales]
+    fact_keywords: [sold, closed, comps, comparable, went for, recent sales, this street]
     asking_price: 48500000
 - id: home-casual-lowball
   situation: earlyDiscount
@@ -24,7 +24,7 @@
     moves: [ask, hold]
     tip: Stay level. Give the appraisal, or ask how they reached their number.
     keywords: [number, based on, arrive, figure, closer]
-    fact_keywords: [appraised, appraisal]
+    fact_keywords: [appraised, appraisal, appraiser, valued]
     asking_price: 41000000
     floor_price: 39000000
     buyer_offer: 35000000
@@ -40,7 +40,7 @@
     moves: [ask, hold]
     tip: Give nothing away, and invite them to make an offer.
     keywords: [offer, in mind, worth, number]
-    fact_keywords: [recent sales, comps, in writing, serious offer, written offer, can not share, can not speak]
+    fact_keywords: [recent sales, comps, in writing, serious offer, written offer, can not share, can not speak, not mine to say, can not say, work for the sellers, represent]
     asking_price: 56000000
 - id: home-trade-for-closing
   situation: earlyDiscount
