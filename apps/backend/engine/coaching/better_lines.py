@@ -44,10 +44,11 @@ def find_better_line(
 ) -> str | None:
     """Return the most fitting line that earns money, or else any that beats `price_impact`."""
     impacts: dict[str, int] = {}
+    # A close earns nothing itself: it keeps what the call has earned.
+    is_time_to_close = situation is Situation.MISSED_CLOSE or turn.follows_agreement
     for line in _list_candidates(scenario, turn, situation):
         impacts[line] = play_line(scenario, turn, line).price_impact
-        # A close earns nothing itself: it keeps what the call has earned.
-        if impacts[line] > 0 or (situation is Situation.MISSED_CLOSE and impacts[line] == 0):
+        if impacts[line] > 0 or (is_time_to_close and impacts[line] == 0):
             return line
     best_line = max(impacts, key=impacts.__getitem__)
     return best_line if impacts[best_line] > price_impact else None
@@ -95,7 +96,8 @@ def _list_candidates(scenario: Scenario, turn: ScoredTurn, situation: Situation)
     is_excess_discount = turn.concession_amount and not turn.get_effects(
         EffectKind.UNEARNED_DISCOUNT
     )
-    if situation is Situation.MISSED_CLOSE or (is_excess_discount and state.is_ready_to_buy):
+    is_closable = turn.follows_agreement or (is_excess_discount and state.is_ready_to_buy)
+    if situation is Situation.MISSED_CLOSE or is_closable:
         yield _build_closing_line(scenario, state)
     if state.pending_question_turn_number is not None:
         question = scenario.persona.product_questions[state.asked_question_count - 1]

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from engine.buyer.effects import Effect, EffectKind
+from engine.buyer.state import FocusKind
 from engine.coaching.better_lines import find_better_line, list_value_lines, play_line
 from engine.coaching.notes import (
     describe_early_settlement,
@@ -68,7 +69,12 @@ def find_costliest_moment(
         cause = min(turn.after.effects, key=lambda effect: effect.price_impact)
         note = describe_effect(scenario, turn, cause)
         situation = _SITUATIONS.get(cause.kind, Situation.MISSED_DISCOVERY)
-        return _build_loss(scenario, turn, turn.price_impact, note, situation)
+        # The buyer checks a goodbye once, and the line to redo is the goodbye, not the yes.
+        is_confirmation = situation is Situation.MISSED_CLOSE and turn.follows_focus(
+            FocusKind.FAREWELL
+        )
+        quoted_turn = turns[turns.index(turn) - 1] if is_confirmation else turn
+        return _build_loss(scenario, quoted_turn, turn.price_impact, note, situation)
     return _find_early_settlement(scenario, turns) if outcome is Outcome.DEAL else None
 
 

@@ -150,6 +150,8 @@ def _get_proof_id(scenario: Scenario, turn: ScoredTurn, subject: str) -> str:
 
 def _describe_timing(turn: ScoredTurn) -> str:
     state = turn.before.state
+    if turn.follows_agreement:
+        return "after {name} had already accepted your price"
     if state.refusal_count == 0:
         return "before {name} had even pushed back"
     if not state.is_ready_to_buy:

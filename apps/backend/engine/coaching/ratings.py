@@ -110,6 +110,9 @@ def _rate_skill(skill: Skill, turns: Sequence[ScoredTurn], adjustment: float) ->
         effects = turn.get_effects(*scale.points)
         return sum(scale.points[effect.kind][0] for effect in effects), turn.price_impact
 
+    if max(map(rank_turn, evidence))[0] <= 0:
+        # A good rating needs a good line to quote.
+        rating = min(rating, _GOOD_RATING - 1)
     # Discovery starts low, so a low rating can rest on good questions alone.
     is_praise = rating >= _GOOD_RATING or min(map(rank_turn, evidence))[0] > 0
     quoted_turn = (max if is_praise else min)(evidence, key=rank_turn)

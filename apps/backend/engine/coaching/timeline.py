@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from itertools import pairwise
 
 from engine.buyer.effects import Effect, EffectKind
+from engine.buyer.state import FocusKind
 from engine.buyer.turn import BuyerTurn
 from engine.buyer.utterance import Utterance
 from engine.coaching.exchange import Exchange, UserTurn
@@ -39,10 +40,18 @@ class ScoredTurn:
         return has_act or bool(self.get_effects(*_CLOSE_KINDS))
 
     @property
+    def follows_agreement(self) -> bool:
+        return self.follows_focus(FocusKind.CONFIRMATION, FocusKind.BUYING_SIGNAL)
+
+    @property
     def concession_amount(self) -> int:
         """Cents taken off the price in this turn. Add-ons have a subject and are left out."""
         effects = self.after.effects
         return sum(item.concession_amount or 0 for item in effects if item.subject is None)
+
+    def follows_focus(self, *kinds: FocusKind) -> bool:
+        focus = self.before.state.focus
+        return focus is not None and focus.kind in kinds
 
     def get_effects(self, *kinds: EffectKind) -> list[Effect]:
         return [effect for effect in self.after.effects if effect.kind in kinds]

@@ -1,3 +1,4 @@
+from engine.coaching.better_lines import find_better_line
 from engine.coaching.tests.calls import (
     CLOSE,
     CONFIRMATION,
@@ -10,6 +11,8 @@ from engine.coaching.tests.calls import (
     evaluate_text_call,
     play_call,
 )
+from engine.coaching.timeline import list_scored_turns
+from engine.labels import Situation
 
 PRESSURE_LINES = (
     "Take it or leave it.",
@@ -100,3 +103,19 @@ def test_deal_without_a_mistake_points_to_the_concern_left_unfound():
     trade = f"If you sign today, I can do ${call.last_turn.state.reservation_price // 100:,}."
     report = evaluate_lines(QUESTION, REFLECTION, PITCH, trade, CONFIRMATION)
     assert (report.worst_quote, report.better_line) == (trade, "How much are you spending on gas?")
+
+
+def test_goodbye_to_a_ready_buyer_is_quoted_instead_of_its_confirmation():
+    report = evaluate_lines(QUESTION, PITCH, "Thanks for your time, goodbye.", "Yes.")
+    assert (report.worst_quote, report.worst_situation) == (
+        "Thanks for your time, goodbye.",
+        "missedClose",
+    )
+
+
+def test_better_line_for_a_discount_after_agreement_is_a_close():
+    offer = "I can do twenty-three thousand five hundred dollars. Do we have a deal?"
+    call = play_call(QUESTION, REFLECTION, PITCH, offer, "Actually, make it $22,500.")
+    turn = list_scored_turns(call.exchanges)[-1]
+    better_line = find_better_line(call.scenario, turn, Situation.EARLY_DISCOUNT, turn.price_impact)
+    assert better_line == "Shall we go ahead and do the paperwork at $23,500?"
