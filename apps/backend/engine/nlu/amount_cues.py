@@ -24,7 +24,8 @@ _FRAGMENTS = {
     "same_clause": r"(?: \w+){0,7}",
     "rival_gap": r"(?: (?!(?:i|we|you|mine|ours|this|so)\b)\w+){0,7}",
     "verdict": (
-        r"(?:off |flat |[,?] )?(?:no , )?(?:is|would|will|seems|sounds|feels|just|that|a|too|way)"
+        r"(?:off |flat |(?:a|per) month |[,?] )?(?:no , )?"
+        r"(?:is|would|will|seems|sounds|feels|just|that|a|too|way)"
         r"(?: (?:is|would|will|seems|just|really|be|a|an|bit|little|way|too|much|far|still|pretty"
         r"|kind|of|quite|simply|honestly|on|the|very|probably|tad))*"
     ),
@@ -82,6 +83,7 @@ OTHER_MONEY = Cue(**_DEFINITIONS["other_money"])
 RIVAL = Cue(**_DEFINITIONS["rival"])
 BUYER_BID = Cue(**_DEFINITIONS["buyer_bid"])
 REJECTED = Cue(**_DEFINITIONS["rejected"])
+ACCEPTED = Cue(**_DEFINITIONS["accepted"])
 MINIMUM = Cue(**_DEFINITIONS["minimum"])
 FORMER_PRICE = Cue(**_DEFINITIONS["former_price"])
 LIST_PRICE = Cue(**_DEFINITIONS["list_price"])

@@ -10,6 +10,8 @@ measurement:
     tows|seats up to|holds|rated for|range(?: is| of)
     good for another|last(?: you)?(?: for| until| to| another)|driven|broken in at
     (?:built|replaced|redone|renovated|remodeled|updated|new|back) in
+    every|(?:in|of) (?:late|early|mid)
+    january|february|april|june|july|august|september|october|november|december
     since|until|aged?|unit number|route
     (?:come|stop|swing) by(?: at)?|(?:tomorrow|tonight) at|call me at
     warranty (?:to|through|until|up to)
@@ -46,10 +48,11 @@ discount:
     (?:come|go|coming|move) down(?: by)?
     (?:come|go) off (?:it|the price|that)
     (?:go|do|give you|came down)(?= another)
-    (?:drop|lower|reduce|cut|discount|knock|shave)(?: it| that| (?:the|my) \w+)?(?: down)?(?: by)?
+    (?:drop|lower|reduce|cut|discount|knock|shave)(?: it| that)?(?: down)?(?: by)?
+    (?:drop|lower|reduce|cut|discount|knock) (?:the|my) (?:price|rent)(?: down)?(?: by)?
     (?:bring|mark|take) (?:it|that|the price) down(?: by)?
   after: |
-    (?:(?:more|right|straight) )?off
+    (?:(?:more|right|straight|a month|per month) )?off(?! (?:\w+ ){0,2}(?:deposit|fee|street))
     discount|rebate|reduction|price (?:cut|drop)
     (?:under|below) (?:the )?(?:list|asking|ask|sticker)
     less(?! than)|cheaper|lower
@@ -73,8 +76,9 @@ described_difference:
 
 other_money:
   before: |
-    worth|valued? (?:at|of)|(?:cost|costs) (?:me|us)|(?:would|will|alone) (?:cost|run)s?(?: you)?
-    (?:deposit|fees?|tax|taxes|dues|hoa|insurance|utilities|bills?)(?: (?:is|are|of|at|runs?|was))*
+    worth|valued at|value of|(?:cost|costs) (?:me|us)|(?:would|will|alone) (?:cost|run)s?(?: you)?
+    (?:deposit|fees?|tax|taxes|dues|hoa|insurance|utilities|bills?)(?: (?:is|are|of|runs?|was))+
+    my (?:mortgage|loan|payoff)(?: \w+)?|(?:tenants?|renters?) (?:paid|pays?|(?:is|was) paying)
     (?:credit|allowance|down payment|invoice|(?:my|our) cost|difference|gap) (?:is|of|was)
     (?:i|we|they|owners?|sellers?)(?: \w+)? (?:paid|spent|put|owe|invested)(?: in)?
     (?:bought|got|purchased) (?:it|this|her)(?: \w+){0,2} for
@@ -89,7 +93,7 @@ other_money:
     (?:a|per|an) (?:year|week|hour|day|night|gallon|tank|square|foot)
     (?:gift|gas) card
     (?:under|below|above|over) (?:the |my )?(?:\w+ )?(?:market|book|kbb|invoice|price|cost|what)
-    into (?:it|the|this)
+    into (?:it|the|this)|in (?:the |it )?(?:\w+ )?alone
 
 rival:
   before: |
@@ -103,11 +107,13 @@ rival:
     (?:turned down|have|had|got|gotten) (?:an? |\w+ )?offers? (?:of|for|at)
     offered me|been offered|turned down|(?:quoted|they offered|they told)(?: you)?
     (?:these|they|those|most|other)(?: \w+){0,4} (?:go|going|sell|selling|run|rent|list) for
-    (?:see|saw|found|they have|they \w+ have) it for
+    (?:see|seen|saw|found|they have|they \w+ have) (?:it|them|these|one) (?:for|at)
+    (?:average|typical|going) (?:rent|price|rate){rival_gap}
     their (?:price|quote)(?: \w+)?|market(?: value)? is
   after: |
     (?:brand )?new$|when (?:it was )?new|quote
     elsewhere|(?:anywhere|somewhere) else|across town|down the (?:street|road)
+    you (?:could|can) (?:get|find|rent|buy) an?|is what (?:the )?\w+ (?:offered|quoted)
     (?:at|from) (?:the other|another|other|them)
 
 buyer_bid:
@@ -134,6 +140,8 @@ rejected:
     {negation}{modal} (?:swing|knock|doing|taking|selling|going|say|work|agree|approve){particles}
     {negation}(?: \w+){0,2} (?:letting|selling|parting|dropping|going){particles}
     (?:would love|wish i could)(?: to)?(?: \w+){1,3}|you keep saying
+    {negation}{modal} (?:rent|lower|reduce|offer){particles}
+    not (?:think|sure|believe|know if)(?: that)?(?: \w+ (?:can|could|would|will) \w+{particles})?
     (?<!less )(?<!lower )than|better then|instead of
     you are asking(?: \w+){0,4}|(?:not|no deal) (?:at|for)
   after: |
@@ -142,10 +150,20 @@ rejected:
     {verdict} not (?:going|work|enough|possible|happen\w*|cut|do|doable|something|realistic)
     (?:\w+ ){0,6}but (?:i can not$|it is impossible)|no can do|(?:, )?i am under ?water
     (?:but )?i (?:have|will have) to (?:decline|pass|say no)
-    {verdict} not (?:fly|get|close|even|acceptable|an option)
+    {verdict} not (?:fly|get|cover|close|even|acceptable|an option)
     (?:[,?] (?:no , )?that )?(?:just )?does not
-    (?:[,?] )?(?:no way|no thanks|i (?:just )?can not(?: do| go)?(?: that| it| there)?(?: low)?$)
+    (?:[,?] )?(?:no way|no thanks|no$|nope)
+    (?:[,?] )?i (?:just )?can not(?: do| go)?(?: that| it| there)?(?: low)?$
     puts me (?:under|below)|(?:, )?(?:i|we|they)(?: \w+){0,2} (?:lose|losing)
+
+# The seller agrees to a number, even one that is also quoted or complained about.
+accepted:
+  before: |
+    (?:i|we) (?:will|can|would) (?:accept|take|match) (?:your|the|that)(?: offer| price)?(?: of)?
+  after: |
+    works for (?:me|us)|is (?:fine|acceptable|okay)
+    (?:[,?] |and )(?:okay , |yes , )?(?:i accept|i can do that|that works|deal$)
+    (?:\w+ ){1,7}(?:, )?but (?:i will take it|i accept|okay|fine)
 
 minimum:
   before: |
@@ -159,7 +177,7 @@ minimum:
 former_price:
   before: |
     (?<!said )(?<!gave )(?<!number )(?<!offer )(?:was|were)(?: (?:listed|priced|at|for))*
-    (?:had it|originally|started|initially)(?: (?:listed|priced|at|for))*
+    (?:had it|originally|started|initially)(?: (?:listed|priced|up|at|for))*
     from|off(?: of)?(?: the)?
     msrp(?: \w+)?|retails?(?: \w+)?|(?:normally|usually)(?: \w+){0,2}
 

@@ -1,5 +1,6 @@
 """The role of each number in an utterance."""
 
+import math
 from dataclasses import dataclass
 from enum import IntEnum
 
@@ -13,8 +14,10 @@ from engine.nlu.tokens import SENTENCE_MARKS, Tokens
 
 _CONTEXT_TOKEN_COUNT = 12
 _MODEL_YEARS = range(1900, 2040)
+_YEAR_DETERMINERS = frozenset({"a", "this", "that", "your", "in", "year"})
 _MIN_MONEY_DOLLARS = 100
 _MAX_DISCOUNT_PERCENT = 60
+_MIN_RENT_REDUCTION_RATIO = 0.01
 _NEUTRAL_PROBABILITY = 0.3
 
 
@@ -26,7 +29,7 @@ class OfferEvidence(IntEnum):
 
 
 # The less evidence a number has, the surer the classifier must be that the turn names a price.
-_LITERAL_OFFER_THRESHOLDS = {OfferEvidence.NONE: 0.9, OfferEvidence.MAGNITUDE: 0.05}
+_LITERAL_OFFER_THRESHOLDS = {OfferEvidence.NONE: math.inf, OfferEvidence.MAGNITUDE: 0.05}
 _SHORTHAND_OFFER_THRESHOLDS = {OfferEvidence.NONE: 0.4, OfferEvidence.MAGNITUDE: 0.2}
 
 
@@ -89,11 +92,13 @@ def _classify_number(
     if _is_measurement(tokens, phrase, words):
         return AmountMention(phrase, AmountRole.NOT_MONEY, literal_cents)
     is_literal_price = reference is not None and price is not None and price.dollars == phrase.value
-    if (role := _find_side_amount_role(phrase, words, is_literal_price)) is not None:
+    is_discount = _is_discount(phrase, words, price if reference else None)
+    role = _find_side_amount_role(phrase, words, is_literal_price)
+    if role is not None and not (is_discount and _is_rent_reduction(phrase, role, reference)):
         is_trade_in = role is AmountRole.TRADE_IN
         dollars = read_trade_in(phrase) if is_trade_in else phrase.value
         return AmountMention(phrase, role, round(dollars * 100))
-    if _is_discount(phrase, words, price if reference else None):
+    if is_discount:
         return _classify_discount(phrase, words, reference)
     if price is None:
         role = AmountRole.OTHER_MONEY if _is_money(phrase) else AmountRole.NOT_MONEY
@@ -123,7 +128,7 @@ def _is_measurement(tokens: Tokens, phrase: NumberPhrase, words: NumberContext) 
         return True
     is_year_shaped = phrase.value in _MODEL_YEARS and not phrase.has_scale
     previous = get_token(tokens, phrase.start - 1)
-    return is_year_shaped and previous in ("a", "this", "in", "of", "your", "year", "that")
+    return is_year_shaped and previous in _YEAR_DETERMINERS and not cues.ACCEPTED.matches(words)
 
 
 def _find_side_amount_role(
@@ -139,6 +144,12 @@ def _find_side_amount_role(
     if matches_trade_in(words):
         return AmountRole.TRADE_IN
     return None
+
+
+def _is_rent_reduction(phrase: NumberPhrase, role: AmountRole, reference: float | None) -> bool:
+    """True for "$200 a month off", when that is a large share of the price itself."""
+    is_large = reference is not None and phrase.value >= reference * _MIN_RENT_REDUCTION_RATIO
+    return role is AmountRole.MONTHLY_PAYMENT and is_large
 
 
 def _is_discount(phrase: NumberPhrase, words: NumberContext, price: PriceReading | None) -> bool:
@@ -165,7 +176,7 @@ def _find_quoted_price_role(
     words: NumberContext, cents: int, context: AnalysisContext
 ) -> AmountRole | None:
     """Find the role of a price that the seller mentions without asking it."""
-    if cues.MINIMUM.matches(words):
+    if cues.MINIMUM.matches(words) or cues.ACCEPTED.matches(words):
         return None
     if cues.REJECTED.matches(words) or cues.BUYER_BID.matches(words):
         return AmountRole.BUYER_BID
@@ -184,7 +195,7 @@ def _get_offer_evidence(
 ) -> OfferEvidence:
     if cues.LIST_PRICE.matches(words):
         return OfferEvidence.LIST_PRICE
-    if cues.OFFER.matches(words) or cues.MINIMUM.matches(words):
+    if any(cue.matches(words) for cue in (cues.OFFER, cues.MINIMUM, cues.ACCEPTED)):
         return OfferEvidence.WORDING
     is_phrase_final = words.after.split(" ", 1)[0] in ("", ",", "?", "and", "but", "then", "with")
     stands_alone = is_phrase_final and phrase.value >= 10 and cues.WEAK_OFFER.matches(words)

@@ -32,7 +32,7 @@ class LinearModel:
     def predict_probabilities(self, features: Collection[str]) -> FloatArray:
         indexes, values = _vectorize_features(features, self.feature_indexes, self.feature_scales)
         scores = values @ self.weights[indexes] + self.intercepts
-        return (1 / (1 + np.exp(-scores))).astype(np.float32)
+        return np.asarray(1 / (1 + np.exp(-scores)), dtype=np.float32)
 
 
 def fit_linear_model(

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 import numpy as np
+from numpy.typing import NDArray
 
 from engine.labels import DialogueAct, Topic
 from engine.nlu.clauses import split_clauses
@@ -49,9 +50,10 @@ def predict_labels(classifier: Classifier, tokens: Tokens) -> Prediction:
     )
 
 
-def _find_question_clauses(clause_acts: FloatArray) -> np.typing.NDArray[np.bool_]:
+def _find_question_clauses(clause_acts: FloatArray) -> NDArray[np.bool_]:
     is_likely = clause_acts[:, _QUESTION_COLUMNS].sum(axis=1) >= _QUESTION_THRESHOLD
-    return np.logical_or(is_likely, np.isin(clause_acts.argmax(axis=1), _QUESTION_COLUMNS))
+    is_most_likely = np.isin(clause_acts.argmax(axis=1), _QUESTION_COLUMNS)
+    return np.asarray(is_likely | is_most_likely, dtype=np.bool_)
 
 
 def _select_topics(clause_topics: FloatArray, best_topic_threshold: float) -> tuple[Topic, ...]:

@@ -11,7 +11,7 @@ PUNCTUATION_MARKS = SENTENCE_MARKS | {","}
 _FILLERS = frozenset({"um", "umm", "uh", "uhh", "er", "erm", "ah", "eh"})
 _TOKEN_PATTERN = re.compile(
     r"\d{1,3}(?:,\d{3})+(?!\d)(?:\.\d+)?|\d+(?:(?:/\d+)+|st\b|nd\b|rd\b|th\b|\.\d+)?"
-    r"|[a-z]+\d+[a-z\d]*|[a-z]+(?:'[a-z]+)?|[$%,]|[.?!;]+"
+    r"|[a-z]{1,2}\d{1,3}\b|[a-z]+(?:'[a-z]+)?|[$%,]|[.?!;]+"
 )
 _REPLACEMENTS = (
     (re.compile(r"[’‘`]"), "'"),
@@ -20,6 +20,8 @@ _REPLACEMENTS = (
     (re.compile(r"\b(sq|mr|mrs|ms|dr)\."), r"\1"),
     (re.compile(r"\bper cent\b"), "percent"),
     (re.compile(r"\b([a-z])[ .]+([a-z])[ .]+([b-z])\b(?!')"), r"\1\2\3"),
+    (re.compile(r"\b(?:\d{3}-)?\d{3}-\d{4}\b(?<!00)"), "phone number"),
+    (re.compile(r"\bs\.?f\b\.?"), "sqft"),
     (re.compile(r"&"), " and "),
 )
 _SUFFIX_EXPANSIONS = {"ll": "will", "re": "are", "ve": "have", "d": "would", "m": "am"}

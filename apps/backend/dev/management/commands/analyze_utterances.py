@@ -21,7 +21,7 @@ class Command(BaseCommand):
     stealth_options = ("stdin",)
 
     def handle(self, *args: object, **options: Any) -> None:
-        for line_number, line in enumerate(options.get("stdin", sys.stdin), 1):
+        for line_number, line in enumerate(options.get("stdin") or sys.stdin, 1):
             if not line.strip():
                 continue
             try:

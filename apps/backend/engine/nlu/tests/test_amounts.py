@@ -150,6 +150,10 @@ def test_resolves_relative_offers(text, context, expected):
         ("why don't we say 24,500", 24_500),
         ("If I could get you to 24, would you take it home today?", 24_000),
         ("I have another buyer coming so it's 25,000 or nothing", 25_000),
+        ("I'll accept your offer of 21,000.", 21_000),
+        ("You said 21,000? I can do that.", 21_000),
+        ("21,000 is lower than I wanted but I'll take it", 21_000),
+        ("It's a great value at $24,500", 24_500),
         ("the price is back to 26,000", 26_000),
     ],
 )
@@ -186,6 +190,10 @@ def test_picks_the_offer_among_other_numbers(text, expected):
         "If you put five thousand down it helps.",
         "You'll save about 12,000 in gas.",
         "We have 24 hour roadside assistance.",
+        "I don't think I can go as low as 22,000.",
+        "I can take $200 off the fee.",
+        "I can get you twenty dollars a month off.",
+        "I've seen them for 28,000.",
         "Give me one second.",
     ],
 )
