@@ -17,6 +17,7 @@ import {
   YStack,
 } from '@/components/ui'
 import { useCallHistory } from '@/hooks/useCallHistory'
+import { useCallStatistics } from '@/hooks/useCallStatistics'
 import { useRequestSync } from '@/hooks/useCallSync'
 import type { CallSummary } from '@/lib/calls/types'
 import { getLocalDayIndex } from '@/lib/format'
@@ -64,6 +65,8 @@ function EmptyHistory({ history }: { history: ReturnType<typeof useCallHistory> 
 }
 
 export function HistoryScreen() {
+  // Requested before the rows, so that the summary is never shown empty above them.
+  const { data: statistics } = useCallStatistics()
   const history = useCallHistory()
   const today = useToday()
   const requestSync = useRequestSync()
@@ -79,7 +82,7 @@ export function HistoryScreen() {
       {calls.length > 0 ? (
         <>
           <SyncStatus />
-          <HistorySummary />
+          <HistorySummary statistics={statistics} />
         </>
       ) : null}
     </YStack>

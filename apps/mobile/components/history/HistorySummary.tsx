@@ -1,12 +1,11 @@
 import { Card, SplitRow, Statistic } from '@/components/ui'
-import { useCallStatistics } from '@/hooks/useCallStatistics'
+import type { CallStatistics } from '@/lib/database/callReads'
 
 function formatPercent(percent: number | null | undefined): string {
   return typeof percent === 'number' ? `${percent}%` : '–'
 }
 
-export function HistorySummary() {
-  const { data: statistics } = useCallStatistics()
+export function HistorySummary({ statistics }: { statistics: CallStatistics | undefined }) {
   return (
     <Card>
       <SplitRow>
