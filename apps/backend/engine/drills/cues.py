@@ -24,7 +24,7 @@ EMPTY_QUESTION = _compile_cues(
     r"what (?:would|will) it take|what do i (?:have|need) to do",
     r"your (?:name|email|phone)|how bad|the most you|credit score|not to (?:like|love)",
     r"what time it is",
-    r"can i help you|^how about an?",
+    r"can i help you|^how about an?|what do you think$|how does that sound$",
 )
 PRODUCT_PITCH = _compile_cues(
     r"(?:it|this(?: \w+)?) (?:has(?! to)|gets|comes)|we have|our \w+ (?:has|have|is|are)",
@@ -97,6 +97,7 @@ CLOSE = _compile_cues(
 NEXT_STEP = _compile_cues(
     r"test drive|(?:for a|a quick) (?:spin|drive)|second (?:look|showing|viewing|visit)",
     r"book|schedule|set up|pencil|(?:what|which) (?:time|day)|tonight|this (?:week|evening)",
+    r"call you (?:at|on|in)",
     r"(?:bring|call|get|invite) (?:him|her|them|your \w+)",
     r"(?:mon|tues|wednes|thurs|fri|satur|sun)day|tomorrow",
 )
@@ -157,6 +158,10 @@ GUESS = _compile_cues(
     r"i am (?:\w+ )?sure (?:it|that|they)|why not|should be|as far as i know|(?:think|believe) so",
     r"it depends|i do not know$",
 )
+REBUTTAL = _compile_cues(
+    r"(?:i (?:\w+ )?(?:understand|hear you|get it|get that)|sorry)(?: \w+)* but"
+)
+TIMIDITY = _compile_cues(r"or (?:something|whatever)$|(?:maybe|i guess)(?: \w+)* (?:maybe|i guess)")
 HEDGE = _compile_cues(
     r"maybe|probably|i guess|i suppose|hopefully|(?:(?<=is )|(?<=are ))(?:kind|sort) of"
 )

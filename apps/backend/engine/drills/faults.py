@@ -8,6 +8,7 @@ from engine.drills.answer import Answer, Passage
 from engine.drills.drill import Move
 from engine.drills.moves import is_feature_denied, is_question, is_trade
 from engine.labels import DialogueAct as Act
+from engine.labels import Skill
 from engine.money import format_dollars
 from engine.nlu.analysis import AmountRole
 from engine.nlu.numbers import find_number_phrases
@@ -57,6 +58,23 @@ def _detect_pressure(answer: Answer) -> str | None:
 def _detect_dismissal(answer: Answer) -> str | None:
     sentence = _find_fault(answer, cues.DISMISSAL)
     return f"{sentence.quote} waves the point away instead of answering it." if sentence else None
+
+
+def _detect_haste(answer: Answer) -> str | None:
+    """In a drill about understanding the buyer, a close or a rebuttal undoes a good start."""
+    if answer.drill.skill not in (Skill.DISCOVERY, Skill.LISTENING):
+        return None
+    if sentence := _find_fault(answer, cues.CLOSE):
+        return f"{sentence.quote} {_EVASIONS[Act.CLOSE_ATTEMPT]}"
+    is_reflection_drill = Move.REFLECT in answer.drill.rubric.moves
+    if is_reflection_drill and (sentence := _find_fault(answer, cues.REBUTTAL)):
+        return f"The “but” in {sentence.quote} cancels everything before it."
+    return None
+
+
+def _detect_timidity(answer: Answer) -> str | None:
+    sentence = _find_fault(answer, cues.TIMIDITY)
+    return f"{sentence.quote} sounds unsure, and doubt is catching." if sentence else None
 
 
 def _detect_false_feature(answer: Answer) -> str | None:
@@ -142,6 +160,8 @@ def _detect_evasion(answer: Answer, moves: Mapping[Move, str]) -> str:
     rubric = answer.drill.rubric
     if Move.LINK_FACT in rubric.moves and Move.STATE_FACT in moves:
         return "You left them to work out why that matters."
+    if Move.ADMIT in rubric.moves and is_feature_denied(answer):
+        return "That's honest, but it's a dead end."
     for sentence in answer.sentences:
         if sentence.has_cue(cues.RELEASE) or sentence.has_act(Act.FAREWELL):
             return f"{sentence.quote} lets the buyer drift away."
@@ -163,5 +183,7 @@ _DETECTORS: tuple[Callable[[Answer], str | None], ...] = (
     _detect_giveaway,
     _detect_pressure,
     _detect_dismissal,
+    _detect_haste,
+    _detect_timidity,
     _detect_monologue,
 )

@@ -5,6 +5,7 @@ from collections.abc import Callable
 from engine.drills import cues
 from engine.drills.answer import Answer, Passage
 from engine.drills.drill import Move
+from engine.drills.vocabulary import TRADE_STEMS
 from engine.labels import DialogueAct as Act
 from engine.labels import Topic
 from engine.nlu.phrase_matching import find_phrase, is_negated
@@ -12,7 +13,8 @@ from engine.nlu.tokens import stem_phrase
 
 _MIN_REFLECTION_WORD_COUNT = 5
 _MIN_SHARED_WORD_COUNT = 2
-_MIN_ADMISSION_WORD_COUNT = 7
+_MIN_APOLOGY_WORD_COUNT = 7
+_MIN_ALTERNATIVE_WORD_COUNT = 14
 _MIN_CHOICE_WORD_COUNT = 8
 _MIN_POINTED_QUESTION_WORD_COUNT = 5
 # "Give me two must-haves" asks without the word order of a question.
@@ -105,10 +107,15 @@ def _detect_open_question(answer: Answer) -> str | None:
 def _detect_question(answer: Answer) -> str | None:
     def is_pointed_question(sentence: Passage) -> bool:
         is_long = len(sentence.words) >= _MIN_POINTED_QUESTION_WORD_COUNT
+        is_about_sale = (
+            sentence.analysis.question_topics
+            or find_subject_words(answer, sentence)
+            or not TRADE_STEMS.isdisjoint(sentence.stems)
+        )
         return _is_inquiry(answer, sentence) and bool(
             sentence.find_keywords(answer.drill.rubric.keywords)
             or sentence.has_act(Act.DECISION_SUPPORT)
-            or (is_long and not sentence.has_act(Act.CLOSE_ATTEMPT))
+            or (is_long and is_about_sale and not sentence.has_act(Act.CLOSE_ATTEMPT))
         )
 
     sentence = _find_sentence(answer, is_pointed_question)
@@ -178,7 +185,14 @@ def is_feature_denied(answer: Answer) -> bool:
 
 
 def _detect_admission(answer: Answer) -> str | None:
-    if not is_feature_denied(answer) or len(answer.whole.words) < _MIN_ADMISSION_WORD_COUNT:
+    """A bare no is honest but ends the conversation, so it needs a question or an alternative."""
+    whole = answer.whole
+    is_useful = (
+        any(map(is_question, answer.sentences))
+        or whole.find_keywords(answer.drill.rubric.keywords)
+        or len(whole.words) >= _MIN_ALTERNATIVE_WORD_COUNT
+    )
+    if not is_feature_denied(answer) or not is_useful:
         return None
     sentence = _find_sentence(answer, lambda item: item.has_cue(cues.NEGATIVE_ANSWER))
     return f"{(sentence or answer.whole).quote} is a straight answer, and that earns trust."
@@ -233,7 +247,7 @@ def _detect_easing(answer: Answer) -> str | None:
     sentence = _find_sentence(
         answer, lambda item: item.has_act(Act.APOLOGY) or item.has_cue(cues.APOLOGY)
     )
-    if sentence is None or len(answer.whole.words) < _MIN_ADMISSION_WORD_COUNT:
+    if sentence is None or len(answer.whole.words) < _MIN_APOLOGY_WORD_COUNT:
         return None
     return f"{sentence.quote} takes the heat out of the moment."
 

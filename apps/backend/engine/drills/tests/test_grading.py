@@ -71,3 +71,25 @@ def test_irrelevant_answer_has_no_strength():
 @pytest.mark.parametrize("text", ["", "...", "um"])
 def test_answer_without_words_is_irrelevant(text):
     assert grade("auto-real-worry", text).grade == "irrelevant"
+
+
+def test_bare_admission_is_weak():
+    feedback = grade("auto-no-third-row", "No, it doesn't have a third row.")
+    assert feedback.improvement.startswith("That's honest, but it's a dead end.")
+
+
+def test_close_after_an_apology_is_weak():
+    feedback = grade("auto-feels-pushed", "You're right, I'm sorry. Shall we do the paperwork?")
+    assert feedback.grade == "weak"
+
+
+def test_rebuttal_cancels_a_reflection():
+    feedback = grade(
+        "auto-say-it-back", "I understand the breakdowns were stressful, but ours run."
+    )
+    assert feedback.improvement.startswith("The “but” in")
+
+
+def test_timid_close_is_weak():
+    feedback = grade("auto-buying-signal", "So do you want to buy it or something?")
+    assert feedback.grade == "weak"

@@ -19,7 +19,7 @@
   rubric:
     moves: [reflect, ask_open]
     tip: Name how that felt and what they want this time.
-    keywords: [fees, surprise, up front, upfront, trust, burned, hidden, blindsided, ambushed, angry, wary, every number, line by line, frustrating]
+    keywords: [fees, surprise, up front, upfront, trust, burned, hidden, blindsided, ambushed, angry, wary, every number, line by line, frustrating, cautious, charges, guard, cheated, tricked, transparent, transparency]
 - id: auto-new-baby
   situation: ignoredConcern
   title: Hear the feeling

@@ -74,7 +74,7 @@
   rubric:
     moves: [admit]
     tip: Say no plainly, then ask what they need the seats for.
-    keywords: [seats, people, passengers, row]
+    keywords: [seats, people, passengers, cargo]
     missing_features: [third row]
 - id: auto-not-awd
   situation: falseClaim
