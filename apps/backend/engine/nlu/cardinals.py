@@ -19,7 +19,7 @@ _SCALES = {
     **dict.fromkeys(("thousand", "grand", "k", "gs"), 1_000),
     **dict.fromkeys(("million", "mil", "m"), 1_000_000),
 }
-_NUMERAL_PATTERN = re.compile(r"\d{1,12}(?:\.\d{1,6})?")
+_NUMERAL_PATTERN = re.compile(r"\d{1,8}(?:\.\d{1,6})?")
 _FRACTIONS: dict[Tokens, float] = {("and", "a", "half"): 0.5, ("and", "a", "quarter"): 0.25}
 _PREFIX_VALUES = {
     ("half", "a"): 0.5,

@@ -73,12 +73,8 @@ def read_discount(phrase: NumberPhrase, reference_dollars: float | None) -> floa
 def read_trade_in(phrase: NumberPhrase) -> float:
     """Return the dollars in "six", "four five" or "4,500" for a trade-in."""
     if phrase.is_compound and phrase.value < 1_000:
-        return (
-            phrase.value
-            * 1_000
-            * _get_magnitude(phrase.first_cardinal)
-            / _get_magnitude(phrase.value)
-        )
+        leading_magnitude = _get_magnitude(phrase.first_cardinal) * 1_000
+        return phrase.value / _get_magnitude(phrase.value) * leading_magnitude
     return phrase.value * 1_000 if phrase.value < 100 else phrase.value
 
 
@@ -125,7 +121,7 @@ def _list_shorthand_values(phrase: NumberPhrase) -> list[float]:
 
 
 def _get_magnitude(value: float) -> float:
-    return 10.0 ** math.floor(math.log10(value))
+    return 10.0 ** math.floor(math.log10(max(value, 1)))
 
 
 def _is_in_range(

@@ -73,6 +73,7 @@ def test_cites_fact(text, fact_id):
     [
         ("It gets fifty-five miles per gallon.", "mpg"),
         ("It only has 12,000 miles.", "mileage"),
+        ("It has zero miles on it.", "mileage"),
         ("It comes with a ten-year warranty.", "warranty"),
         ("The warranty is ten years.", "warranty"),
         ("It doesn't have heated seats.", "seats"),
