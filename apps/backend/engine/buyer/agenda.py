@@ -2,7 +2,7 @@
 
 from engine.buyer.action import BuyerAction, Priority, SharedLine
 from engine.buyer.bidding import state_bid
-from engine.buyer.closing import request_confirmation, signal_readiness
+from engine.buyer.closing import SHORT_CONSENT_PATTERN, request_confirmation, signal_readiness
 from engine.buyer.context import TurnContext
 from engine.buyer.disclosure import get_concerns, volunteer_concern
 from engine.buyer.effects import EffectKind
@@ -36,7 +36,10 @@ def take_initiative(context: TurnContext) -> None:
         return
     if context.utterance.has_act(DialogueAct.DEFERRAL, DialogueAct.PRESSURE):
         return
-    if context.was_focus(FocusKind.CONFIRMATION) and context.is_price_acceptable:
+    is_pleased = context.was_focus(FocusKind.BUYING_SIGNAL) and context.utterance.matches(
+        SHORT_CONSENT_PATTERN
+    )
+    if (is_pleased or context.was_focus(FocusKind.CONFIRMATION)) and context.is_price_acceptable:
         request_confirmation(context)
         return
     if state.focus is not None and state.focus.kind != FocusKind.TOPIC:

@@ -180,6 +180,10 @@ def answer_follow_up(context: TurnContext) -> None:
     no_detail_line = SharedLine("skip_detail" if is_specific else "nothing_to_add")
     if was_question_just_asked(context) and context.utterance.has_keyword(["why"]):
         action.answer = SharedLine("question_reason")
+    elif context.was_focus(FocusKind.HIDDEN_FACT) and context.utterance.has_keyword(
+        ["need", "help"]
+    ):
+        action.answer = context.persona.hidden_fact.disclosure
     elif is_specific and not has_detail(context) and (topic := find_topic_by_words(context)):
         answer_topic_question(context, [topic])
     elif focus is None:

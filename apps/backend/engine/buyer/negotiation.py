@@ -136,10 +136,11 @@ def is_bid_request(context: TurnContext) -> bool:
 def is_separate_question(context: TurnContext) -> bool:
     price_topics = (Topic.BUDGET, Topic.IMPRESSION, Topic.FOLLOW_UP, Topic.CONCERNS)
     topics = context.utterance.analysis.question_topics
+    is_firm_price_talk = context.offer_price is not None or context.utterance.is_confident_close
     return (
         not context.is_question_handled
         and context.utterance.is_question
-        and (context.offer_price is None or context.utterance.has_act(DialogueAct.OPEN_QUESTION))
+        and (context.utterance.has_act(DialogueAct.OPEN_QUESTION) or not is_firm_price_talk)
         and not context.utterance.has_act(DialogueAct.PRICE_REQUEST)
         and bool(topics)
         and topics[0] not in price_topics

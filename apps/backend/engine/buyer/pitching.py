@@ -105,7 +105,7 @@ def credit_hidden_fact_use(context: TurnContext) -> None:
     is_response = context.was_focus(FocusKind.HIDDEN_FACT)
     is_used = (
         cites_fact
-        or (offers_help and (names_fact or (is_response and is_on_topic)))
+        or (offers_help and (names_fact or is_on_topic))
         or (names_fact and is_on_topic and utterance.has_act(DialogueAct.VALUE_CLAIM))
         or utterance.paraphrases(hidden_fact.usage_line)
     )
@@ -162,6 +162,10 @@ def react_to_pitch(context: TurnContext) -> None:
     ) and not utterance.has_act(DialogueAct.VALUE_CLAIM, DialogueAct.REASSURANCE)
     if action.reaction_priority >= Priority.MAJOR or action.has_content or is_passing_mention:
         return
+    if utterance.has_act(DialogueAct.DECISION_SUPPORT) or context.was_focus(
+        FocusKind.BUYING_SIGNAL, FocusKind.CONFIRMATION
+    ):
+        return
     if set(analysis.cited_fact_ids) & get_related_fact_ids(context):
         action.react(SharedLine("supporting_fact" if context.new_fact_ids else "known_fact"))
     elif (concern := find_unproven_concern(context)) is not None:
@@ -178,7 +182,10 @@ def find_unproven_concern(context: TurnContext) -> Concern | None:
     for concern in get_concerns(context, ConcernStatus.DISCLOSED):
         is_vague_response = (
             context.get_focus_subject(FocusKind.CONCERN) == concern.id
-            and utterance.has_act(DialogueAct.REASSURANCE)
+            and (
+                utterance.has_act(DialogueAct.REASSURANCE)
+                or not utterance.analysis.statement_topics
+            )
             and not utterance.analysis.cited_fact_ids
         )
         is_on_topic = any(topic in concern.topics for topic in utterance.analysis.statement_topics)

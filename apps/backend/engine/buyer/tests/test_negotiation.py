@@ -121,3 +121,8 @@ def test_dismissing_a_ready_buyer_costs_the_deal(ready_dana):
     ready_dana.say_line("Okay, goodbye.")
     turn = ready_dana.say_line("Yes, bye now.")
     assert (turn.outcome, get_impact(turn, "missed_close")) == ("walkout", -2_422_000)
+
+
+def test_pleasure_at_a_buying_signal_leads_to_the_confirmation(ready_dana):
+    ready_dana.say_line("I can do $24,000.")
+    assert ready_dana.say_line("Awesome, congratulations!").state.focus.kind == "confirmation"

@@ -85,3 +85,9 @@ def test_mileage_given_as_an_answer_is_not_an_offer(dana):
 
 def test_impossible_monthly_payment_is_doubted(ready_dana):
     assert ready_dana.say_line("I can get you to $50 a month.").mood == "skeptical"
+
+
+def test_fact_counts_in_the_sellers_own_words(marcus):
+    marcus.say_line("What's going on with your current truck?")
+    turn = marcus.say_line("Any time it's in our shop, you drive off in one of ours.")
+    assert turn.state.is_ready_to_buy

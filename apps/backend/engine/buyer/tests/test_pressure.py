@@ -60,3 +60,13 @@ def test_insult_counts_as_two_pushes(marcus):
 def test_buyer_wraps_up_as_time_runs_short(dana):
     turn = respond_to_utterance(dana.scenario, dana.last_turn.state, "Any pets?", elapsed_sec=400)
     assert "a minute or two" in turn.text
+
+
+def test_refused_price_is_not_a_push_after_new_value(start_call):
+    call = start_call(
+        "dana-okafor",
+        "The price is $26,000.",
+        "What happened with your last car?",
+        "It has a five-year warranty with roadside assistance.",
+    )
+    assert call.say_line("The price is $26,000.").state.hard_push_count == 0
