@@ -13,7 +13,7 @@
   tagline: Larger sums, and buyers who act uninterested.
   unlock_cost: 5000000
   price_range_min: 25000000
-  price_range_max: 95000000
+  price_range_max: 140000000
   commission_rate: 0.02
   required_topics: [needs, priorities, motivation, timeline, budget, monthly_payment, financing,
     decision_makers, alternatives, past_experience, impression, family, work, commute, hobbies,
