@@ -1,0 +1,93 @@
+product_id: halden-harbor
+public_name: Amina Hassan
+role: Optometrist
+stated_need: We've outgrown our car, and I've made peace with a minivan.
+pronouns: she
+portrait: {head: hijab, skin_color: ae5d29, clothing_color: e279c7, background_color: bae6fd}
+voice: {name: slt, pitch_shift: 1.07, duration_stretch: 0.95}
+difficulty: 3
+temperament: warm
+budget_max: 4030000
+max_hard_push_count: 3
+opening: Hello, this is Amina Hassan, about the Harbor. I always swore I'd never drive a minivan, and here I am.
+small_talk: Oh, surviving! Someone put a waffle in my purse this morning.
+concerns:
+  - id: parking-lots
+    description: Loading small children in parking lots
+    topics: [parking, safety, current_vehicle]
+    question: What is it like loading the kids in a parking lot?
+    disclosure: While I'm wrestling with the door, my three-year-old bolts.
+    detail: Last week he got as far as the cart lane. A truck stopped just in time.
+    keywords: [bolts, runs off, parking lot, wrestling, hands full, your son, loading]
+    fact_ids: [sliding-doors]
+    reaction: So I never have to let go of his hand. Oh, I love that.
+  - id: carsick
+    description: A carsick child ruining the seats
+    topics: [comfort, hobbies, maintenance]
+    question: How do the kids do on long drives?
+    disclosure: My daughter gets carsick, and our seats have never recovered.
+    detail: I've paid for three deep cleans. On a warm day, you still know.
+    keywords: [carsick, car sick, gets sick, mess, messes, smell, stains, spills]
+    fact_ids: [washable]
+    reaction: You have no idea how romantic that sounds to me.
+hidden_fact:
+  description: She is expecting twins and will need four child seats by June.
+  topics: [future_plans, seating]
+  question: Is your family going to be growing?
+  hint: Let's just say we'll be counting differently by June.
+  cues: [june, counting, growing, expecting, more kids, baby, pregnant]
+  disclosure: We haven't even told my mother. It's twins, so that's four car seats at once.
+  keywords: [twins, four car seats, babies, all four, june]
+  fact_ids: [child-seats]
+  usage_line: It has anchors for five child seats, so the twins fit with room to spare.
+  reaction: All four, and I can reach them. I might cry, sorry.
+objections:
+  - kind: partner
+    line: I promised my husband I wouldn't agree to anything alone.
+    detail: Kareem still thinks we can get by with a wagon. He needs to hear why not.
+    reaction: That should bring Kareem around.
+  - kind: monthly_payment
+    line: With daycare, another big monthly bill frightens me.
+    detail: Daycare is more than our mortgage. Past $600 a month, it hurts.
+    reaction: All right, I can find room for that.
+product_questions:
+  - {line: "Are there video screens in the back?", answer_ids: [rear-screens]}
+  - {line: "How did it do in the crash tests?", answer_ids: [safety-rating]}
+answers:
+  needs: ["Daycare, school, work, groceries, repeat.", I more or less live in the car.]
+  priorities: [Anything that makes the mornings easier., We're late before we've even got shoes on.]
+  motivation: [We simply don't fit anymore., I rode home from the store with a watermelon on my lap.]
+  timeline: [Sometime in the next couple of months., I'd like it settled while I have the energy.]
+  budget: [We said thirty-seven or so., We could go higher if it truly solves things.]
+  monthly_payment: [About $520 a month is what we penciled in., I have a spreadsheet. It's color coded.]
+  financing: ["We'd finance, with $6,000 down.", "My student loans are finally gone, so our credit's lovely."]
+  decision_makers: [My husband Kareem and I decide together., "I research, and he frowns at the total."]
+  alternatives: [We tried a big crossover., The third row was a shelf with seat belts.]
+  past_experience: [Our last purchase was pleasant enough., "It took five hours, though, with a baby."]
+  impression: [I hate how much I like it., I counted the cup holders twice.]
+  family: ["My husband and I have two, five and three.", "Layla is the boss, and Sami is the stunt man."]
+  work: [I'm an optometrist., "I ask better or worse all day, so I compare everything."]
+  commute: ["Twenty minutes, or fifty with both drop offs.", The school line is the worst of it.]
+  hobbies: [We drive to my parents most weekends., "It's two hours, and she sends us home with food."]
+  future_plans: [We'd keep it until the kids are in high school., By then it'll be mostly crackers.]
+  current_vehicle: [We have a compact sedan with very heavy doors., I bought it when I was single and tidy.]
+  trade_in: We'd trade the sedan. I apologize in advance.
+  pets: No pets. The children are lobbying.
+  running_costs: I budget everything down to the wipes.
+  safety: With little ones, I think about it constantly.
+  condition: I'd like new, just once in my life.
+  warranty: I'd want it covered for a good while.
+  maintenance: Kareem does the oil, and I do the cleaning.
+  style: Dark blue would be nice. It hides things.
+  accessibility: I do a lot of bending and buckling.
+  storage: A stroller, two scooters and the groceries.
+  parking: The daycare lot is tiny and frantic.
+  resale_value: We'll use it up, I expect.
+  reliability: I can't be stranded with children, obviously.
+  fuel_economy: A hybrid would be a nice bonus.
+  seating: There are two car seats back there today.
+  towing: We've nothing to tow.
+  terrain: It's all suburbs, and a little slush.
+  technology: It needs to play the same song forty times.
+  comfort: I'm fine, it's the back row that suffers.
+  performance: I drive like there's soup on the seat.

@@ -1,0 +1,93 @@
+product_id: tessaro-falco
+public_name: Dennis Fogarty
+role: Dentist
+stated_need: I've been sensible for thirty years. I'd like to stop.
+pronouns: he
+portrait: {head: grayShort, facial_hair: moustache2, accessories: glasses, skin_color: ffdbb4, clothing_color: 9ddadb, background_color: fbcfe8}
+voice: {name: awb, pitch_shift: 1.06, duration_stretch: 0.96}
+difficulty: 2
+temperament: warm
+budget_max: 4660000
+max_hard_push_count: 5
+opening: Hello there! Dennis Fogarty. I'm calling about the Falco, and yes, I know how this looks at my age.
+small_talk: Terrific! It's nice to talk to someone who can answer back.
+concerns:
+  - id: too-much-car
+    description: Not being able to handle the power
+    topics: [performance, safety, past_experience]
+    question: Have you driven anything this powerful before?
+    disclosure: Between us, I'm afraid it's more car than I can handle.
+    detail: I saw a video of a fellow my age leaving a dealership. He made it to the first tree.
+    keywords: [handle, too much car, more car, lose control, confident, confidence, the tree, afraid]
+    fact_ids: [driving-school]
+    reaction: With a real teacher? Oh, I'd be a wonderful student.
+  - id: upkeep
+    description: Exotic service bills
+    topics: [maintenance, running_costs, reliability]
+    question: What are you expecting the upkeep to be?
+    disclosure: I hear an oil change on these costs as much as a crown.
+    detail: My golf partner paid $2,000 for a routine visit. And people call me a crook.
+    keywords: [oil change, upkeep, service bills, repair bills, crown, routine visit, expensive to maintain]
+    fact_ids: [maintenance, warranty]
+    reaction: Three years of free checkups! I should offer that.
+hidden_fact:
+  description: He is planning a surprise anniversary drive down the coast, with luggage.
+  topics: [hobbies, storage, timeline]
+  question: Do you have a special trip planned?
+  hint: I do have a little scheme for September.
+  cues: [scheme, september, special trip, planned, planning, surprise]
+  disclosure: It's our thirtieth anniversary. I want to drive Carol down the coast, like our honeymoon, and she doesn't pack light.
+  keywords: [anniversary, the coast, honeymoon, pack, her bags, the trip]
+  fact_ids: [trunk]
+  usage_line: The trunk holds two full-size suitcases, so Carol can pack for the whole anniversary trip.
+  reaction: Both suitcases! That's the last excuse gone.
+objections:
+  - kind: partner
+    line: I should probably mention this to my wife before it's in the driveway.
+    detail: Carol won't mind the money. She'll mind if I've been foolish.
+    reaction: I think I could say that to Carol with a straight face.
+  - kind: too_expensive
+    line: Gosh, that's a lot to spend on myself.
+    detail: I've had the same lunch box since dental school.
+    reaction: Well, when you say it like that, it's practically prudent.
+product_questions:
+  - {line: "Is there any sort of back seat?", answer_ids: [back-seat]}
+  - {line: "Now, is it a stick shift?", answer_ids: [manual]}
+answers:
+  needs: [Sunny days and the long way to the office., I'd like to make one teenager jealous.]
+  priorities: [I want to grin when I open the garage., "Grins are my line of work, after all."]
+  motivation: [Our youngest just finished college., I opened the bank statement and there was money in it.]
+  timeline: ["Before the good weather, ideally.", "I've waited since I was twelve, so I can be patient."]
+  budget: [I'd pictured something around forty-three., There may be a bit more under the pillow.]
+  monthly_payment: [About $700 a month wouldn't hurt a bit., "I say that to patients, too."]
+  financing: ["Some down, and finance the rest.", My accountant will sigh either way.]
+  decision_makers: ["It's my toy, but Carol gets a say.", She's been right about everything so far.]
+  alternatives: [I sat in a little roadster., It took two salesmen to get me out.]
+  past_experience: [I've bought four minivans in a row., All beige. I don't know how it happened.]
+  impression: ["Oh, it's gorgeous.", It's the picture on my office computer.]
+  family: ["My wife Carol, and three kids, all launched.", "Perfect teeth, every one."]
+  work: [I'm a family dentist., Thirty-one years of people telling me they floss.]
+  commute: ["Four miles, with one good corner.", I think about that corner a lot.]
+  hobbies: ["Bad golf, and drives in the country.", I also sing in a barbershop quartet.]
+  future_plans: [I'll keep it until I can't climb out., Then I'll just sit in it.]
+  current_vehicle: ["A beige minivan, with nobody in the back.", I still find crayons.]
+  trade_in: The minivan's all yours. It's had every checkup.
+  pets: A fat spaniel who'll be staying home.
+  running_costs: I'd like to know what I'm in for.
+  safety: I'm a cautious man by nature.
+  condition: I'd like it without any cavities.
+  warranty: I'm a great believer in coverage.
+  maintenance: I'm all for preventive care.
+  style: That green is just the thing.
+  accessibility: I've been doing stretches specially.
+  storage: It needs to hold more than a toothbrush.
+  parking: I've already cleared out the garage.
+  resale_value: The kids can fight over it.
+  reliability: I'd hate to own something temperamental.
+  fuel_economy: I'll try not to look.
+  seating: Just Carol and me.
+  towing: Heavens, no.
+  terrain: Dry roads only. It'll nap all winter.
+  technology: My hygienist sets up my phone.
+  comfort: My back likes a decent seat.
+  performance: It sounds tremendously fast.

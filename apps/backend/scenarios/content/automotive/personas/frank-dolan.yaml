@@ -1,0 +1,102 @@
+product_id: brannock-courier
+public_name: Frank Dolan
+role: Master plumber
+stated_need: I need a van. Keep it short.
+pronouns: he
+portrait: {head: hatBeanie, facial_hair: full2, skin_color: edb98a, clothing_color: 8fa7df, background_color: d9f99d}
+voice: {name: rms, pitch_shift: 0.84, duration_stretch: 1.05}
+difficulty: 4
+temperament: aloof
+budget_max: 3230000
+max_hard_push_count: 1
+opening: Dolan. Frank. Calling on the cargo van. I've got five minutes.
+small_talk: I'm under a sink.
+concerns:
+  - id: theft
+    description: Tools stolen from the van
+    topics: [parking, safety, current_vehicle]
+    question: Where do you park it overnight?
+    disclosure: Been broken into twice. They cleaned out my tools.
+    detail: Eleven grand worth. Some were my father's.
+    keywords: [broken into, break in, stolen, theft, thieves, tools, cleaned out, secure]
+    fact_ids: [deadbolts]
+    reaction: Good. Let them try that.
+  - id: stooping
+    description: Crawling around a low van
+    topics: [accessibility, comfort, storage]
+    question: How is it working in the back of your van?
+    disclosure: I crawl around on my knees to find parts. My back's had it.
+    detail: Locked up on me in March. Lay in there twenty minutes.
+    keywords: [your back, knees, crawl, crawling, stooping, bending, hunched]
+    fact_ids: [high-roof]
+    reaction: On my feet. That'd be new.
+  - id: lost-days
+    description: Losing a day to service
+    topics: [maintenance, reliability]
+    question: What does a day in the shop cost you?
+    disclosure: Every oil change costs me a day of calls.
+    detail: That's nine hundred bucks, to sit and drink bad coffee.
+    keywords: [lose a day, day of calls, downtime, lost day, miss calls, waiting room]
+    fact_ids: [night-service]
+    reaction: While I sleep. Fine.
+hidden_fact:
+  description: He retires next year and wants to leave his daughter a van that is still covered.
+  topics: [future_plans, decision_makers, resale_value]
+  question: Who will be driving it in a few years?
+  hint: Won't be my problem for long.
+  cues: [your problem, for long, retire, retiring, few years, take over, taking over]
+  disclosure: I'm done next year. My daughter's taking the business, and I won't hand her a repair bill.
+  keywords: [your daughter, hand her, takes over, retire, next owner, taking the business]
+  fact_ids: [warranty]
+  usage_line: The five-year warranty transfers, so your daughter is covered when she takes over.
+  reaction: She'd start clean. That's all I want.
+objections:
+  - kind: too_expensive
+    line: Lot of money for a box on wheels.
+    detail: Last one cost me nineteen. Same shape.
+    reaction: More than a box, then.
+  - kind: bad_experience
+    line: Last dealer called me every day for a month.
+    detail: Called during my brother's funeral. I don't like being chased.
+    reaction: You're all right. So far.
+product_questions:
+  - {line: "What'll it carry?", answer_ids: [payload]}
+  - {line: "Diesel?", answer_ids: [diesel]}
+answers:
+  needs: [Service calls., "Pipe, tools, a water heater or two."]
+  priorities: [No nonsense., In the van or the sale.]
+  motivation: [Old one's shot., You can see the road through the floor.]
+  timeline: [When I get to it., "This month, maybe."]
+  budget: [Under thirty., Depends what I'm getting.]
+  monthly_payment: [Don't care about monthly., Give me one number.]
+  financing: [Check from the business., It'll clear.]
+  decision_makers: [Me., You're talking to him.]
+  alternatives: [Saw a couple., Didn't call them.]
+  past_experience: [Bought five vans., Didn't enjoy five.]
+  impression: [It's white., Looks straight enough.]
+  family: [Wife and a daughter., Daughter's got her license. Better at it than me.]
+  work: [Plumber., Forty-one years.]
+  commute: ["Six, seven calls a day.", All in the county.]
+  hobbies: ["Bowling, Thursdays.", I carry a one ninety.]
+  future_plans: [It should go ten years., They do if you treat them right.]
+  current_vehicle: [Fifteen-year-old low roof van., More rust than van.]
+  trade_in: You can have it, if it makes the trip.
+  pets: No animals.
+  running_costs: Gas and tires. It's a write off.
+  safety: I drive fine, it's other people.
+  condition: Used is fine. Not abused.
+  warranty: I read them.
+  maintenance: I keep up on it.
+  style: It's a van.
+  accessibility: I'm sixty-three.
+  storage: About two thousand fittings.
+  parking: On the street, out front.
+  resale_value: Not planning to sell it.
+  reliability: People call me when it's already bad.
+  fuel_economy: It burns what it burns.
+  seating: Two seats.
+  towing: A little trencher, once a year.
+  terrain: Driveways.
+  technology: My phone flips open.
+  comfort: Never had any.
+  performance: It should go uphill.

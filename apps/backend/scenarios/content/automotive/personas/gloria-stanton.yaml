@@ -1,0 +1,95 @@
+product_id: pellam-pip
+public_name: Gloria Stanton
+role: Insurance claims adjuster
+stated_need: I want a first car for my sixteen-year-old.
+pronouns: she
+portrait: {head: mediumBangs2, accessories: glasses3, skin_color: edb98a, clothing_color: 8fa7df, background_color: fecdd3}
+voice: {name: slt, pitch_shift: 0.94, duration_stretch: 0.94}
+difficulty: 4
+temperament: skeptical
+budget_max: 1340000
+max_hard_push_count: 2
+opening: Gloria Stanton. I'm calling about the Pip, for my daughter. I value cars for a living, and that one's priced high.
+opening_refuses_price: true
+small_talk: Fine, thanks. I have three claims open and ten minutes.
+concerns:
+  - id: crash
+    description: A small car in a crash
+    topics: [safety, work]
+    question: How important is safety for her?
+    disclosure: I see what happens to small cars in a wreck, and I picture her in every one.
+    detail: Last week I wrote off a hatchback with a backpack still on the seat.
+    keywords: [wreck, crash, accident, protect, protected, keep her safe, small cars]
+    fact_ids: [airbags]
+    reaction: That's the equipment I see in the ones people walk away from.
+  - id: washed-title
+    description: Hidden flood or crash damage
+    topics: [condition, alternatives, past_experience]
+    question: What have you found on other used cars?
+    disclosure: Half the cheap cars out there have been underwater and cleaned up.
+    detail: I pulled back the carpet on one last Sunday and found river mud.
+    keywords: [flood, flooded, underwater, damage, salvage, cleaned up, mud, hiding]
+    fact_ids: [inspection]
+    reaction: Good. I'll read every page of that report, you know.
+hidden_fact:
+  description: Her daughter was caught doing ninety, and may drive again only with limits.
+  topics: [family, technology]
+  question: How has your daughter been doing as a driver?
+  hint: Paige and I had an incident in October, so there are conditions.
+  cues: [incident, october, conditions, as a driver, her driving, what happened]
+  disclosure: She got stopped doing ninety in my car. She doesn't drive again unless I can see how fast she's going.
+  keywords: [ninety, speeding, how fast, slow her down, ticket, her speed]
+  fact_ids: [teen-mode]
+  usage_line: Teen mode caps the top speed, and you see exactly how fast Paige drives.
+  reaction: She'll hate that. It's perfect.
+objections:
+  - kind: too_expensive
+    line: Book value on that car is well under your number.
+    detail: I ran it this morning. You'd have to show me what the book leaves out.
+    reaction: All right. The book doesn't account for that.
+  - kind: bad_experience
+    line: I've caught three dealers lying to me this month.
+    detail: One swore a car had never been hit. I had handled the claim.
+    reaction: So far your story holds up.
+product_questions:
+  - {line: "What's the odometer reading?", answer_ids: [mileage]}
+  - {line: "Is it all-wheel drive?", answer_ids: [all-wheel-drive]}
+  - {line: "What warranty comes with it?", answer_ids: [warranty]}
+answers:
+  needs: ["School, swim practice and home.", "It's not for road trips, whatever she tells you."]
+  priorities: [I want her home in one piece., Everything else is decoration.]
+  motivation: [I'm tired of driving to the pool at five in the morning., I've done it for six years.]
+  timeline: ["Before swim season, if the car checks out.", "If it doesn't, I'll keep looking."]
+  budget: [Twelve thousand is what I consider fair., "I move for evidence, not for charm."]
+  monthly_payment: [There won't be a payment., Don't try to sell me one.]
+  financing: [Cashier's check., She's paying back a third from lifeguarding.]
+  decision_makers: [I decide., She gets to pick the air freshener.]
+  alternatives: [I've inspected five cars so far., I brought a flashlight and a magnet.]
+  past_experience: [I deal with car lots every week at work., It has not made me trusting.]
+  impression: [The photos are fine. Photos usually are., I noticed you didn't show the underside.]
+  family: ["It's just me and my daughter, Paige.", "She's bright, and she's sixteen. Those cancel out."]
+  work: [I'm an auto claims adjuster., "Nineteen years, mostly total losses."]
+  commute: [She'd drive about twelve miles a day., There's one left turn I don't like.]
+  hobbies: [I time her swim meets., "And I do crosswords, in pen."]
+  future_plans: [It has to get her through college., After that she buys her own.]
+  current_vehicle: ["She has nothing, and I have a company sedan.", I'm not handing that over.]
+  trade_in: There's no trade.
+  pets: One rabbit. It doesn't travel.
+  running_costs: I know what a teenager does to a premium.
+  safety: Safety is the whole reason I'm being careful.
+  condition: I'll be checking the history myself.
+  warranty: I read the exclusions first.
+  maintenance: She'll learn to check her own oil.
+  style: Something bright, so people see her coming.
+  accessibility: She's an athlete. She'll manage.
+  storage: A swim bag and a backpack.
+  parking: The school lot, which is a demolition derby.
+  resale_value: It'll be worth nothing when she's done with it.
+  reliability: I don't want a call from the side of the road.
+  fuel_economy: She buys the gas, so she cares.
+  seating: One passenger at most. That's the rule.
+  towing: Absolutely no towing.
+  terrain: Suburban streets. If it snows, she stays home.
+  technology: I like any gadget that's on my side.
+  comfort: Her comfort is not my concern.
+  performance: The slower, the better.

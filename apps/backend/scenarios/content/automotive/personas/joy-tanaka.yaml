@@ -1,0 +1,93 @@
+product_id: ostra-lumen-electric
+public_name: Joy Tanaka
+role: Third-grade teacher
+stated_need: I'd love to go electric, but I have questions.
+pronouns: she
+portrait: {head: bangs, skin_color: edb98a, clothing_color: ffcf77, background_color: bbf7d0}
+voice: {name: slt, pitch_shift: 1.14, duration_stretch: 0.97}
+difficulty: 2
+temperament: warm
+budget_max: 3600000
+max_hard_push_count: 4
+opening: Hi there! I'm Joy Tanaka. My class did a unit on the planet, and now I'm calling about an electric car.
+small_talk: Wonderful, thanks! It's recess, so I have glitter on everything.
+concerns:
+  - id: no-charger
+    description: Nowhere to plug in at home
+    topics: [parking, fuel_economy]
+    question: Where would you charge it?
+    disclosure: I live in an apartment, and there's nowhere to plug in.
+    detail: I asked my landlord about an outlet, and he just laughed.
+    keywords: [apartment, plug in, landlord, outlet, nowhere to charge, at home]
+    fact_ids: [fast-charging]
+    reaction: Oh! That's just one trip to the grocery store.
+  - id: range
+    description: Running out on the way to her sister
+    topics: [hobbies, family, reliability]
+    question: Do you take any longer trips?
+    disclosure: My sister's two hundred miles away, and I keep picturing it dying in a cornfield.
+    detail: There's one stretch with nothing but cows. I panic when my phone's at half.
+    keywords: [your sister, cornfield, run out, running out, dying, stranded, range anxiety, make it there]
+    fact_ids: [range]
+    reaction: All the way there, with some left over? Gold star.
+hidden_fact:
+  description: She is being moved to a school across the city, through the worst traffic.
+  topics: [work, commute]
+  question: What is changing with your school next term?
+  hint: That's only until spring break, though.
+  cues: [spring break, spring, changing, next term, until then, new school]
+  disclosure: They're moving me to a school across the city. It's ninety minutes in traffic, and I've thought about quitting.
+  keywords: [new school, traffic, ninety minutes, across the city, quitting]
+  fact_ids: [carpool]
+  usage_line: You get the carpool lane, so you can skip that traffic to the new school.
+  reaction: I'd get an hour of my day back. I could keep teaching!
+objections:
+  - kind: too_expensive
+    line: It's an awful lot on a teacher's salary.
+    detail: I buy my own crayons. Big numbers make me dizzy.
+    reaction: When you put it that way, it does add up.
+  - kind: need_to_think
+    line: Maybe I should do a little more homework first.
+    detail: It's just all so new. I've never even driven one.
+    reaction: Okay, I feel much braver now.
+product_questions:
+  - {line: "Does it need much maintenance?", answer_ids: [low-maintenance]}
+  - {line: "Is there a spare tire?", answer_ids: [spare-tire]}
+answers:
+  needs: ["School, errands and the odd weekend away.", And hauling a lot of poster board.]
+  priorities: [I want it to be green and not scary., "I'm not a car person, I'm a sticker person."]
+  motivation: [Twenty-four children asked why I still burn gas., I had no good answer. They made a petition.]
+  timeline: [In the next month or two., I'd love to show the kids before Earth Day.]
+  budget: [I was hoping for the low thirties., "My grandmother left me a little, so there's some wiggle."]
+  monthly_payment: [Around $450 a month would be okay., "I tutor in the summer, which helps."]
+  financing: ["A loan, with about $5,000 down.", The teachers union has a credit union.]
+  decision_makers: [Just me!, And twenty-four unofficial advisors.]
+  alternatives: [I peeked at a hybrid., The class voted it down.]
+  past_experience: [My dad came along last time and did the talking., I mostly ate the free popcorn.]
+  impression: [I think it's adorable., It looks like it's smiling.]
+  family: ["I live alone, but I'm very close to my sister.", "She has a new baby, so I visit a lot."]
+  work: [I teach third grade., Eight years. They're old enough for jokes and young enough for hugs.]
+  commute: [It's a lovely ten minutes., I barely finish one song.]
+  hobbies: ["Pottery, and little road trips.", Everyone I know owns a lumpy mug.]
+  future_plans: [I'd keep it for ages. I name my cars., I'm thinking Sparky.]
+  current_vehicle: [A little yellow hatchback named Butter., "She's nine, and she's very good."]
+  trade_in: I'd trade my hatchback, if she goes to a nice home.
+  pets: The class hamster comes home on holidays.
+  running_costs: I'd love to stop paying for gas.
+  safety: I like a car that looks out for me.
+  condition: New would be a first for me.
+  warranty: A long one would help me sleep.
+  maintenance: I always forget the oil changes.
+  style: Something cheerful, please.
+  accessibility: I'm five foot one, so the seat has to scoot up.
+  storage: Bins. So many bins.
+  parking: I have an outdoor spot in a shared lot.
+  resale_value: I get too attached to sell things.
+  reliability: I need to be able to trust it.
+  fuel_economy: Never buying gas again sounds dreamy.
+  seating: Usually it's me and a tote bag.
+  towing: Only a parade float, once.
+  terrain: Regular roads, and some rain.
+  technology: The kids will teach me the screen.
+  comfort: Quiet would be heaven after school.
+  performance: I hear they're zippy. I'll be careful.

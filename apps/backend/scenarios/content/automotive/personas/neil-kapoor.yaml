@@ -1,0 +1,108 @@
+product_id: ostra-lumen-electric
+public_name: Neil Kapoor
+role: Data security engineer
+stated_need: I'm considering an electric car, if the numbers hold up.
+pronouns: he
+portrait: {head: short2, accessories: glasses4, skin_color: d08b5b, clothing_color: fdea6b, background_color: c7d2fe}
+voice: {name: rms, pitch_shift: 1.08, duration_stretch: 0.88}
+difficulty: 5
+temperament: skeptical
+budget_max: 3560000
+max_hard_push_count: 2
+opening: This is Neil Kapoor, about the Lumen. I've read the manual and the owner forums, and I won't be paying list.
+opening_refuses_price: true
+small_talk: Fine. I'm between meetings, so let's be efficient.
+concerns:
+  - id: battery-fade
+    description: The battery losing capacity
+    topics: [resale_value, warranty, reliability]
+    question: How do you feel about the battery over time?
+    disclosure: Batteries fade, and I don't want to own a brick in year seven.
+    detail: A coworker lost a third of his capacity. The replacement quote was $16,000.
+    keywords: [fade, fades, degrade, degradation, capacity, brick, year seven, wear out]
+    fact_ids: [warranty]
+    reaction: So the risk is yours and not mine. That changes my model.
+  - id: tracking
+    description: The car selling his driving data
+    topics: [technology, work]
+    question: How do you feel about connected technology?
+    disclosure: Most new cars sell your location data, and I won't pay to be spied on.
+    detail: I requested my file from one automaker. It had every trip for two years.
+    keywords: [data, spied, spying, tracking, tracked, location, privacy]
+    fact_ids: [privacy]
+    reaction: I'll verify that. But it's the right answer.
+  - id: cold-range
+    description: Losing range in the cold
+    topics: [terrain, hobbies]
+    question: Do you drive much in cold weather?
+    disclosure: I drive up to the mountains in January, and cold kills range.
+    detail: I rented one last winter and reached the lodge on two percent.
+    keywords: [cold, winter, january, mountains, freezing, ski, skiing]
+    fact_ids: [heat-pump, range]
+    reaction: Okay. That's the correct engineering.
+hidden_fact:
+  description: His father's oxygen machine stops whenever the power fails.
+  topics: [family, safety]
+  question: What happens at home when the power goes out?
+  hint: Since my father moved in, I watch the storm forecasts closely.
+  cues: [storm, storms, forecasts, your father, your dad, power goes out, outage]
+  disclosure: He's on an oxygen machine, and we lost power three times last year. I've been pricing generators at $9,000.
+  keywords: [oxygen, your father, your dad, outage, outages, storm]
+  fact_ids: [backup-power]
+  usage_line: It works as backup power for three days, so your father's oxygen stays on in any outage.
+  reaction: That wasn't in my spreadsheet. It should have been at the top.
+objections:
+  - kind: cheaper_elsewhere
+    line: I have a written quote for $1,900 less on a competing model.
+    detail: The range is similar. I haven't compared every feature yet.
+    reaction: Fair. The two aren't equivalent, then.
+  - kind: need_to_think
+    line: I'd like to rerun my numbers before I commit.
+    detail: Prices keep falling, and I hate buying at the top.
+    reaction: I don't have an open question left, actually.
+  - kind: too_expensive
+    line: On a cost per mile basis, this doesn't win.
+    detail: I break even in year six. I wanted year four.
+    reaction: I hadn't put a value on that. Noted.
+product_questions:
+  - {line: "What's the rated range?", answer_ids: [range]}
+  - {line: "Does it claim to drive itself?", answer_ids: [self-driving]}
+  - {line: "How fast does it charge?", answer_ids: [fast-charging]}
+answers:
+  needs: ["A daily driver, plus some longer trips.", Ninety percent of my drives are under thirty miles.]
+  priorities: [Total cost over ten years., And claims I can check.]
+  motivation: ["My lease is ending, and gas engines are a dead end.", "It's arithmetic, not ideology."]
+  timeline: [I have a quarter to decide., So urgency won't work on me.]
+  budget: [My model says thirty-three., The model accepts new inputs.]
+  monthly_payment: [The payment is just the price divided by something., Let's stay on the price.]
+  financing: [I'll borrow if it's under five percent., Otherwise I'll pay cash.]
+  decision_makers: [I make the decision., My wife audits it.]
+  alternatives: ["I've shortlisted three, and you're second.", The gap is small.]
+  past_experience: [Salespeople usually know less than I do., I don't mind that. I mind the guessing.]
+  impression: [The specifications are competitive., The brochure has a typo on page four.]
+  family: ["My wife, our son, and now my father.", It's a full house with one thermostat.]
+  work: [I work in computer security., I find out what companies are really doing.]
+  commute: ["Fourteen miles, three days a week.", The other days I work from the basement.]
+  hobbies: ["I ski, and I play chess badly.", I keep statistics on both.]
+  future_plans: [I plan to keep it twelve years., That's where the curve flattens.]
+  current_vehicle: [A leased gas sedan., "It's adequate, and I resent it."]
+  trade_in: It's a lease, so there's no trade.
+  pets: No pets. Allergies.
+  running_costs: I pay eleven cents a kilowatt hour overnight.
+  safety: I think about worst cases a lot.
+  condition: New only. I want to know how it was charged.
+  warranty: I care what it covers, not what it's called.
+  maintenance: Fewer parts should mean fewer visits.
+  style: Gray. It's an appliance.
+  accessibility: My father's slow getting in, but he manages.
+  storage: Skis, and a weekly grocery run.
+  parking: A garage, with a modern electrical panel.
+  resale_value: Electric cars depreciate badly.
+  reliability: The motors don't worry me.
+  fuel_economy: I'd charge at home, overnight.
+  seating: Four people, occasionally.
+  towing: Towing halves the range, so no.
+  terrain: Pavement, with real winters.
+  technology: I like technology that I control.
+  comfort: The seats only need to be inoffensive.
+  performance: They're all quicker than anyone needs.

@@ -1,0 +1,107 @@
+product_id: merriton-regent
+public_name: Samuel Mensah
+role: Car service owner
+stated_need: I need a flagship for my chauffeur business.
+pronouns: he
+portrait: {head: shaved2, facial_hair: chin, skin_color: 694d3d, clothing_color: fdea6b, background_color: a5f3fc}
+voice: {name: awb, pitch_shift: 0.94, duration_stretch: 1.04}
+difficulty: 4
+temperament: skeptical
+budget_max: 6140000
+max_hard_push_count: 3
+opening: Good day. Samuel Mensah, of Mensah Executive Cars. I am interested in the Regent, though not at that price.
+opening_refuses_price: true
+small_talk: I am well, thank you. It is kind of you to ask.
+concerns:
+  - id: voided-warranty
+    description: A warranty that excludes working cars
+    topics: [warranty, reliability, past_experience]
+    question: How have warranties worked out for your business?
+    disclosure: The last maker refused my claim, because I carry paying passengers.
+    detail: It was a $7,000 transmission. The exclusion was on page thirty.
+    keywords: [refused, claim, exclusion, paying passengers, denied, void, voided, fine print, transmission]
+    fact_ids: [warranty]
+    reaction: Commercial use, in plain words. That is rare.
+  - id: cramped
+    description: Tall clients cramped in the back
+    topics: [seating, current_vehicle, comfort]
+    question: How do your clients find the back seat?
+    disclosure: My tall clients ride with their knees against the seat, and I am ashamed.
+    detail: One gentleman asked to sit up front. He has not booked again.
+    keywords: [knees, tall, cramped, ashamed, tall clients, gentleman]
+    fact_ids: [legroom]
+    reaction: A man could cross his legs. Very good.
+  - id: depreciation
+    description: The car's value collapsing
+    topics: [resale_value, future_plans, trade_in]
+    question: What do you do with a car when you replace it?
+    disclosure: These big sedans lose their value like ice in the sun.
+    detail: I paid sixty for one and was offered fourteen. That was my profit.
+    keywords: [value, depreciation, depreciate, resale, worth later, your profit]
+    fact_ids: [buyback]
+    reaction: A number I can plan on. I like that.
+hidden_fact:
+  description: His biggest account will leave unless its partners can hold calls in the car.
+  topics: [work, alternatives]
+  question: What is your biggest client asking for?
+  hint: One of my accounts has put me on notice.
+  cues: [notice, account, accounts, biggest client, which client]
+  disclosure: A law firm is half my income. They cannot hear their calls over the road noise, and they gave me thirty days.
+  keywords: [law firm, their calls, road noise, thirty days, account, the firm]
+  fact_ids: [quiet-cabin]
+  usage_line: The cabin is nearly silent, so the law firm can take their calls and you keep the account.
+  reaction: Then I would invite the senior partner for the first ride.
+objections:
+  - kind: bad_experience
+    line: I have been promised many things by dealers, my friend.
+    detail: They are charming until the day that something breaks.
+    reaction: You speak plainly. I respect that.
+  - kind: monthly_payment
+    line: The car must earn its payment every month, even in August.
+    detail: In a slow month, one car clears perhaps $1,100.
+    reaction: That is eight airport runs. It can be done.
+  - kind: cheaper_elsewhere
+    line: A fleet broker has offered me a rival sedan for $3,000 less.
+    detail: He is quick on price and slow on every other question.
+    reaction: The broker was silent on that point.
+product_questions:
+  - {line: "Does it have all-wheel drive, for the airport in snow?", answer_ids: [all-wheel-drive]}
+  - {line: "What happens when it needs service?", answer_ids: [valet-service]}
+answers:
+  needs: ["It will carry executives, six days a week.", "Airports, hotels and board meetings."]
+  priorities: [The passenger must feel important., And the figures must work.]
+  motivation: [My best car is no longer my best., "In this trade, people notice."]
+  timeline: [Within the month., But I will not be hurried into a mistake.]
+  budget: [I have set aside fifty-six thousand., "For the right car, I may sharpen my pencil."]
+  monthly_payment: [Near $900 a month., I calculate it in airport runs.]
+  financing: [The business will finance it., "I have paid off six cars, all early."]
+  decision_makers: [The decision is mine., "My wife keeps the accounts, and she misses nothing."]
+  alternatives: [I am speaking with a fleet broker also., It is only prudent.]
+  past_experience: [I have bought seven cars for this business., "Each one taught me something, at a price."]
+  impression: ["It has presence, I admit.", But I do not buy with my eyes.]
+  family: [A wife and three children., "The eldest is studying medicine, so I keep driving."]
+  work: [I own a chauffeur service with four cars., "I began with one taxi, the year I came from Ghana."]
+  commute: [Each car does fifty thousand miles a year., I could find the airport in my sleep.]
+  hobbies: ["Church, and football on the television.", I sing bass in the choir.]
+  future_plans: [I replace each car after three years., Clients can smell a fourth year.]
+  current_vehicle: [A midsize black sedan., I polish it myself every morning.]
+  trade_in: I may trade the sedan, for a serious figure.
+  pets: Only when a client brings a poodle.
+  running_costs: I know my cost per mile to the cent.
+  safety: Twenty-two years without a scratch on a passenger.
+  condition: It must be new and immaculate.
+  warranty: I read every page of those now.
+  maintenance: A car in the shop earns nothing.
+  style: Black. There is no other color.
+  accessibility: Some clients are elderly, so I give them my arm.
+  storage: Three suitcases and a set of golf clubs.
+  parking: Indoors, always.
+  resale_value: That is where the money is made or lost.
+  reliability: A missed flight is a lost client.
+  fuel_economy: Fuel is my second largest bill.
+  seating: One or two passengers, always in the back.
+  towing: Certainly not.
+  terrain: Highways, in all weather.
+  technology: The clients want chargers. I want a good map.
+  comfort: The comfort is what I am selling.
+  performance: The passenger should never feel it.

@@ -1,0 +1,93 @@
+product_id: corvane-lark-hybrid
+public_name: Tasha Greene
+role: Dispatcher at a bus company
+stated_need: I need an honest deal on an ordinary car.
+pronouns: she
+portrait: {head: twists2, skin_color: 694d3d, clothing_color: ffcf77, background_color: ddd6fe}
+voice: {name: slt, pitch_shift: 0.98, duration_stretch: 1.0}
+difficulty: 3
+temperament: skeptical
+budget_max: 1930000
+max_hard_push_count: 2
+opening: This is Tasha Greene, calling on the Lark. I'll be straight with you, and I'd appreciate the same.
+small_talk: I've had two drivers call out and it's not even lunch. So, normal.
+concerns:
+  - id: rate-switch
+    description: The loan changing after she signs
+    topics: [financing, past_experience, monthly_payment]
+    question: How did the financing go last time?
+    disclosure: One dealer called me back a week after I signed and doubled my rate.
+    detail: They said pay it or bring the car back. I'd already shown my kids.
+    keywords: [doubled, your rate, called you back, after you signed, switch, change the rate, bait]
+    fact_ids: [fixed-rate]
+    reaction: Final means final? Okay. I'm holding you to that.
+  - id: repair-bill
+    description: A repair bill with no savings
+    topics: [maintenance, warranty, running_costs]
+    question: What would a surprise repair mean for you?
+    disclosure: I've got no cushion right now. One big repair would sink me.
+    detail: The down payment is the whole savings account. There's nothing behind it.
+    keywords: [cushion, repair, repairs, sink you, savings, surprise bill, out of pocket]
+    fact_ids: [warranty, battery]
+    reaction: Nothing out of pocket for three years. I can breathe with that.
+hidden_fact:
+  description: Her car is in her ex-husband's name, and he takes it on Sunday.
+  topics: [trade_in, current_vehicle, decision_makers]
+  question: Whose name is your current car in?
+  hint: That car's a little complicated, on paper.
+  cues: [complicated, on paper, whose name, title, who owns]
+  disclosure: It's in my ex-husband's name, and he's coming for it Sunday. I want keys that nobody can take back.
+  keywords: [sunday, your ex, your own name, your keys, take back, all yours]
+  fact_ids: [ready-today]
+  usage_line: It's ready today with the title in your name, so Sunday is no problem.
+  reaction: My name and nobody else's. I like the sound of that.
+objections:
+  - kind: bad_experience
+    line: No offense, but I don't believe a word car dealers say.
+    detail: I got smiled at all the way into the worst deal of my life.
+    reaction: All right. You haven't dodged me yet.
+  - kind: too_expensive
+    line: That's steep for a car somebody else already drove.
+    detail: I'm on one income now, and every thousand is real to me.
+    reaction: Okay, I see where the money goes.
+product_questions:
+  - {line: "Has it got heated seats?", answer_ids: [heated-seats]}
+  - {line: "What does it really get on gas?", answer_ids: [mpg]}
+answers:
+  needs: ["Work, school runs and the grocery store.", Nothing cute. Just every day.]
+  priorities: [No surprises., I've had my share this year.]
+  motivation: [I'm making some changes., "Good ones, mostly."]
+  timeline: [Sooner than later., That doesn't mean I'll take anything.]
+  budget: [Seventeen thousand and change., "I might go up some, with a good reason."]
+  monthly_payment: [About $310 a month., And I mean with everything in it.]
+  financing: ["I'll need a loan, and I've got $2,500 down.", I spent two years fixing my credit.]
+  decision_makers: ["Me, myself and I.", "That's new, and I'm enjoying it."]
+  alternatives: [I called two other lots., Neither one would say a price out loud.]
+  past_experience: ["I've bought from a lot before, and it went badly.", I was younger and a lot more polite.]
+  impression: [It looks decent., I'm waiting to hear what's wrong with it.]
+  family: ["I've got two kids, twelve and fifteen.", They eat like a football team.]
+  work: [I dispatch for the city buses., "I hear excuses all day, so I know one when it's coming."]
+  commute: ["Eighteen miles, at four thirty in the morning.", "Before the buses run. Isn't that something?"]
+  hobbies: ["My son's basketball, and a spin class.", I'm the loud mother in the stands.]
+  future_plans: [I'll pay it off and hand it to my daughter., Then I'm getting something red.]
+  current_vehicle: [I've been driving a midsize crossover., It runs fine.]
+  trade_in: Don't count on a trade from me.
+  pets: A goldfish that refuses to die.
+  running_costs: I budget to the dollar.
+  safety: My kids ride in it, so it had better be safe.
+  condition: Used is fine, if you tell me the truth about it.
+  warranty: I want to know exactly what's covered.
+  maintenance: I keep up with the regular stuff.
+  style: Clean. That's my style.
+  accessibility: No trouble there.
+  storage: Groceries and gym bags.
+  parking: In the lot at my building.
+  resale_value: I'm not thinking about selling.
+  reliability: Forty drivers wait on me every morning.
+  fuel_economy: Saving on gas wouldn't hurt.
+  seating: My son's six feet tall already.
+  towing: I've got nothing to tow.
+  terrain: Just city streets.
+  technology: If my phone connects, we're good.
+  comfort: It's cold at four in the morning.
+  performance: I'm not racing anybody.
