@@ -58,8 +58,9 @@ def choose_silence_timeout_ms(text: str) -> int:
     if OPEN_NUMBER_PATTERN.search(words) or CONTINUATION_PATTERN.search(words):
         return LONG_SILENCE_TIMEOUT_MS
     word_count = len(words.split())
-    if text.endswith("?") and word_count >= MIN_QUESTION_WORD_COUNT:
-        return SHORT_SILENCE_TIMEOUT_MS
+    if text.endswith("?"):
+        is_complete = word_count >= MIN_QUESTION_WORD_COUNT
+        return SHORT_SILENCE_TIMEOUT_MS if is_complete else UNCERTAIN_SILENCE_TIMEOUT_MS
     if text.endswith((",", "...", "-")) or STATEMENT_CONTINUATION_PATTERN.search(words):
         return LONG_SILENCE_TIMEOUT_MS
     is_complete = text.endswith((".", "!")) and word_count >= MIN_STATEMENT_WORD_COUNT

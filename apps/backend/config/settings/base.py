@@ -47,7 +47,7 @@ TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP
 
 MAX_REQUEST_BODY_BYTES = 64 * 1024
 # Calls and spoken drills that one worker process accepts. Run one worker per core.
-MAX_CALLS_PER_WORKER = 12
+MAX_CALLS_PER_WORKER = 10
 APP_AUTH_CALLBACK_URL = "fullask://auth-callback"
 
 # allauth only verifies ID tokens: accounts have no username or password.
