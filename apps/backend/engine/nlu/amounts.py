@@ -1,6 +1,6 @@
 """The role of each number in an utterance."""
 
-import math
+import re
 from dataclasses import dataclass
 from enum import IntEnum
 
@@ -15,6 +15,7 @@ from engine.nlu.tokens import SENTENCE_MARKS, Tokens
 _CONTEXT_TOKEN_COUNT = 12
 _MODEL_YEARS = range(1900, 2040)
 _YEAR_DETERMINERS = frozenset({"a", "this", "that", "your", "in", "year"})
+_BARE_INCREMENT_PATTERN = re.compile(r"(?:(?:okay|fine|all right|and|,) )*another")
 _MIN_MONEY_DOLLARS = 100
 _MAX_DISCOUNT_PERCENT = 60
 _MIN_RENT_REDUCTION_RATIO = 0.01
@@ -28,8 +29,7 @@ class OfferEvidence(IntEnum):
     WORDING = 3
 
 
-# The less evidence a number has, the surer the classifier must be that the turn names a price.
-_LITERAL_OFFER_THRESHOLDS = {OfferEvidence.NONE: math.inf, OfferEvidence.MAGNITUDE: 0.05}
+# The less evidence shorthand has, the surer the classifier must be that the turn names a price.
 _SHORTHAND_OFFER_THRESHOLDS = {OfferEvidence.NONE: 0.4, OfferEvidence.MAGNITUDE: 0.2}
 
 
@@ -46,7 +46,7 @@ class AmountMention:
 def find_amounts(
     tokens: Tokens, context: AnalysisContext, offer_probability: float = _NEUTRAL_PROBABILITY
 ) -> list[AmountMention]:
-    """`offer_probability` is the classifier's, and decides numbers that no wording explains."""
+    """`offer_probability` is the classifier's, and decides shorthand that no wording explains."""
     phrases = find_number_phrases(tokens)
     masked = list(tokens)
     for phrase in phrases:
@@ -107,9 +107,11 @@ def _classify_number(
     if (role := _find_quoted_price_role(words, cents, context)) is not None:
         return AmountMention(phrase, role, cents)
     evidence = _get_offer_evidence(phrase, words, price)
-    is_dollar_price = is_literal_price and price.is_evident and phrase.is_currency
-    thresholds = _LITERAL_OFFER_THRESHOLDS if is_literal_price else _SHORTHAND_OFFER_THRESHOLDS
-    if not is_dollar_price and offer_probability < thresholds.get(evidence, 0):
+    if is_literal_price:
+        is_offer = evidence is not OfferEvidence.NONE
+    else:
+        is_offer = offer_probability >= _SHORTHAND_OFFER_THRESHOLDS.get(evidence, 0)
+    if not is_offer:
         role = AmountRole.OTHER_MONEY if phrase.is_currency else AmountRole.NOT_MONEY
         return AmountMention(phrase, role, literal_cents)
     if cents == context.buyer_offer and evidence is not OfferEvidence.WORDING:
@@ -155,7 +157,8 @@ def _is_rent_reduction(phrase: NumberPhrase, role: AmountRole, reference: float 
 def _is_discount(phrase: NumberPhrase, words: NumberContext, price: PriceReading | None) -> bool:
     if phrase.is_percent and phrase.value > _MAX_DISCOUNT_PERCENT:
         return False
-    if cues.DISCOUNT.matches_after(words):
+    is_bare_increment = _BARE_INCREMENT_PATTERN.fullmatch(words.before) and not words.after
+    if cues.DISCOUNT.matches_after(words) or is_bare_increment:
         return True
     is_price = price is not None and price.is_evident
     return cues.DISCOUNT.matches_before(words) and not is_price and "rate" not in words.before

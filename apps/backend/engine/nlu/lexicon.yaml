@@ -97,7 +97,7 @@ commute: >-
   time in the car, behind the wheel, on the road, stop and go, interstate, city driving, rack up,
   miles do you, drive every day, drive each day, light rail, metro, getting to work
 pets: >-
-  pet, dog, cat, puppy, pup, kitten, animal, furry, four legged, breed, retriever, lab, kennel,
+  pet, dog, cat, puppy, pup, kitten, animal, furry, four legged, breed, retriever, lab, kennel, dog
   crate, vet, hound, shepherd, labrador, poodle, terrier, mutt, horse, chickens, parrot, rabbit,
   leash, litter, fur, paws, dog park
 hobbies: >-
@@ -105,7 +105,7 @@ hobbies: >-
   biking, kayak, surf, road trip, vacation, sport, outdoors, outdoorsy, hunting, travel, adventure,
   days off, golfer, cycling, cyclist, runner, climbing, snowboard, paddle, canoe, boating, lake,
   beach, trail, soccer, hockey, tennis, pickleball, woodworking, music, band, piano, getaway,
-  unwind, passion, pastime, leisure
+  unwind, passion, pastime, leisure, like to read, reading, books, movies, like to do, like to play
 future_plans: >-
   future, long term, down the road, down the line, years from now, next few years, plan to keep,
   plan on keeping, plan to stay, plan on staying, how long do you plan, forever home, horizon,

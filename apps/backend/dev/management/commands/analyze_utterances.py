@@ -1,10 +1,10 @@
 import json
-import sys
 from typing import Any
 
-from django.core.management.base import BaseCommand, CommandError
-from pydantic import BaseModel, PositiveInt, ValidationError
+from django.core.management.base import BaseCommand
+from pydantic import BaseModel, PositiveInt
 
+from dev.json_lines import read_json_lines
 from engine.nlu.analysis import AnalysisContext
 from engine.nlu.analyzer import analyze_utterance
 from engine.nlu.core_acts import reduce_to_core_acts
@@ -21,13 +21,7 @@ class Command(BaseCommand):
     stealth_options = ("stdin",)
 
     def handle(self, *args: object, **options: Any) -> None:
-        for line_number, line in enumerate(options.get("stdin") or sys.stdin, 1):
-            if not line.strip():
-                continue
-            try:
-                utterance = UtteranceInput.model_validate_json(line)
-            except ValidationError as error:
-                raise CommandError(f"line {line_number}: {error}") from error
+        for _, utterance in read_json_lines(UtteranceInput, options.get("stdin")):
             context = AnalysisContext(list_price=utterance.list_price)
             analysis = analyze_utterance(utterance.text, context)
             result = {

@@ -114,6 +114,7 @@ def test_reads_recognition_errors(text, context, expected):
         ("two or three thousand off", CAR, 23_000),
         ("they might take ten off", HOME, 429_000),
         ("I'll take another five hundred off", HAGGLING, 24_500),
+        ("Okay, another five hundred.", HAGGLING, 24_500),
         ("I can take five hundred off", HAGGLING, 24_500),
         ("I can do two thousand off sticker", HAGGLING, 24_000),
         ("I can do 24,500, that's 1,500 off", CAR, 24_500),
@@ -247,7 +248,7 @@ def test_reads_offer_without_list_price(text, expected):
 
 
 @pytest.mark.parametrize(("offer_probability", "role"), [(0.01, "not_money"), (0.9, "offer")])
-def test_classifier_decides_a_number_that_no_wording_explains(offer_probability, role):
+def test_classifier_decides_shorthand_that_no_wording_explains(offer_probability, role):
     [mention] = find_amounts(tokenize_text("Picture twenty-five."), CAR, offer_probability)
 
     assert mention.role == role
