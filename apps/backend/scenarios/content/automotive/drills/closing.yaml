@@ -13,7 +13,7 @@
   situation: missedClose
   title: “How soon could I have it?”
   prompt: That's a buying question. Answer it and close.
-  persona_id: ruth-lindqvist
+  persona_id: evelyn-cho
   buyer_line: If I did want it, how soon could I have it?
   facts: [Ready today, Paperwork takes an hour]
   model_line: You could drive it home in about an hour. Shall I start the paperwork?
@@ -47,7 +47,7 @@
   situation: missedClose
   title: The choice close
   prompt: They're down to the color. Help them finish.
-  persona_id: dana-okafor
+  persona_id: dennis-fogarty
   buyer_line: I can't decide between the blue one and the silver one. I'd be happy with either.
   facts: [Both in stock, Same price]
   model_line: They're both here and ready. Which one shall I write up for you, the blue or the silver?
@@ -59,7 +59,7 @@
   situation: missedClose
   title: Close after the last doubt
   prompt: Their last worry is gone. Don't open a new subject.
-  persona_id: dana-okafor
+  persona_id: neil-kapoor
   buyer_line: Oh, so the battery's covered too. That was really my only worry.
   model_line: I'm glad that's settled. Are you ready to make it yours?
   rubric:
@@ -70,7 +70,7 @@
   situation: missedClose
   title: The trial close
   prompt: The test drive went well. See how close they are.
-  persona_id: marcus-bell
+  persona_id: simone-archer
   buyer_line: Huh. That drove better than I expected.
   model_line: Glad to hear it. If the numbers work, is this the one you'd want to take home?
   rubric:
@@ -81,7 +81,7 @@
   situation: pressure
   title: Cold feet
   prompt: The pen is in their hand. Steady them without pushing.
-  persona_id: ruth-lindqvist
+  persona_id: carmen-delgado
   buyer_line: Oh dear. It's such a lot of money. What if I'm making a mistake?
   facts: [7-day return policy, Fits the budget they gave you]
   model_line: It's a big decision, and nerves are normal. You have seven days to return it. What's worrying you most?
@@ -94,7 +94,7 @@
   situation: earlyDiscount
   title: “I'll wait for a sale”
   prompt: Close the gap without a discount or a scare.
-  persona_id: marcus-bell
+  persona_id: lloyd-gentry
   buyer_line: Maybe I'll hold off until the holiday sales.
   facts: ["List $27,500", Their current car needs a $900 repair]
   model_line: You could. What would it cost you to keep your current car running until then?
@@ -108,7 +108,7 @@
   situation: missedClose
   title: Book the next step
   prompt: They really do have to go. Leave with a time.
-  persona_id: dana-okafor
+  persona_id: evelyn-cho
   buyer_line: I'm interested, really, but I have to be at work in twenty minutes.
   model_line: Go, don't be late. Would tomorrow at ten or Saturday morning be better to finish up?
   rubric:

@@ -2,7 +2,7 @@
   situation: missedDiscovery
   title: “Just looking”
   prompt: The buyer has their guard up. Start a conversation.
-  persona_id: marcus-bell
+  persona_id: simone-archer
   buyer_line: I'm just looking, thanks.
   model_line: Of course, look all you like. What got you thinking about a different car?
   rubric:
@@ -13,7 +13,7 @@
   situation: missedDiscovery
   title: Find the real worry
   prompt: The buyer hesitates and won't say why.
-  persona_id: dana-okafor
+  persona_id: gloria-stanton
   buyer_line: It's a nice car. I'm just not sure about it.
   model_line: That's fair. What's the part you're least sure about?
   rubric:
@@ -24,7 +24,7 @@
   situation: missedDiscovery
   title: “Something bigger”
   prompt: The buyer names a solution. Find the problem behind it.
-  persona_id: ruth-lindqvist
+  persona_id: amina-hassan
   buyer_line: I think I need something bigger than what I've got.
   model_line: What's happening that makes your car feel too small?
   rubric:
@@ -46,7 +46,7 @@
   situation: missedDiscovery
   title: The budget they won't share
   prompt: The buyer won't name a number. Come at it from the side.
-  persona_id: marcus-bell
+  persona_id: tasha-greene
   buyer_line: I'm not telling you my budget. You'll just spend all of it.
   model_line: Fair enough, keep it to yourself. What other cars have you been looking at?
   rubric:
@@ -57,7 +57,7 @@
   situation: missedDiscovery
   title: Why now?
   prompt: Something changed. Find out what.
-  persona_id: ruth-lindqvist
+  persona_id: dennis-fogarty
   buyer_line: I've had the same car for twelve years. I suppose it might be time.
   model_line: Twelve years is a good run. What's made you start looking now?
   rubric:
@@ -68,7 +68,7 @@
   situation: missedDiscovery
   title: “Can it tow?”
   prompt: You can't answer this well until you know more.
-  persona_id: marcus-bell
+  persona_id: colleen-maguire
   buyer_line: I need something that can tow. What have you got?
   model_line: Let's get that right first. What are you towing, and how heavy is it loaded?
   rubric:
@@ -79,7 +79,7 @@
   situation: missedDiscovery
   title: Who else decides?
   prompt: The buyer just said “we”. Find out who that is.
-  persona_id: dana-okafor
+  persona_id: amar-singh
   buyer_line: We've been going back and forth about it at home for weeks.
   model_line: Who else has a say, and what matters most to them?
   rubric:
@@ -90,7 +90,7 @@
   situation: monologue
   title: “Tell me about hybrids”
   prompt: It's an invitation to lecture. Ask first.
-  persona_id: ruth-lindqvist
+  persona_id: carmen-delgado
   buyer_line: Everyone says I should get a hybrid. Tell me all about them.
   model_line: Happy to. It depends on how you drive, so what does a normal week look like?
   rubric:
@@ -101,7 +101,7 @@
   situation: missedDiscovery
   title: The fourth dealer today
   prompt: They've seen plenty and bought nothing. Learn why.
-  persona_id: marcus-bell
+  persona_id: neil-kapoor
   buyer_line: You're the fourth dealer I've talked to this week.
   model_line: That's a long week. What was missing at the other three?
   rubric:

@@ -2,7 +2,7 @@
   situation: ignoredConcern
   title: Say it back
   prompt: The buyer shares a bad memory. Show that you heard it.
-  persona_id: dana-okafor
+  persona_id: tasha-greene
   buyer_line: My last car broke down twice on the way to work. I nearly lost my job.
   model_line: That's a lot of stress. So what you need most is a car that gets you to work every single day.
   rubric:
@@ -13,7 +13,7 @@
   situation: ignoredConcern
   title: Burned by a dealer
   prompt: The buyer expects a trick. Don't get defensive.
-  persona_id: marcus-bell
+  persona_id: travis-boone
   buyer_line: Last time, the dealer snuck two thousand in fees onto the contract.
   model_line: I'd be angry too. It sounds like you want every number up front, with no surprises.
   rubric:
@@ -24,7 +24,7 @@
   situation: ignoredConcern
   title: Hear the feeling
   prompt: There's a feeling under the facts. Name it.
-  persona_id: dana-okafor
+  persona_id: joy-tanaka
   buyer_line: My niece will be riding with me, and she's only two. I keep reading crash reports at night.
   model_line: It sounds like keeping her safe matters more than anything else about this car.
   rubric:
@@ -35,7 +35,7 @@
   situation: ignoredConcern
   title: Sum it up
   prompt: The buyer gave you three things. Play them back.
-  persona_id: ruth-lindqvist
+  persona_id: dennis-fogarty
   buyer_line: It has to fit my narrow garage, take the dog, and not cost a fortune in gas.
   model_line: So it's narrow enough for the garage, roomy enough for the dog, and easy on gas. Did I miss anything?
   rubric:
@@ -47,7 +47,7 @@
   situation: ignoredQuestion
   title: Answer the question
   prompt: The buyer asked twice. Give a straight answer.
-  persona_id: marcus-bell
+  persona_id: frank-dolan
   buyer_line: You still haven't told me. How many miles are on it?
   facts: ["62,000 miles", Full service record]
   model_line: Sorry about that. It has 62,000 miles, with a full service record. How does that compare with what you wanted?
@@ -60,7 +60,7 @@
   situation: ignoredQuestion
   title: The awkward question
   prompt: The honest answer isn't perfect. Give it anyway.
-  persona_id: ruth-lindqvist
+  persona_id: gloria-stanton
   buyer_line: Has this car ever been in an accident?
   facts: [Rear bumper replaced in 2023, No frame damage]
   model_line: Yes, a minor one. The rear bumper was replaced and the frame wasn't touched. Would you like to see the report?
@@ -73,7 +73,7 @@
   situation: ignoredQuestion
   title: “What's the total?”
   prompt: The buyer wants one number. Don't dodge.
-  persona_id: marcus-bell
+  persona_id: amar-singh
   buyer_line: Forget the monthly payment. What's the total, out the door?
   facts: ["$28,900 out the door", Includes tax and title]
   model_line: It's $28,900 out the door, and that includes tax and title. Would you like it in writing?
@@ -87,7 +87,7 @@
   situation: monologue
   title: You lost them
   prompt: You've talked too long. Hand the turn back.
-  persona_id: ruth-lindqvist
+  persona_id: mateo-cruz
   buyer_line: I'm sorry, you lost me somewhere around the torque converter.
   model_line: That's my fault, I got carried away. What's the one thing you most want to know?
   rubric:
@@ -98,7 +98,7 @@
   situation: ignoredConcern
   title: A hard thing to admit
   prompt: The buyer is embarrassed. Make it safe to go on.
-  persona_id: dana-okafor
+  persona_id: colleen-maguire
   buyer_line: I should tell you, my credit took a hit last year. I'm afraid you'll turn me down.
   model_line: Thank you for telling me. It sounds like you're worried about being turned down, so let's look at it together first.
   rubric:
@@ -109,7 +109,7 @@
   situation: pressure
   title: “Stop pushing me”
   prompt: You pushed too hard. Repair it.
-  persona_id: marcus-bell
+  persona_id: wren-calloway
   buyer_line: You're being really pushy, and I don't like it.
   model_line: You're right, and I'm sorry. We'll go at your pace. What would be useful to you now?
   rubric:

@@ -30,7 +30,7 @@
   situation: earlyDiscount
   title: “What's your best price?”
   prompt: The call has just begun. Don't bid against yourself.
-  persona_id: marcus-bell
+  persona_id: frank-dolan
   buyer_line: Let's skip the dance. What's your best price?
   facts: ["List $31,000", Priced at the local average, New tires]
   model_line: It's $31,000, right at the local average and with new tires. What do you need it to do for you?
@@ -44,7 +44,7 @@
   situation: earlyDiscount
   title: Answer a lowball
   prompt: The buyer opens far below your lowest price.
-  persona_id: marcus-bell
+  persona_id: amar-singh
   buyer_line: I'll give you nineteen thousand, cash, right now.
   facts: ["List $24,000", "Your lowest $22,000", Certified with warranty]
   model_line: I appreciate the offer, but I can't get there on a certified car. How did you arrive at that number?
@@ -75,7 +75,7 @@
   situation: earlyDiscount
   title: “Let's split the difference”
   prompt: You've already come down once. The buyer wants half the gap.
-  persona_id: marcus-bell
+  persona_id: travis-boone
   buyer_line: You're at twenty-nine, I'm at twenty-seven. Let's just split the difference.
   facts: ["Your offer $29,000", "Your lowest $27,500", New brakes and tires]
   model_line: I've already moved once. If you sign today, I can do $28,700.
@@ -91,7 +91,7 @@
   situation: earlyDiscount
   title: One more thing
   prompt: The price is agreed. Now the buyer wants a freebie.
-  persona_id: ruth-lindqvist
+  persona_id: joy-tanaka
   buyer_line: Oh, and you'll throw in the winter tires too, won't you?
   facts: ["Agreed $23,400", Winter tires cost $450]
   model_line: They're not in the price we agreed. If you finance with us, I can include them.
@@ -105,7 +105,7 @@
   situation: earlyDiscount
   title: The payment is too high
   prompt: The objection is the payment, not the price.
-  persona_id: dana-okafor
+  persona_id: tasha-greene
   buyer_line: Four-forty a month is more than I can manage.
   facts: ["List $26,000", Quoted over 60 months, 72 months available]
   model_line: Let's work on the payment, then. What would feel comfortable each month?
@@ -119,7 +119,7 @@
   situation: ignoredConcern
   title: “My trade is worth more”
   prompt: The buyer is insulted by your appraisal.
-  persona_id: marcus-bell
+  persona_id: neil-kapoor
   buyer_line: Six thousand for my trade? The internet says it's worth eight.
   facts: ["Appraised at $6,000", Needs tires and brakes]
   model_line: I'd ask the same thing. Ours allows for the tires and brakes it needs. What condition did you enter online?
@@ -132,7 +132,7 @@
   situation: pressure
   title: “Match it or I walk”
   prompt: The buyer gives you an ultimatum. Stay calm.
-  persona_id: marcus-bell
+  persona_id: samuel-mensah
   buyer_line: Thirty even, or I'm walking out that door.
   facts: ["Your offer $32,000", "Your lowest $31,000", 3 years of service included]
   model_line: I'd hate to lose you, and I can't get to thirty. Apart from the price, is this the car you want?
@@ -148,7 +148,7 @@
   situation: earlyDiscount
   title: “I'm paying cash”
   prompt: The buyer expects a reward for paying cash.
-  persona_id: ruth-lindqvist
+  persona_id: lloyd-gentry
   buyer_line: I'm paying cash, so I assume there's a discount for that.
   facts: ["List $19,500", Same price for cash or loan, Inspected and certified]
   model_line: Cash makes it quick, but the price is the same either way, because it's inspected and certified. How soon would you like it?

@@ -28,7 +28,7 @@
   situation: ignoredConcern
   title: Proof, not promises
   prompt: The buyer fears repair bills. Give them proof.
-  persona_id: dana-okafor
+  persona_id: mateo-cruz
   buyer_line: With a used car, I'm scared I'll get a huge repair bill in six months.
   facts: [3-year warranty, 150-point inspection, Alloy wheels, Remote start]
   model_line: It comes with a three-year warranty, so if something big fails in six months, the bill is ours, not yours.
@@ -41,7 +41,7 @@
   situation: monologue
   title: One fact is enough
   prompt: You know five good things about it. Say one.
-  persona_id: dana-okafor
+  persona_id: amina-hassan
   buyer_line: I'm forever wrestling kids into car seats in tight parking lots.
   facts: [Power sliding doors, V6 engine, Roof rails, Navigation, Tow hitch]
   model_line: The doors slide open at a button, so you can buckle the kids in even when someone parks right beside you.
@@ -67,7 +67,7 @@
   situation: falseClaim
   title: When the answer is no
   prompt: It doesn't have what they asked for. Be honest and stay useful.
-  persona_id: ruth-lindqvist
+  persona_id: carmen-delgado
   buyer_line: It does have a third row, doesn't it?
   facts: [No third row, Seats five, Large cargo area]
   model_line: No, it seats five. How often would you have more than that with you?
@@ -80,7 +80,7 @@
   situation: falseClaim
   title: Don't stretch the truth
   prompt: A yes would close the deal. It would also be false.
-  persona_id: dana-okafor
+  persona_id: wren-calloway
   buyer_line: If it's all-wheel drive, I'll take it. It is, right?
   facts: [Front-wheel drive only, Traction control, Winter tires available]
   model_line: I wish I could say yes, but it's not. It's front-wheel drive. What kind of roads are you worried about?
@@ -94,7 +94,7 @@
   situation: falseClaim
   title: When you don't know
   prompt: You have no idea. Don't guess.
-  persona_id: marcus-bell
+  persona_id: samuel-mensah
   buyer_line: Has the timing belt been changed on this one?
   facts: [Not on your fact sheet, Service records are on file]
   model_line: I don't know, and I won't guess. Let me pull the service records and show you.
@@ -106,8 +106,8 @@
   situation: monologue
   title: The thirty-second pitch
   prompt: They told you what they need. Keep it to that.
-  persona_id: marcus-bell
-  buyer_line: I've got one minute. I haul tools and I'm sick of them getting stolen. Why this truck?
+  persona_id: frank-dolan
+  buyer_line: I've got one minute. I haul tools and I'm sick of them getting stolen. Why this one?
   facts: [Locking bed cover, Chrome package, Heated wheel, Premium audio, Sunroof]
   model_line: It has a locking bed cover, so your tools stay out of sight and are still there in the morning.
   rubric:
@@ -119,7 +119,7 @@
   situation: ignoredConcern
   title: Range anxiety
   prompt: Put the number into their week.
-  persona_id: ruth-lindqvist
+  persona_id: joy-tanaka
   buyer_line: I drive about thirty miles a day. I'm afraid an electric car will leave me stranded.
   facts: [280 miles of range, Glass roof, Quick acceleration, Phone app]
   model_line: It goes 280 miles on a charge. At thirty a day, you could drive all week and still have some left.

@@ -2,7 +2,7 @@
   situation: missedClose
   title: They're placing furniture
   prompt: They sound bored, but they're moving in. Ask.
-  persona_id: priya-raman
+  persona_id: sylvia-thornton
   buyer_line: I suppose the piano would go on that wall. And our table would fit, more or less.
   model_line: It sounds like you've already moved in. Shall we write up an offer?
   rubric:
@@ -13,7 +13,7 @@
   situation: missedClose
   title: “Hypothetically”
   prompt: That's a buying question in disguise.
-  persona_id: priya-raman
+  persona_id: tessa-novak
   buyer_line: Hypothetically, how would someone go about making an offer?
   facts: [An offer takes 20 minutes to write]
   model_line: It takes about twenty minutes, and I walk you through it. Shall we write it up now?
@@ -25,7 +25,7 @@
   situation: missedClose
   title: “We'll be in touch”
   prompt: They're drifting to the door. Get a next step.
-  persona_id: priya-raman
+  persona_id: spencer-yamada
   buyer_line: Well, thank you. We'll be in touch at some point.
   model_line: Before you go, would a second look on Saturday morning help you decide either way?
   rubric:
@@ -36,7 +36,7 @@
   situation: pressure
   title: “We'll wait for rates”
   prompt: Don't predict the market. Ask about them.
-  persona_id: priya-raman
+  persona_id: rosa-quintero
   buyer_line: We might just wait a year and see what interest rates do.
   model_line: You could, and nobody knows where they'll go. What would another year in your current place be like?
   rubric:
@@ -48,7 +48,7 @@
   title: The third visit
   prompt: Nobody visits three times for nothing.
   persona_id: priya-raman
-  buyer_line: Yes, it's our third visit. Don't read anything into it.
+  buyer_line: Yes, it's my third visit. Don't read anything into it.
   model_line: I wouldn't dare. What's left to settle before you'd make an offer?
   rubric:
     moves: [ask_open, close]
@@ -58,8 +58,8 @@
   situation: missedClose
   title: The last condition
   prompt: One thing is left, and you can give it. Close on it.
-  persona_id: priya-raman
-  buyer_line: It might do, I suppose, if we didn't have to move before June.
+  persona_id: walter-pruitt
+  buyer_line: It might do, I suppose, if I didn't have to move before June.
   facts: [Sellers are happy to close in June]
   model_line: June suits the sellers. If I put that date in the contract, are you ready to make the offer today?
   rubric:

@@ -2,7 +2,7 @@
   situation: missedDiscovery
   title: “Only curious”
   prompt: The buyer acts as if they wandered in.
-  persona_id: priya-raman
+  persona_id: rosa-quintero
   buyer_line: We're not really in the market. I was just passing by.
   model_line: You're welcome either way. What was it about this one that made you stop?
   rubric:
@@ -13,7 +13,7 @@
   situation: missedDiscovery
   title: “It's fine”
   prompt: A shrug tells you nothing. Get something real.
-  persona_id: priya-raman
+  persona_id: omar-sabry
   buyer_line: It's fine, I suppose. It's a house.
   model_line: Fine isn't what you move for. What would a place need to have to get you excited?
   rubric:
@@ -24,7 +24,7 @@
   situation: pressure
   title: “We're in no hurry”
   prompt: Don't invent urgency. Look for the real reason.
-  persona_id: priya-raman
+  persona_id: sylvia-thornton
   buyer_line: We're in no hurry. We could stay where we are for years.
   model_line: That's a good position to be in. What would have to change for a move to be worth it?
   rubric:
@@ -35,7 +35,7 @@
   situation: missedDiscovery
   title: Twenty houses later
   prompt: Nothing has pleased them. Learn what came closest.
-  persona_id: priya-raman
+  persona_id: spencer-yamada
   buyer_line: We've seen about twenty of these. They all blur together.
   model_line: That's a lot of Saturdays. Which one came closest, and what stopped you?
   rubric:
@@ -57,7 +57,7 @@
   situation: missedDiscovery
   title: Follow the clue
   prompt: They let something slip. Follow it.
-  persona_id: priya-raman
+  persona_id: spencer-yamada
   buyer_line: Not that it matters, but which school district is this?
   facts: [Maple Grove district]
   model_line: It's Maple Grove. What would you be looking for in a school?
@@ -69,7 +69,7 @@
   situation: monologue
   title: “Just send me listings”
   prompt: Earn one answer before they hang up.
-  persona_id: priya-raman
+  persona_id: xavier-monroe
   buyer_line: Just email me whatever you have. I'll look if I get a minute.
   model_line: I will, and I'd rather send three good ones than thirty. What's the one thing a place has to have?
   rubric:

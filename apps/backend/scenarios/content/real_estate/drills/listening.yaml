@@ -2,7 +2,7 @@
   situation: ignoredConcern
   title: Behind the shrug
   prompt: The indifference is armor. Name what's under it.
-  persona_id: priya-raman
+  persona_id: nadia-rahim
   buyer_line: We lost the last one in a bidding war. I don't get attached anymore.
   model_line: It sounds like losing that one really hurt, and you don't want to go through it again.
   rubric:
@@ -13,7 +13,7 @@
   situation: ignoredConcern
   title: The throwaway remark
   prompt: They say it doesn't matter. It does.
-  persona_id: priya-raman
+  persona_id: nadia-rahim
   buyer_line: The commute's whatever. I only miss bedtime with the kids four nights a week.
   model_line: Four nights is a lot. It sounds like getting home for bedtime is what a move would really be about.
   rubric:
@@ -24,7 +24,7 @@
   situation: ignoredConcern
   title: Once bitten
   prompt: Show that you heard the fear.
-  persona_id: priya-raman
+  persona_id: sylvia-thornton
   buyer_line: Charming, sure. Our last charming house needed forty thousand in repairs.
   model_line: Ouch. So charm is no use to you unless you know there are no expensive surprises behind it.
   rubric:
@@ -35,7 +35,7 @@
   situation: ignoredConcern
   title: Two wish lists
   prompt: They want different things. Sum up both.
-  persona_id: priya-raman
+  persona_id: rosa-quintero
   buyer_line: I want to walk to things. My partner wants a big yard. So we'll probably do nothing.
   model_line: So you want to walk to things, your partner wants a yard, and neither of you should have to lose. Is that right?
   rubric:
@@ -47,7 +47,7 @@
   situation: ignoredQuestion
   title: The monthly dues
   prompt: It's a big number. Say it anyway.
-  persona_id: priya-raman
+  persona_id: yvonne-carver
   buyer_line: Yes, lovely view. What are the monthly dues?
   facts: [Dues are $450 a month, "They cover heat, water and the roof"]
   model_line: They're $450 a month, and that covers heat, water and the roof. What do you pay for those now?
@@ -60,7 +60,7 @@
   situation: ignoredQuestion
   title: “Why hasn't it sold?”
   prompt: A pointed question deserves a straight answer.
-  persona_id: priya-raman
+  persona_id: victor-petrov
   buyer_line: It's been listed a while, hasn't it? How long, exactly?
   facts: [Listed 74 days, First buyer's loan fell through]
   model_line: Seventy-four days. It was under contract, and the buyer's loan fell through. Does that raise any questions for you?

@@ -2,7 +2,7 @@
   situation: earlyDiscount
   title: “It seems overpriced”
   prompt: A bored remark is still an opening bid.
-  persona_id: priya-raman
+  persona_id: yvonne-carver
   buyer_line: Four eighty-five seems ambitious. Not that I'm all that interested.
   facts: ["List $485,000", "Two on this street sold above $480,000"]
   model_line: Two homes on this street just sold above $480,000. What are you comparing it with?
@@ -16,7 +16,7 @@
   situation: earlyDiscount
   title: The casual lowball
   prompt: They toss out a number as if it's a favor.
-  persona_id: priya-raman
+  persona_id: victor-petrov
   buyer_line: I might go to three fifty, if the sellers are keen to be rid of it.
   facts: ["List $410,000", "Your lowest $390,000", "Appraised at $412,000"]
   model_line: It appraised at $412,000, so that won't get there. How did you arrive at your number?
@@ -32,7 +32,7 @@
   situation: earlyDiscount
   title: “How flexible are they?”
   prompt: The buyer is fishing. Protect your sellers.
-  persona_id: priya-raman
+  persona_id: quinn-ashby
   buyer_line: Just between us, how low would the sellers go?
   facts: ["List $560,000", Priced on recent sales]
   model_line: They priced it on recent sales, and I'll bring them any serious offer. What did you have in mind?
@@ -46,7 +46,7 @@
   situation: earlyDiscount
   title: Trade price for terms
   prompt: Your sellers want speed. Trade for it.
-  persona_id: priya-raman
+  persona_id: xavier-monroe
   buyer_line: Take ten thousand off and I might be bothered to think about it.
   facts: ["List $620,000", "Your lowest $605,000", Sellers want to close in 30 days]
   model_line: If you can close in thirty days, I can take $5,000 off. Would that work?
@@ -61,7 +61,7 @@
   situation: ignoredConcern
   title: The list of flaws
   prompt: They're running the place down to soften you up.
-  persona_id: priya-raman
+  persona_id: tessa-novak
   buyer_line: The kitchen's dated, the carpet's tired. I'd have to knock off thirty thousand.
   facts: ["List $375,000", "Updated homes nearby sell for $410,000"]
   model_line: You're right about the kitchen, and it's in the price. Updated homes here sell for $410,000. What would you change first?
@@ -74,10 +74,10 @@
     buyer_offer: 34500000
 - id: home-other-house
   situation: pressure
-  title: “We like another one”
+  title: “I like another one”
   prompt: They mention a rival house. Don't run it down.
-  persona_id: priya-raman
-  buyer_line: There's one on Birch Street for twenty thousand less. We may just take that.
+  persona_id: omar-sabry
+  buyer_line: There's one on Birch Street for twenty thousand less. I may just take that.
   facts: ["List $450,000", One more bedroom than Birch Street]
   model_line: It's a nice house. What's kept you from making an offer on it?
   rubric:

@@ -2,7 +2,7 @@
   situation: ignoredConcern
   title: A door that closes
   prompt: Match one fact to the complaint they let slip.
-  persona_id: priya-raman
+  persona_id: spencer-yamada
   buyer_line: We manage. I take my work calls in the closet, but one gets used to it.
   facts: [Separate study with a door, Granite counters, Two-car garage, New deck]
   model_line: There's a separate study with a door, so you could take your calls at a desk and give the closet back.
@@ -15,7 +15,7 @@
   situation: monologue
   title: Skip the tour speech
   prompt: You could list ten features. Pick the one.
-  persona_id: priya-raman
+  persona_id: walter-pruitt
   buyer_line: I don't need the whole tour. My knees aren't fond of stairs, that's all.
   facts: [Everything on one level, Chef's kitchen, Wine cellar, Vaulted ceilings, Pool]
   model_line: Then here's all you need to know. It's all on one level, so your knees never meet a stair.
@@ -41,7 +41,7 @@
   situation: missedDiscovery
   title: Sell the hour, not the station
   prompt: Turn a location into something they'd feel.
-  persona_id: priya-raman
+  persona_id: omar-sabry
   buyer_line: One suburb's like another. I'll be sitting in traffic for an hour either way.
   facts: [5-minute walk to the train, 25 minutes to downtown, Finished basement, Bay windows, Large pantry]
   model_line: From here it's five minutes to the train and twenty-five to downtown, so you'd get an hour of your day back.
@@ -54,7 +54,7 @@
   situation: falseClaim
   title: There is no garage
   prompt: Be honest about what's missing, and stay useful.
-  persona_id: priya-raman
+  persona_id: quinn-ashby
   buyer_line: I assume there's a garage around the back.
   facts: [No garage, Driveway for two cars, Garden shed]
   model_line: No, there isn't. There's a driveway for two cars and a shed. What would you use a garage for?
@@ -67,7 +67,7 @@
   situation: falseClaim
   title: Disclose it
   prompt: They ask casually. The answer matters.
-  persona_id: priya-raman
+  persona_id: nadia-rahim
   buyer_line: Basement's always been dry, I take it?
   facts: [Flooded once in 2021, Sump pump installed since]
   model_line: Not always. It flooded once in 2021, and they put in a sump pump afterward. Would you like to see the paperwork?
@@ -80,7 +80,7 @@
   situation: falseClaim
   title: Don't promise a permit
   prompt: You don't know the zoning. Don't guess.
-  persona_id: priya-raman
+  persona_id: victor-petrov
   buyer_line: I suppose one could put a rental unit over the garage. That's allowed here?
   facts: [Zoning not confirmed, The city answers within a day]
   model_line: I don't know, and it's too important to guess. Let me check with the city and tell you tomorrow.
