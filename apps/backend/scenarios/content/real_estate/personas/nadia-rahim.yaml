@@ -1,6 +1,6 @@
 product_id: hawthorn-court-colonial
 public_name: Nadia Rahim
-role: Insurance adjuster
+role: Disaster relief coordinator
 stated_need: We've outgrown our house, but I doubt yours is the answer.
 pronouns: she
 portrait: {head: hijab, skin_color: edb98a, clothing_color: 9ddadb, background_color: e9d5ff}
@@ -10,14 +10,14 @@ temperament: skeptical
 budget_max: 66900000
 max_hard_push_count: 3
 opening: Nadia Rahim, calling about Hawthorn Court. The listing says stunning twice, which makes me suspicious.
-small_talk: Well enough. I've spent the morning in somebody's attic.
+small_talk: Well enough. I've spent the morning in a warehouse, counting blankets.
 concerns:
   - id: water
     description: Buying a house that takes in water
     topics: [condition, work, past_experience]
     question: What have you seen go wrong with houses?
     disclosure: I've seen what water does to a house, and how well sellers hide it. I won't buy one that floods.
-    detail: I've told forty families that they weren't covered. I don't intend to be the next.
+    detail: I have helped forty families carry their lives out to the curb. I won't be the next.
     keywords: [water damage, water, flood, floods, flooding, damp, mold, leaks]
     fact_ids: [high-ground]
     reaction: I'll check the county map. But if that holds, it's the first good thing I've heard.
@@ -44,7 +44,7 @@ hidden_fact:
   topics: [home_sale, timeline]
   question: Where do things stand with selling your house?
   hint: The order of things is a little awkward.
-  cues: [awkward, order of things, what order, your buyer, your buyers, under contract]
+  cues: [things stand, awkward, order of things, what order, your buyer, your buyers, under contract]
   disclosure: Our buyers can't close for three months, and we can't pay until they do. Two sellers have refused to wait.
   keywords: [three months, your buyers, your sale, your house sells, move once, line up]
   fact_ids: [closing]
@@ -75,7 +75,7 @@ answers:
   past_experience: ["We've bought once, and backed out once.", Backing out was the better decision.]
   impression: [The photographs are very well lit., I noticed there's none of the foundation.]
   family: [A husband and four children., "One girl, twin boys, and a small tyrant."]
-  work: [I assess damaged homes for an insurance company., Sixteen years. I'm no fun at open houses.]
+  work: [I run storm recovery for a relief charity., Sixteen years. I'm no fun at open houses.]
   commute: ["I'm all over the county, so it hardly matters.", My husband works ten minutes from there.]
   pets: A goldfish that refuses to die.
   hobbies: [I take children to things., I used to do calligraphy.]
@@ -83,7 +83,7 @@ answers:
   running_costs: I'll want a year of actual bills.
   safety: I think about risk for a living.
   condition: I assume the worst, and I'm often right.
-  warranty: I write exclusions. I know what those are worth.
+  warranty: I have seen what those are worth.
   maintenance: We do it on schedule. It's cheaper.
   style: Charming usually means crooked.
   accessibility: We all manage stairs, mostly at a run.

@@ -65,7 +65,7 @@ answers:
   alternatives: [I've walked through four or five., I couldn't tell you which was which.]
   past_experience: ["We bought once, twelve years ago.", My wife chose. I signed things.]
   impression: [It's fine. It's beige., I didn't dislike it.]
-  family: ["I have two daughters, seven and ten.", "Layla reads all day, and Mona never stops talking."]
+  family: ["I have two daughters, seven and ten.", "Salma reads all day, and Mona never stops talking."]
   work: [I run the pharmacy counter at a supermarket., I moved to day shifts this year.]
   commute: [Twenty minutes or so. It doesn't matter., I don't mind the time alone.]
   pets: I've been asked for a rabbit. I'm considering it.

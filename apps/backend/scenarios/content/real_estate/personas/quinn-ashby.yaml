@@ -44,8 +44,8 @@ hidden_fact:
   topics: [pets, outdoor_space, family]
   question: What would you do with the land?
   hint: My sister left me a couple of things to look after.
-  cues: [sister, look after, couple of things, left you, what things, horses]
-  disclosure: Two old horses. I promised her I'd keep them together, and boarding runs $1,800 a month.
+  cues: [do with the land, sister, look after, couple of things, left you, what things, horses]
+  disclosure: My sister left me two old horses. I promised her I'd keep them together, and boarding runs $1,800 a month.
   keywords: [horses, horse, boarding, your sister, promise]
   fact_ids: [land]
   usage_line: There is a fenced pasture with two stalls, so the horses could live at home with you.

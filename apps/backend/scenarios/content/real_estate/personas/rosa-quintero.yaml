@@ -35,7 +35,7 @@ hidden_fact:
   topics: [hobbies, kitchen, home_office]
   question: What keeps you busy on the weekends?
   hint: My Saturdays have gotten a little out of hand, to tell you the truth.
-  cues: [saturdays, saturday, out of hand, cakes, business, side job]
+  cues: [keeps you busy, saturdays, saturday, out of hand, cakes, business, side job]
   disclosure: I sell wedding cakes from home, and the landlord says it has to stop. I have eleven brides booked.
   keywords: [cakes, cake, brides, bakery, baking, wedding]
   fact_ids: [zoning, kitchen]

@@ -29,7 +29,7 @@ concerns:
     detail: Animal control has my cell number. We're on a first name basis.
     keywords: [the dogs, dogs, huskies, escape, getting out, run off, running away]
     fact_ids: [yard]
-    reaction: All the way around? That's more than I can say for our place.
+    reaction: A real fence. That's more than I can say for our place.
 hidden_fact:
   description: His husband teaches trumpet at home, and neighbors' complaints cost him his students.
   topics: [noise, home_office, decision_makers]
@@ -65,7 +65,7 @@ answers:
   alternatives: [I've got thirty one in a spreadsheet., You're row nineteen. It's not ranked.]
   past_experience: [We bought our place in a bidding war., We saw it for eleven minutes.]
   impression: ["It's the white one, right? Seemed fine.", It scored okay on most columns.]
-  family: ["My husband, and our son Eli, who's fifteen.", Eli's into robots and not talking.]
+  family: ["My husband, and our son Owen, who's fifteen.", Owen's into robots and not talking.]
   work: [I manage a software team. Mostly I attend things., I haven't written code in six years.]
   commute: [Three days a week in the office park., Anything under half an hour is a win.]
   pets: Oh, we have dogs.
@@ -79,7 +79,7 @@ answers:
   style: I don't get a vote on that.
   accessibility: No issues there.
   storage: We have boxes from the last move we never opened.
-  parking: Two spots. Three, once Eli's driving.
+  parking: Two spots. Three, once Owen's driving.
   resale_value: I'd like the line to go up, obviously.
   current_home: [A row house in Seattle., It's tall and skinny. Lots of stairs.]
   home_sale: The company buys ours if it doesn't sell.

@@ -49,7 +49,7 @@ hidden_fact:
   keywords: [heart, heart attack, arthur's health, his health, ambulance]
   fact_ids: [hospital]
   usage_line: Lakeview Hospital is twelve minutes away, so Arthur would be close to heart specialists.
-  reaction: Twelve minutes. He could have his lake, and I could sleep. Go on.
+  reaction: Then he could have his lake, and I could sleep. Go on.
 objections:
   - kind: bad_experience
     line: I've had a number of your profession before me, under oath.
@@ -58,7 +58,7 @@ objections:
   - kind: too_expensive
     line: I find the price unsupported by the evidence.
     detail: It's a wooden house beside some water. Tell me what I'm missing.
-    reaction: Very well. I withdraw the objection.
+    reaction: I withdraw the objection.
 product_questions:
   - {line: "Does it require flood insurance?", answer_ids: [elevation]}
   - {line: "Is it on the town sewer? A simple answer will do.", answer_ids: [sewer]}

@@ -3,7 +3,7 @@ public_name: Tessa Novak
 role: Bartender
 stated_need: Just seeing what's out there. I probably can't buy anyway.
 pronouns: she
-portrait: {head: buns, skin_color: ffdbb4, clothing_color: e279c7, background_color: bae6fd}
+portrait: {head: mediumBangs2, skin_color: ffdbb4, clothing_color: e279c7, background_color: bae6fd}
 voice: {name: slt, pitch_shift: 1.14, duration_stretch: 0.92}
 difficulty: 2
 temperament: aloof
@@ -45,7 +45,7 @@ objections:
   - kind: monthly_payment
     line: I don't know, that's a lot to come up with every month.
     detail: December's amazing and February's dead. I have to be able to pay it in February.
-    reaction: Huh. That's not so far off my rent.
+    reaction: Huh. I could probably swing that.
   - kind: need_to_think
     line: I should probably, like, think about it for a while.
     detail: The biggest thing I've ever bought is a couch.

@@ -30,7 +30,7 @@ concerns:
     detail: I opened one wall on Grant Street, and it cost me three years of profit.
     keywords: [old pipes, rotten, behind the walls, fresh paint, repairs, hidden problems, surprises]
     fact_ids: [systems]
-    reaction: With permits. Good. Somebody did it properly for once.
+    reaction: Good. Then somebody did it properly for once.
   - id: utilities
     description: Paying his tenants' utility bills
     topics: [running_costs, monthly_payment]
@@ -43,7 +43,7 @@ concerns:
 hidden_fact:
   description: He must reinvest the proceeds of a sale within three weeks or owe a large tax bill.
   topics: [financing, home_sale]
-  question: Where is the money for this purchase coming from?
+  question: Where is the money coming from?
   hint: The money is sitting somewhere it can't sit forever.
   cues: [sitting, sit forever, can't sit, money coming from, exchange, deadline, how long]
   disclosure: I sold a building, and I have three weeks left to reinvest. Otherwise I owe $70,000 in tax.
@@ -80,7 +80,7 @@ answers:
   past_experience: [I've bought nine buildings in thirty years., Seven were good ideas.]
   impression: [It's a box with two doors., The brick is decent.]
   family: ["A wife, and two sons who don't want the business.", One is a dentist. The other is finding himself.]
-  work: ["I was a plumber. Now I'm a landlord, so I'm still a plumber.", I came here at twenty with one wrench.]
+  work: ["I was a janitor. Now I'm a landlord, so I'm still a janitor.", I came here at twenty with one suitcase.]
   commute: ["I visit every building, every week.", Mercer is on my way.]
   pets: Cats, yes. Dogs pay a deposit.
   hobbies: [I play chess in the park., I win by waiting.]

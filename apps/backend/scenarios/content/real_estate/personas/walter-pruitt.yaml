@@ -3,7 +3,7 @@ public_name: Walter Pruitt
 role: Retired mail carrier
 stated_need: My daughter thinks I should downsize. I said I'd call.
 pronouns: he
-portrait: {head: noHair3, facial_hair: moustache4, accessories: glasses, skin_color: edb98a, clothing_color: 8fa7df, background_color: fde68a}
+portrait: {head: grayShort, facial_hair: moustache4, accessories: glasses, skin_color: edb98a, clothing_color: 8fa7df, background_color: fde68a}
 voice: {name: rms, pitch_shift: 0.92, duration_stretch: 1.12}
 difficulty: 2
 temperament: warm
@@ -44,8 +44,8 @@ hidden_fact:
 objections:
   - kind: partner
     line: I'd have to talk it over with my daughter, of course.
-    detail: Carol worries I'll be taken advantage of. She'd want to see it in writing.
-    reaction: I suppose Carol would be glad to hear that.
+    detail: Janet worries I'll be taken advantage of. She'd want to see it in writing.
+    reaction: I suppose Janet would be glad to hear that.
   - kind: too_expensive
     line: Goodness. That's five times what I paid for a whole house.
     detail: I'd like to leave a little something for the grandchildren.
@@ -61,8 +61,8 @@ answers:
   budget: [I had two hundred forty thousand in my head., "There's a little more, if it's the right place."]
   monthly_payment: [I'd rather not have one at all., "The pension covers my bills, with a bit left for pie."]
   financing: ["I'd pay outright, once the house sells.", "We burned the mortgage in the barbecue, years ago."]
-  decision_makers: ["I decide, and then my daughter tells me if I did.", Carol means well. She's a lot like her mother.]
-  alternatives: [Carol took me to one of those senior villages., "Everyone was very nice, and I couldn't leave fast enough."]
+  decision_makers: ["I decide, and then my daughter tells me if I did.", Janet means well. She's a lot like her mother.]
+  alternatives: [Janet took me to one of those senior villages., "Everyone was very nice, and I couldn't leave fast enough."]
   past_experience: ["I've bought one house, forty four years ago.", "We shook hands on the porch, and that was that."]
   impression: [It looks like a very nice place for somebody., "I used to deliver to that building, you know."]
   family: ["I'm a widower, with one daughter and two grandsons.", They're about half an hour away.]
@@ -80,8 +80,8 @@ answers:
   accessibility: My legs are the best part of me.
   storage: Just the records. The rest can go.
   parking: I wouldn't fuss over a parking space.
-  resale_value: That'll be Carol's problem.
-  current_home: [I'm in the same four bedroom house we raised Carol in., I only use three rooms of it.]
+  resale_value: That'll be Janet's problem.
+  current_home: [I'm in the same four bedroom house we raised Janet in., I only use three rooms of it.]
   home_sale: I'd sell the house. The young couple next door has already asked.
   neighborhood: [I like a street where people say hello., I know this town door by door.]
   schools: I've finished, thank you.

@@ -3,7 +3,7 @@ public_name: Xavier Monroe
 role: Record producer
 stated_need: My assistant put this call in my calendar.
 pronouns: he
-portrait: {head: dreads2, facial_hair: chin, accessories: sunglasses2, skin_color: 694d3d, clothing_color: fdea6b, background_color: f5d0fe}
+portrait: {head: dreads2, facial_hair: chin, skin_color: 694d3d, clothing_color: fdea6b, background_color: f5d0fe}
 voice: {name: rms, pitch_shift: 0.98, duration_stretch: 1.08}
 difficulty: 5
 temperament: aloof
@@ -29,7 +29,7 @@ concerns:
     detail: Lost $300,000 on that place. The agent knew about the tower the whole time.
     keywords: [losing the view, view, blocked, tower, built over, treadmill, hold its value]
     fact_ids: [view]
-    reaction: They own the air. That's cold. I respect that.
+    reaction: So that view stays mine. I respect that.
   - id: building-finances
     description: A glamorous building with empty accounts
     topics: [running_costs, condition]
@@ -42,9 +42,9 @@ concerns:
 hidden_fact:
   description: His late mother's sixty paintings are in storage, and he wants a home that can hang them safely.
   topics: [storage, hobbies]
-  question: What would you be bringing with you?
+  question: What do you keep in storage?
   hint: There's some things in a warehouse I'd like to see again.
-  cues: [warehouse, see again, what things, bringing with you, paintings, collection]
+  cues: [warehouse, see again, what things, in storage, paintings, collection]
   disclosure: My mother painted. Sixty canvases, all in crates, because every place I see is glass and sun.
   keywords: [paintings, painting, canvases, your mother, mother's, your mom, her work]
   fact_ids: [gallery]

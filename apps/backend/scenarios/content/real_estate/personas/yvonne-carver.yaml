@@ -3,7 +3,7 @@ public_name: Yvonne Carver
 role: Cargo pilot
 stated_need: I'm hardly ever home. Renting suits me fine.
 pronouns: she
-portrait: {head: cornrows2, accessories: sunglasses, skin_color: 694d3d, clothing_color: ffcf77, background_color: bfdbfe}
+portrait: {head: cornrows2, skin_color: 694d3d, clothing_color: ffcf77, background_color: bfdbfe}
 voice: {name: slt, pitch_shift: 0.93, duration_stretch: 0.92}
 difficulty: 4
 temperament: aloof
@@ -44,7 +44,7 @@ hidden_fact:
   topics: [future_plans, rental_income, resale_value]
   question: Where do you see yourself living in a few years?
   hint: A lot depends on a list that comes out next year.
-  cues: [what list, that list, the list, next year, depends, transfer, relocate, overseas]
+  cues: [in a few years, what list, that list, the list, next year, depends, transfer, relocate, overseas]
   disclosure: I'm up for captain, and it means two years in Germany. Every place I've liked bans renting it out.
   keywords: [germany, captain, overseas, abroad, promotion]
   fact_ids: [leasing]
