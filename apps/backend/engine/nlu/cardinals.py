@@ -97,9 +97,12 @@ def _read_hundreds(tokens: Tokens, start: int) -> Cardinal | None:
 
 
 def _read_prefix(tokens: Tokens, start: int) -> Cardinal | None:
-    """Read the multiplier in "a grand", "a couple hundred" or "half a million"."""
+    """Read the multiplier in "a grand", "a couple hundred", "for hundred" or "half a million"."""
     if get_token(tokens, start) in ("hundred", "thousand"):
         return Cardinal(1.0, start)
+    digit = HOMOPHONE_DIGITS.get(get_token(tokens, start))
+    if digit and get_token(tokens, start + 1) in ("hundred", "thousand"):
+        return Cardinal(float(digit), start + 1)
     for words, value in _PREFIX_VALUES.items():
         end = start + len(words)
         if tokens[start:end] == words and _is_multiplier(get_token(tokens, end)):

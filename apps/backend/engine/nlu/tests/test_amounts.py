@@ -93,6 +93,8 @@ def test_scales_shorthand_to_list_price(text, list_dollars, expected):
         ("I can do twenty to five", CAR, 22_500),
         ("I can do um twenty uh four five", CAR, 24_500),
         ("They would take for fifteen.", HOME, 415_000),
+        ("I could do for hundred fifteen thousand dollars.", HOME, 415_000),
+        ("I'll take to thousand off", CAR, 24_000),
         ("three per cent off", CAR, 25_220),
     ],
 )
