@@ -68,12 +68,18 @@ def restate_sentence(sentence: str) -> str:
     )
 
 
+@cache
+def find_intents(sentence: str) -> frozenset[str]:
+    phrases = compile_stock_phrases()
+    return frozenset(intent for intent, pattern in phrases if pattern.fullmatch(sentence))
+
+
 def understand_reply(sentences: tuple[str, ...]) -> Reply:
     intents: set[str] = set()
     own_sentences = []
     bid = None
     for sentence in sentences:
-        matches = {name for name, pattern in compile_stock_phrases() if pattern.fullmatch(sentence)}
+        matches = find_intents(sentence)
         intents |= matches
         if not matches:
             own_sentences.append(sentence)

@@ -8,7 +8,7 @@ from engine.buyer.effects import EffectKind
 from engine.buyer.pressure import count_hard_pushes, walk_out
 from engine.buyer.state import FocusKind
 from engine.buyer.tuning import APOLOGY_TRUST_CHANGE, MAX_TURN_WORD_COUNT
-from engine.buyer.utterance import STOP_WORDS
+from engine.buyer.utterance import STOP_WORDS, stem_content_words
 from engine.labels import DialogueAct, Mood, Topic
 
 MIN_REPEAT_WORD_COUNT = 5
@@ -113,7 +113,10 @@ def find_repeated_turn_number(context: TurnContext) -> int | None:
         return None
     for turn_number, line in reversed(list(enumerate(context.state.user_lines, start=1))):
         earlier_words = set(line.split())
-        if len(words & earlier_words) >= MIN_REPEAT_SIMILARITY * len(words | earlier_words):
+        is_similar = len(words & earlier_words) >= MIN_REPEAT_SIMILARITY * len(
+            words | earlier_words
+        )
+        if is_similar and utterance.content_stems <= stem_content_words(line):
             return turn_number
     return None
 

@@ -105,9 +105,10 @@ def uncover_concern_by_wording(context: TurnContext, topics: list[Topic]) -> boo
     if not is_willing_to_disclose(context):
         return False
     is_unspecific = not topics or topics[0] in (Topic.CONCERNS, Topic.FOLLOW_UP)
+    is_probing = is_unspecific or utterance.matches(WORRY_PATTERN)
     for concern in get_concerns(context, ConcernStatus.UNDISCLOSED):
         if utterance.paraphrases(concern.question) or (
-            is_unspecific and utterance.has_keyword(concern.keywords)
+            is_probing and utterance.has_keyword(concern.keywords)
         ):
             disclose_concern(context, concern)
             return True

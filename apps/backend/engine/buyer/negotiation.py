@@ -218,8 +218,9 @@ def refuse_price(context: TurnContext, new_price: int | None, is_closing: bool) 
         DialogueAct.PRICE_REQUEST
     )
     if is_closing:
-        state.refused_close_turn_number = state.turn_number
         record_timely_close(context)
+    if is_closing and not context.utterance.is_trade:
+        state.refused_close_turn_number = state.turn_number
     if is_bid_requested and context.can_earn and state.is_ready_to_buy:
         request_count = state.count_event("bid_request")
         state.has_reason_to_concede |= request_count <= MAX_PERSUASIVE_REQUEST_COUNT

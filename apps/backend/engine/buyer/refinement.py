@@ -31,6 +31,12 @@ SUPPORTING_WORD_PATTERNS = {
 }
 # An elliptical question, such as "new work coming in?", tends to be read as one of these.
 ACTS_OF_MISSED_QUESTIONS = {DialogueAct.OTHER, DialogueAct.VALUE_CLAIM, DialogueAct.EMPATHY}
+ULTIMATUM_PATTERN = re.compile(
+    r"(?<!if )\byou (?:really )?(?:have to|need to|got to|must|better) (?:sign|decide|buy|commit)"
+    r"(?: \w+){0,2} (?:now|today|tonight)\b|\btake it or leave it\b|\bnow or never\b"
+)
+# What the classifier can take an ultimatum for.
+ULTIMATUM_ACTS = (DialogueAct.PRESSURE, DialogueAct.CLOSE_ATTEMPT, DialogueAct.OTHER)
 BID_REQUEST_PATTERN = re.compile(
     r"\b(?:what|how much) (?:\w+ ){1,5}(?:to pay|you pay|you offer|offering|your number)\b(?! for)"
     r"|\bwhere do you (?:need|want) to be\b"
@@ -51,6 +57,12 @@ def refine_utterance(utterance: Utterance, scenario: Scenario, state: BuyerState
         "acts": tuple(acts) or (DialogueAct.OTHER,),
         "cited_fact_ids": tuple(fact_ids),
     }
+    if utterance.matches(ULTIMATUM_PATTERN) and not utterance.is_question:
+        changes["acts"] = (
+            *(act for act in acts if act not in ULTIMATUM_ACTS),
+            DialogueAct.PRESSURE,
+        )
+        changes["act_probabilities"] = {**analysis.act_probabilities, DialogueAct.PRESSURE: 1.0}
     if DialogueAct.CLOSED_QUESTION in acts and not utterance.is_question:
         changes["question_topics"] = analysis.question_topics or analysis.statement_topics
     return Utterance(analysis.model_copy(update=changes))

@@ -17,7 +17,7 @@ STOP_WORDS = ENGLISH_STOP_WORDS | {
 }
 
 CLOSING_WORDS_PATTERN = re.compile(
-    r"\b(?:deal|sign|write (?:it|this) up|paperwork|move forward|shall we|let us|take it|offer)\b"
+    r"\b(?:a deal|write (?:it|this) up|paperwork|move forward|shall we|let us)\b"
 )
 TERMS_QUESTION_PATTERN = re.compile(
     r"\bwhat (?:would it|will it|is it going to) take|\bwhat (?:do|can) i (?:have|need|got) to do"

@@ -1,12 +1,12 @@
 import json
-import sys
 from typing import Any
 
 from django.core.management.base import BaseCommand, CommandError
 from djangorestframework_camel_case.util import camelize
-from pydantic import BaseModel, ValidationError
+from pydantic import BaseModel
 
 from calls.serializers import CoachingSerializer
+from dev.json_lines import read_json_lines
 from dev.text_call import TextCall
 from engine.coaching.evaluation import evaluate_call
 from scenarios.catalog import load_catalog
@@ -25,13 +25,10 @@ class Command(BaseCommand):
     stealth_options = ("stdin",)
 
     def handle(self, *args: object, **options: Any) -> None:
-        for line_number, line in enumerate(options.get("stdin") or sys.stdin, 1):
-            if not line.strip():
-                continue
+        for line_number, call_input in read_json_lines(CallInput, options.get("stdin")):
             try:
-                call_input = CallInput.model_validate_json(line)
                 scenario = load_catalog().get_scenario(call_input.persona_id, call_input.product_id)
-            except (ValidationError, LookupError) as error:
+            except LookupError as error:
                 raise CommandError(f"line {line_number}: {error}") from error
             call = TextCall(scenario, call_input.seed)
             for text in call_input.user_utterances:

@@ -70,3 +70,7 @@ def test_refused_price_is_not_a_push_after_new_value(start_call):
         "It has a five-year warranty with roadside assistance.",
     )
     assert call.say_line("The price is $26,000.").state.hard_push_count == 0
+
+
+def test_demand_to_sign_is_a_hard_push(marcus):
+    assert marcus.say_line("You have to sign right now.").state.hard_push_count == 1
