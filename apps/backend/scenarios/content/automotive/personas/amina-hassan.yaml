@@ -16,7 +16,7 @@ concerns:
     description: Loading small children in parking lots
     topics: [parking, safety, current_vehicle]
     question: What is it like loading the kids in a parking lot?
-    disclosure: While I'm wrestling with the door, my three-year-old bolts.
+    disclosure: In parking lots, my three-year-old bolts while I'm wrestling with the door.
     detail: Last week he got as far as the cart lane. A truck stopped just in time.
     keywords: [bolts, runs off, parking lot, wrestling, hands full, your son, loading]
     fact_ids: [sliding-doors]

@@ -3,7 +3,7 @@ public_name: Dennis Fogarty
 role: Dentist
 stated_need: I've been sensible for thirty years. I'd like to stop.
 pronouns: he
-portrait: {head: grayShort, facial_hair: moustache2, accessories: glasses, skin_color: ffdbb4, clothing_color: 9ddadb, background_color: fbcfe8}
+portrait: {head: grayShort, accessories: glasses, skin_color: ffdbb4, clothing_color: 9ddadb, background_color: fbcfe8}
 voice: {name: awb, pitch_shift: 1.06, duration_stretch: 0.96}
 difficulty: 2
 temperament: warm

@@ -3,7 +3,7 @@ public_name: Evelyn Cho
 role: Heart surgeon
 stated_need: I want a good sedan and very little of your time.
 pronouns: she
-portrait: {head: grayMedium, accessories: glasses2, skin_color: edb98a, clothing_color: 9ddadb, background_color: fecaca}
+portrait: {head: mediumStraight, accessories: glasses2, skin_color: edb98a, clothing_color: 9ddadb, background_color: fecaca}
 voice: {name: slt, pitch_shift: 0.97, duration_stretch: 0.92}
 difficulty: 4
 temperament: aloof
@@ -34,7 +34,7 @@ hidden_fact:
   description: She fell asleep at the wheel after a night operation.
   topics: [commute, safety]
   question: What is the drive home like after a night on call?
-  hint: The drive home was eventful, recently.
+  hint: My own drive home was eventful, recently.
   cues: [eventful, drive home, on call, recently, what happened]
   disclosure: I fell asleep at the wheel after a transplant. I woke up on the rumble strip, and I've told no one.
   keywords: [asleep, tired, rumble strip, nod off, exhausted, drift, long night]
@@ -89,5 +89,5 @@ answers:
   towing: No towing.
   terrain: I go in whatever the weather.
   technology: It must take calls without fuss.
-  comfort: That has begun to matter.
+  comfort: Comfort has begun to matter.
   performance: Adequate is enough.

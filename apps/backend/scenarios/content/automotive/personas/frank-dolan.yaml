@@ -3,7 +3,7 @@ public_name: Frank Dolan
 role: Master plumber
 stated_need: I need a van. Keep it short.
 pronouns: he
-portrait: {head: hatBeanie, facial_hair: full2, skin_color: edb98a, clothing_color: 8fa7df, background_color: d9f99d}
+portrait: {head: noHair3, facial_hair: moustache1, skin_color: edb98a, clothing_color: 8fa7df, background_color: d9f99d}
 voice: {name: rms, pitch_shift: 0.84, duration_stretch: 1.05}
 difficulty: 4
 temperament: aloof
@@ -43,7 +43,7 @@ hidden_fact:
   description: He retires next year and wants to leave his daughter a van that is still covered.
   topics: [future_plans, decision_makers, resale_value]
   question: Who will be driving it in a few years?
-  hint: Won't be my problem for long.
+  hint: Van won't be my problem for long.
   cues: [your problem, for long, retire, retiring, few years, take over, taking over]
   disclosure: I'm done next year. My daughter's taking the business, and I won't hand her a repair bill.
   keywords: [your daughter, hand her, takes over, retire, next owner, taking the business]
@@ -98,5 +98,5 @@ answers:
   towing: A little trencher, once a year.
   terrain: Driveways.
   technology: My phone flips open.
-  comfort: Never had any.
+  comfort: Never had a comfortable one.
   performance: It should go uphill.

@@ -35,7 +35,7 @@ hidden_fact:
   description: Her daughter was caught doing ninety, and may drive again only with limits.
   topics: [family, technology]
   question: How has your daughter been doing as a driver?
-  hint: Paige and I had an incident in October, so there are conditions.
+  hint: We had a little incident in October, so she's driving under conditions.
   cues: [incident, october, conditions, as a driver, her driving, what happened]
   disclosure: She got stopped doing ninety in my car. She doesn't drive again unless I can see how fast she's going.
   keywords: [ninety, speeding, how fast, slow her down, ticket, her speed]
@@ -46,7 +46,7 @@ objections:
   - kind: too_expensive
     line: Book value on that car is well under your number.
     detail: I ran it this morning. You'd have to show me what the book leaves out.
-    reaction: All right. The book doesn't account for that.
+    reaction: The book doesn't account for that, I'll admit.
   - kind: bad_experience
     line: I've caught three dealers lying to me this month.
     detail: One swore a car had never been hit. I had handled the claim.

@@ -34,7 +34,7 @@ hidden_fact:
   description: She is being moved to a school across the city, through the worst traffic.
   topics: [work, commute]
   question: What is changing with your school next term?
-  hint: That's only until spring break, though.
+  hint: Everything changes after spring break, though.
   cues: [spring break, spring, changing, next term, until then, new school]
   disclosure: They're moving me to a school across the city. It's ninety minutes in traffic, and I've thought about quitting.
   keywords: [new school, traffic, ninety minutes, across the city, quitting]

@@ -40,7 +40,7 @@ hidden_fact:
   keywords: [crates, shelter, every dog, promise, all the dogs]
   fact_ids: [stowing-seats]
   usage_line: The seats fold into the floor, so you can load the crates and empty that shelter.
-  reaction: Then nobody gets left behind. All right.
+  reaction: Then nobody gets left behind.
 objections:
   - kind: need_to_think
     line: I generally sleep on things. A week or so.
@@ -72,7 +72,7 @@ answers:
   future_plans: [Keep driving until they take my license., Doctor says that's a ways off.]
   current_vehicle: [An old station wagon., Two hundred and forty thousand miles.]
   trade_in: You can have the wagon. It has a smell.
-  pets: Two of my own, and others passing through.
+  pets: Two old hounds of my own.
   running_costs: I write it all down in a little book.
   safety: Never had a wreck. Like to keep it so.
   condition: New's fine. It won't stay that way.

@@ -3,7 +3,7 @@ public_name: Neil Kapoor
 role: Data security engineer
 stated_need: I'm considering an electric car, if the numbers hold up.
 pronouns: he
-portrait: {head: short2, accessories: glasses4, skin_color: d08b5b, clothing_color: fdea6b, background_color: c7d2fe}
+portrait: {head: short2, accessories: glasses, skin_color: d08b5b, clothing_color: fdea6b, background_color: c7d2fe}
 voice: {name: rms, pitch_shift: 1.08, duration_stretch: 0.88}
 difficulty: 5
 temperament: skeptical

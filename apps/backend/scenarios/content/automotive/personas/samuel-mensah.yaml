@@ -3,7 +3,7 @@ public_name: Samuel Mensah
 role: Car service owner
 stated_need: I need a flagship for my chauffeur business.
 pronouns: he
-portrait: {head: shaved2, facial_hair: chin, skin_color: 694d3d, clothing_color: fdea6b, background_color: a5f3fc}
+portrait: {head: noHair1, facial_hair: chin, skin_color: 694d3d, clothing_color: fdea6b, background_color: a5f3fc}
 voice: {name: awb, pitch_shift: 0.94, duration_stretch: 1.04}
 difficulty: 4
 temperament: skeptical

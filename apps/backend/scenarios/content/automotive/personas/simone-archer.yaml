@@ -3,7 +3,7 @@ public_name: Simone Archer
 role: Trial lawyer
 stated_need: I might want a sports car. I don't need one.
 pronouns: she
-portrait: {head: longAfro, skin_color: 694d3d, clothing_color: e279c7, background_color: fde68a}
+portrait: {head: medium2, skin_color: 694d3d, clothing_color: e279c7, background_color: fde68a}
 voice: {name: slt, pitch_shift: 0.92, duration_stretch: 1.02}
 difficulty: 5
 temperament: aloof
@@ -35,12 +35,12 @@ hidden_fact:
   description: Her late father taught her to drive in a green coupe, and she wants that color.
   topics: [style, family]
   question: Is there a color that means something to you?
-  hint: Your photograph reminded me of something, that's all.
+  hint: The photograph of your car reminded me of someone.
   cues: [reminded, remind, photograph, photo, picture, color, means something]
   disclosure: My father taught me to drive in a green coupe. He died in May, and I've looked for that color ever since.
   keywords: [your father, your dad, taught you, his car, his coupe]
   fact_ids: [green-paint]
-  usage_line: It's the last one built in racing green, just like your father's coupe.
+  usage_line: It's painted racing green, just like your father's coupe.
   reaction: Yes. It's exactly the same. Give me a moment.
 objections:
   - kind: cheaper_elsewhere

@@ -1,9 +1,9 @@
 product_id: corvane-lark-hybrid
 public_name: Tasha Greene
-role: Dispatcher at a bus company
+role: Bus dispatcher
 stated_need: I need an honest deal on an ordinary car.
 pronouns: she
-portrait: {head: twists2, skin_color: 694d3d, clothing_color: ffcf77, background_color: ddd6fe}
+portrait: {head: bantuKnots, skin_color: 694d3d, clothing_color: ffcf77, background_color: ddd6fe}
 voice: {name: slt, pitch_shift: 0.98, duration_stretch: 1.0}
 difficulty: 3
 temperament: skeptical
@@ -20,7 +20,7 @@ concerns:
     detail: They said pay it or bring the car back. I'd already shown my kids.
     keywords: [doubled, your rate, called you back, after you signed, switch, change the rate, bait]
     fact_ids: [fixed-rate]
-    reaction: Final means final? Okay. I'm holding you to that.
+    reaction: Locked means locked, then. I'm holding you to that.
   - id: repair-bill
     description: A repair bill with no savings
     topics: [maintenance, warranty, running_costs]
@@ -34,7 +34,7 @@ hidden_fact:
   description: Her car is in her ex-husband's name, and he takes it on Sunday.
   topics: [trade_in, current_vehicle, decision_makers]
   question: Whose name is your current car in?
-  hint: That car's a little complicated, on paper.
+  hint: The car I drive now is a little complicated, on paper.
   cues: [complicated, on paper, whose name, title, who owns]
   disclosure: It's in my ex-husband's name, and he's coming for it Sunday. I want keys that nobody can take back.
   keywords: [sunday, your ex, your own name, your keys, take back, all yours]
@@ -45,7 +45,7 @@ objections:
   - kind: bad_experience
     line: No offense, but I don't believe a word car dealers say.
     detail: I got smiled at all the way into the worst deal of my life.
-    reaction: All right. You haven't dodged me yet.
+    reaction: Well, you haven't dodged me yet.
   - kind: too_expensive
     line: That's steep for a car somebody else already drove.
     detail: I'm on one income now, and every thousand is real to me.

@@ -3,7 +3,7 @@ public_name: Wren Calloway
 role: Wildlife biologist
 stated_need: I need to get to places that don't have roads.
 pronouns: they
-portrait: {head: mohawk, skin_color: ffdbb4, clothing_color: 78e185, background_color: fed7aa}
+portrait: {head: hatBeanie, skin_color: ffdbb4, clothing_color: 78e185, background_color: fed7aa}
 voice: {name: slt, pitch_shift: 0.84, duration_stretch: 1.06}
 difficulty: 3
 temperament: aloof
@@ -45,7 +45,7 @@ objections:
   - kind: need_to_think
     line: I usually watch a thing for a while before I move.
     detail: It's the most I've ever spent. I keep looking for the catch.
-    reaction: Okay. I've observed enough.
+    reaction: I think I've observed enough.
   - kind: monthly_payment
     line: My pay comes from grants, so a monthly bill is tricky.
     detail: I'm funded for three years. Much over $650 and I'm eating lichen.

@@ -12,7 +12,7 @@ facts:
     label: Cooled cargo area
     sentence: The cargo area is insulated and has its own air conditioning.
     topics: [storage, comfort]
-    keywords: [insulated, insulation, air conditioning, air conditioned, cooled, climate control, stays cool, stays cold, temperature controlled]
+    keywords: [insulated, insulation, air conditioning, air conditioned, own ac, own a c, refrigerated, cooled, climate control, stays cool, stays cold, temperature controlled]
   - id: deadbolts
     label: Deadbolts and alarm
     sentence: The cargo doors have steel deadbolts and an alarm that rings your phone.
@@ -44,7 +44,7 @@ facts:
     label: No payments for 90 days
     sentence: Business buyers make no payments for the first ninety days.
     topics: [financing, monthly_payment]
-    keywords: [no payments, no payment for, ninety days, 90 days, deferred, defer, first payment, pay nothing for]
+    keywords: [no payments, no payment for, ninety days, 90 days, deferred, defer, first payment, pay nothing, for three months, three months without, start paying, payment holiday]
 limitations:
   - {id: all-wheel-drive, label: No all-wheel drive, topics: [terrain], keywords: [all wheel drive, awd, four wheel drive, 4wd]}
   - {id: back-seat, label: No back seat, topics: [seating], keywords: [back seat, rear seats, second row, third seat]}

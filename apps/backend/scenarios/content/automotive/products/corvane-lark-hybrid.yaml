@@ -22,7 +22,7 @@ facts:
     quantity: {value: 3, units: [year warranty, years of warranty, years warranty]}
   - id: fixed-rate
     label: Rate locked at signing
-    sentence: The loan is final before you sign, and the rate is locked.
+    sentence: The rate is locked before you sign, and it never changes.
     topics: [financing, past_experience]
     keywords: [rate is locked, locked rate, lock the rate, locked in, fixed rate, rate is fixed, loan is final, financing is final, in writing]
   - id: rideshare

@@ -22,7 +22,7 @@ facts:
     label: Rear air conditioning
     sentence: The back has its own air conditioning, with vents in every row.
     topics: [comfort, pets]
-    keywords: [air conditioning, rear air, rear climate, climate control, vents, own thermostat, three zone]
+    keywords: [air conditioning, rear air, rear ac, own ac, own a c, own air, cold air, stay cool, keeps them cool, rear climate, climate control, vents, own thermostat, three zone]
   - id: stowing-seats
     label: Seats fold into the floor
     sentence: The rear seats fold into the floor and leave a flat cargo bay.

@@ -18,7 +18,7 @@ facts:
     label: 10-year battery warranty
     sentence: The battery has a ten-year warranty, and we replace it if it fades.
     topics: [warranty, reliability, resale_value]
-    keywords: [warranty, replace the battery, battery is covered, covered for ten years, battery guarantee]
+    keywords: [warranty, replace the battery, battery is covered, covered for ten years, battery guarantee, battery is guaranteed]
     quantity: {value: 10, units: [year warranty, years of warranty, years warranty, year battery warranty]}
   - id: heat-pump
     label: Heat pump for winter
@@ -29,7 +29,7 @@ facts:
     label: Driving data stays private
     sentence: A privacy switch keeps your driving data in the car.
     topics: [technology]
-    keywords: [privacy switch, privacy mode, stays private, data stays, data in the car, never sold, no tracking, turn off tracking, opt out]
+    keywords: [privacy switch, privacy mode, stays private, data stays, data in the car, never sold, no tracking, turn off tracking, data sharing, sell your data, opt out]
   - id: backup-power
     label: Powers a home for 3 days
     sentence: It works as backup power and can run a house for three days.

@@ -35,10 +35,10 @@ facts:
     topics: [storage]
     keywords: [trunk holds, trunk fits, big trunk, trunk space, real trunk, suitcases, room for luggage]
   - id: green-paint
-    label: Last one in racing green
-    sentence: It is the last one built in racing green, with tan leather.
+    label: Racing green, tan leather
+    sentence: It is painted racing green, a limited color, with tan leather.
     topics: [style, resale_value]
-    keywords: [racing green, green paint, in green, dark green, tan leather, limited color, last one built]
+    keywords: [racing green, green paint, in green, dark green, tan leather, limited color, same green, it is green]
   - id: warranty
     label: 4-year warranty
     sentence: It has a four-year warranty.
