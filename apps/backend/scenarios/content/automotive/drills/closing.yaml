@@ -36,7 +36,7 @@
   situation: pressure
   title: “I have to ask my partner”
   prompt: Bring the partner in. Don't go around them.
-  persona_id: marcus-bell
+  persona_id: amina-hassan
   buyer_line: I like it, but I can't sign anything without talking to my partner.
   model_line: I'd do the same. What will they want to know? We could call them together now.
   rubric:

@@ -79,7 +79,7 @@
   situation: missedDiscovery
   title: Who else decides?
   prompt: The buyer just said “we”. Find out who that is.
-  persona_id: amar-singh
+  persona_id: amina-hassan
   buyer_line: We've been going back and forth about it at home for weeks.
   model_line: Who else has a say, and what matters most to them?
   rubric:

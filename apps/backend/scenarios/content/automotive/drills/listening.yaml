@@ -35,7 +35,7 @@
   situation: ignoredConcern
   title: Sum it up
   prompt: The buyer gave you three things. Play them back.
-  persona_id: dennis-fogarty
+  persona_id: amar-singh
   buyer_line: It has to fit my narrow garage, take the dog, and not cost a fortune in gas.
   model_line: So it's narrow enough for the garage, roomy enough for the dog, and easy on gas. Did I miss anything?
   rubric:
@@ -98,8 +98,8 @@
   situation: ignoredConcern
   title: A hard thing to admit
   prompt: The buyer is embarrassed. Make it safe to go on.
-  persona_id: colleen-maguire
-  buyer_line: I should tell you, my credit took a hit last year. I'm afraid you'll turn me down.
+  persona_id: tasha-greene
+  buyer_line: I should tell you, my credit took a hit a while back. I'm afraid you'll turn me down.
   model_line: Thank you for telling me. It sounds like you're worried about being turned down, so let's look at it together first.
   rubric:
     moves: [reflect, ask_open]

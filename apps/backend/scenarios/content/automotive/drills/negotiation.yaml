@@ -44,8 +44,8 @@
   situation: earlyDiscount
   title: Answer a lowball
   prompt: The buyer opens far below your lowest price.
-  persona_id: amar-singh
-  buyer_line: I'll give you nineteen thousand, cash, right now.
+  persona_id: frank-dolan
+  buyer_line: I'll give you nineteen thousand for it, right now.
   facts: ["List $24,000", "Your lowest $22,000", Certified with warranty]
   model_line: I appreciate the offer, but I can't get there on a certified car. How did you arrive at that number?
   rubric:
@@ -119,7 +119,7 @@
   situation: ignoredConcern
   title: “My trade is worth more”
   prompt: The buyer is insulted by your appraisal.
-  persona_id: neil-kapoor
+  persona_id: travis-boone
   buyer_line: Six thousand for my trade? The internet says it's worth eight.
   facts: ["Appraised at $6,000", Needs tires and brakes]
   model_line: I'd ask the same thing. Ours allows for the tires and brakes it needs. What condition did you enter online?
@@ -148,7 +148,7 @@
   situation: earlyDiscount
   title: “I'm paying cash”
   prompt: The buyer expects a reward for paying cash.
-  persona_id: lloyd-gentry
+  persona_id: ruth-lindqvist
   buyer_line: I'm paying cash, so I assume there's a discount for that.
   facts: ["List $19,500", Same price for cash or loan, Inspected and certified]
   model_line: Cash makes it quick, but the price is the same either way, because it's inspected and certified. How soon would you like it?

@@ -119,7 +119,7 @@
   situation: ignoredConcern
   title: Range anxiety
   prompt: Put the number into their week.
-  persona_id: joy-tanaka
+  persona_id: gloria-stanton
   buyer_line: I drive about thirty miles a day. I'm afraid an electric car will leave me stranded.
   facts: [280 miles of range, Glass roof, Quick acceleration, Phone app]
   model_line: It goes 280 miles on a charge. At thirty a day, you could drive all week and still have some left.

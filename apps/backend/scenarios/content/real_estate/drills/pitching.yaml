@@ -15,7 +15,7 @@
   situation: monologue
   title: Skip the tour speech
   prompt: You could list ten features. Pick the one.
-  persona_id: walter-pruitt
+  persona_id: sylvia-thornton
   buyer_line: I don't need the whole tour. My knees aren't fond of stairs, that's all.
   facts: [Everything on one level, Chef's kitchen, Wine cellar, Vaulted ceilings, Pool]
   model_line: Then here's all you need to know. It's all on one level, so your knees never meet a stair.
@@ -41,7 +41,7 @@
   situation: missedDiscovery
   title: Sell the hour, not the station
   prompt: Turn a location into something they'd feel.
-  persona_id: omar-sabry
+  persona_id: nadia-rahim
   buyer_line: One suburb's like another. I'll be sitting in traffic for an hour either way.
   facts: [5-minute walk to the train, 25 minutes to downtown, Finished basement, Bay windows, Large pantry]
   model_line: From here it's five minutes to the train and twenty-five to downtown, so you'd get an hour of your day back.
