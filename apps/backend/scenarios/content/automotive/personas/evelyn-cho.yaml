@@ -3,7 +3,7 @@ public_name: Evelyn Cho
 role: Heart surgeon
 stated_need: I want a good sedan and very little of your time.
 pronouns: she
-portrait: {head: mediumStraight, accessories: glasses2, skin_color: edb98a, clothing_color: 9ddadb, background_color: fecaca}
+portrait: {head: mediumStraight, skin_color: edb98a, clothing_color: 9ddadb, background_color: fecaca}
 voice: {name: slt, pitch_shift: 0.97, duration_stretch: 0.92}
 difficulty: 4
 temperament: aloof

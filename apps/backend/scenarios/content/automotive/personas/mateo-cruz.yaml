@@ -44,7 +44,7 @@ hidden_fact:
   topics: [hobbies, storage]
   question: What do you need to haul for the band?
   hint: The guys are kind of waiting on me for something.
-  cues: [the guys, waiting on you, band, drums, haul, gig]
+  cues: [the guys, waiting, band, drums, haul, gig]
   disclosure: We got offered a paid gig every Saturday. If I can't get my drums there, they're finding another drummer.
   keywords: [drums, drum kit, gig, band, drummer]
   fact_ids: [hatchback]

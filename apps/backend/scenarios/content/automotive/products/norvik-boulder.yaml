@@ -12,7 +12,7 @@ facts:
     label: Wades 32 inches of water
     sentence: With its raised air intake, it wades through 32 inches of water.
     topics: [terrain]
-    keywords: [wades, wade, wading, inches of water, air intake, snorkel, fording, water crossing, ground clearance]
+    keywords: [wades, wade, wading, inches of water, feet of water, deep water, through water, air intake, snorkel, fording, water crossing, ground clearance]
     quantity: {value: 32, units: [inches of water]}
   - id: satellite
     label: Satellite emergency button
