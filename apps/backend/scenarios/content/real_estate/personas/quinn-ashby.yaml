@@ -3,7 +3,7 @@ public_name: Quinn Ashby
 role: Furniture maker
 stated_need: Might want some land. Might not.
 pronouns: they
-portrait: {head: hatBeanie, skin_color: ffdbb4, clothing_color: ffcf77, background_color: c7d2fe}
+portrait: {head: shaved3, skin_color: ffdbb4, clothing_color: ffcf77, background_color: c7d2fe}
 voice: {name: awb, pitch_shift: 1.18, duration_stretch: 1.1}
 difficulty: 4
 temperament: aloof

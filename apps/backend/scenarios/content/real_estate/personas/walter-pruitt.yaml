@@ -3,7 +3,7 @@ public_name: Walter Pruitt
 role: Retired mail carrier
 stated_need: My daughter thinks I should downsize. I said I'd call.
 pronouns: he
-portrait: {head: grayShort, facial_hair: moustache4, accessories: glasses, skin_color: edb98a, clothing_color: 8fa7df, background_color: fde68a}
+portrait: {head: grayShort, facial_hair: moustache4, skin_color: edb98a, clothing_color: 8fa7df, background_color: fde68a}
 voice: {name: rms, pitch_shift: 0.92, duration_stretch: 1.12}
 difficulty: 2
 temperament: warm
