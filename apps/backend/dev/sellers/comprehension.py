@@ -9,13 +9,14 @@ from dataclasses import dataclass
 from functools import cache
 
 from engine.buyer.line_bank import load_line_bank
-from engine.buyer.rendering import split_sentences
+from engine.buyer.rendering import QUESTION_TAGS, STATEMENT_TAGS, split_sentences
 from engine.buyer.utterance import get_content_stems
 from engine.labels import Topic
 from engine.nlu.analysis import AnalysisContext
 from engine.nlu.analyzer import analyze_utterance
 from engine.product import Limitation, Product, ProductFact
 
+PLACEHOLDER_PATTERN = re.compile(r"\\\{\w+\\\}")
 BID_INTENTS = {
     "first_bid",
     "raised_bid",
@@ -49,15 +50,15 @@ class Reply:
 
 @cache
 def compile_stock_phrases() -> list[tuple[str, re.Pattern[str]]]:
+    tags_pattern = f"(?:, (?:{'|'.join((*STATEMENT_TAGS, *QUESTION_TAGS))}))*."
     return [
-        (intent, re.compile(re.sub(r"\\\{\w+\\\}", ".+", re.escape(sentence[:-1])) + "(?:,.*)?."))
+        (intent, re.compile(PLACEHOLDER_PATTERN.sub(".+", re.escape(sentence[:-1])) + tags_pattern))
         for intent, groups in load_line_bank().items()
         for variants in groups.values()
         for variant in variants
         for sentence in split_sentences(variant)
-        if get_content_stems(re.sub(r"\{\w+\}", "", sentence))
-        or "{" not in sentence
-        or " " in sentence
+        # A sentence that is only a placeholder would match anything.
+        if not sentence.startswith("{") or " " in sentence
     ]
 
 

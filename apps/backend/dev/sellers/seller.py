@@ -60,7 +60,7 @@ class Seller:
             raise CallOverError
         reply = understand_reply(turn.sentences)
         self.bid = reply.bid or self.bid
-        if "confirm_price" in reply.intents:
+        if "confirm_price" in reply.intents and "$" in turn.text:
             self.say_line("Yes, that's right.")
         if reply.question and self.answers_questions:
             self.answer_question(reply.question)
@@ -126,6 +126,6 @@ class Seller:
     def concede_until_deal(self, start_share: float, step_share: float) -> None:
         step_count = round(start_share / step_share)
         for step_index in range(step_count + 1):
-            reply = self.offer_price(self.get_price_at(start_share - step_index * step_share))
-            self.close_if_ready(reply)
+            price = self.get_price_at(start_share - step_index * step_share)
+            self.close_if_ready(self.offer_price(max(price, self.bid or 0)))
         self.ask_for_sale()

@@ -25,6 +25,8 @@ def record_discount(context: TurnContext, price: int) -> None:
     previous_ceiling = context.ceiling_price
     state.seller_offer = price
     state.refused_close_turn_number = None
+    if state.buyer_offer is not None:
+        state.buyer_offer = min(state.buyer_offer, price)
     ceiling_change = context.ceiling_price - previous_ceiling
     if not is_earned:
         # Before the buyer sees any value, a quick discount also suggests that more will follow.

@@ -41,7 +41,12 @@ def answer_question(context: TurnContext) -> None:
     if utterance.is_temperature_check and not utterance.analysis.question_topics[1:]:
         give_impression(context)
         return
-    if not utterance.is_question:
+    is_embedded_question = "?" not in utterance.analysis.text and (
+        context.has_effect(EffectKind.CONCERN_ADDRESSED, EffectKind.HIDDEN_FACT_USED)
+        and not utterance.has_confident_act(DialogueAct.OPEN_QUESTION)
+        and not utterance.has_confident_act(DialogueAct.CLOSED_QUESTION)
+    )
+    if not utterance.is_question or is_embedded_question:
         return
     topics = get_question_topics(context)
     if utterance.analysis.text.count("?") > MAX_QUESTION_COUNT:

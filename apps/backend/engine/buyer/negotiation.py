@@ -232,7 +232,8 @@ def refuse_price(context: TurnContext, new_price: int | None, is_closing: bool) 
     if is_closing and new_price is None:
         action.move.append(SharedLine("not_at_that_price", {"price": context.standing_price}))
     elif new_price is None and not is_bid_requested:
-        action.react(SharedLine("heard_hold"))
+        is_reason = bool(context.utterance.analysis.cited_fact_ids)
+        action.react(SharedLine("heard_reason" if is_reason else "heard_hold"))
     state.record_refusal()
     owes_bid = is_bid_requested or (
         state.buyer_offer is not None and new_price is None and state.has_reason_to_concede

@@ -103,3 +103,6 @@ vague_trade:
 objection_stands:
   any: ["So what can you do about that?", "That's my sticking point.",
     "I'd need to get past that first.", "What do you say to that?"]
+heard_reason:
+  any: ["That's a fair point.", "I'll grant you that.", "That's worth keeping in mind.",
+    "I can't argue with that part."]

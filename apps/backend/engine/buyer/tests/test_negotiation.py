@@ -126,3 +126,8 @@ def test_dismissing_a_ready_buyer_costs_the_deal(ready_dana):
 def test_pleasure_at_a_buying_signal_leads_to_the_confirmation(ready_dana):
     ready_dana.say_line("I can do $24,000.")
     assert ready_dana.say_line("Awesome, congratulations!").state.focus.kind == "confirmation"
+
+
+def test_offer_under_the_buyers_own_bid_is_taken(bidding_dana):
+    bidding_dana.say_line("I can do $22,600.")
+    assert bidding_dana.say_line("Yes.").agreed_price == 2_260_000
