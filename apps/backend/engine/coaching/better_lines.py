@@ -7,7 +7,13 @@ from engine.buyer.context import get_price_step
 from engine.buyer.conversation import respond_to_utterance
 from engine.buyer.effects import EffectKind
 from engine.buyer.finance import calculate_monthly_payment
-from engine.buyer.state import BuyerState, ConcernStatus, HiddenFactStatus, ObjectionStatus
+from engine.buyer.state import (
+    BuyerState,
+    ConcernStatus,
+    FocusKind,
+    HiddenFactStatus,
+    ObjectionStatus,
+)
 from engine.buyer.turn import BuyerTurn
 from engine.coaching.timeline import ScoredTurn
 from engine.coaching.wording import lower_first
@@ -36,6 +42,13 @@ _QUESTION_LEAD_INS = {
     Situation.EARLY_DISCOUNT: "Before we talk numbers, ",
     Situation.PRESSURE: "Let me slow down. ",
 }
+# A line that responds to the buyer fits even when the price can rise no further.
+_RESPONSE_KINDS = (
+    EffectKind.CONCERN_ADDRESSED,
+    EffectKind.OBJECTION_EXPLORED,
+    EffectKind.OBJECTION_RESOLVED,
+    EffectKind.QUESTION_ANSWERED,
+)
 _FALLBACK_LINE = "Let me slow down. What would help you most right now?"
 
 
@@ -47,8 +60,12 @@ def find_better_line(
     # A close earns nothing itself: it keeps what the call has earned.
     is_time_to_close = situation is Situation.MISSED_CLOSE or turn.follows_agreement
     for line in _list_candidates(scenario, turn, situation):
-        impacts[line] = play_line(scenario, turn, line).price_impact
-        if impacts[line] > 0 or (is_time_to_close and impacts[line] == 0):
+        reply = play_line(scenario, turn, line)
+        impacts[line] = reply.price_impact
+        is_response = any(effect.kind in _RESPONSE_KINDS for effect in reply.effects)
+        if reply.price_impact > 0 or (
+            reply.price_impact == 0 and (is_time_to_close or is_response)
+        ):
             return line
     best_line = max(impacts, key=impacts.__getitem__)
     return best_line if impacts[best_line] > price_impact else None
@@ -105,7 +122,9 @@ def _list_candidates(scenario: Scenario, turn: ScoredTurn, situation: Situation)
         yield _get_fact_sentence(scenario, question.answer_ids[0]) or admission
     for effect in turn.get_effects(EffectKind.FALSE_CLAIM):
         yield from _list_true_versions(scenario, effect.subject)
-    yield from _list_objection_lines(scenario, state)
+    is_objection_fresh = turn.follows_focus(FocusKind.OBJECTION)
+    if is_objection_fresh:
+        yield from _list_objection_lines(scenario, state)
     value_lines = list_value_lines(scenario, state, _QUESTION_LEAD_INS.get(situation, ""))
     if situation is Situation.EARLY_DISCOUNT and not state.get_concern_ids(ConcernStatus.DISCLOSED):
         yield from _list_bargaining_lines(scenario, state)
@@ -113,6 +132,8 @@ def _list_candidates(scenario: Scenario, turn: ScoredTurn, situation: Situation)
     else:
         yield from value_lines
         yield from _list_bargaining_lines(scenario, state)
+    if not is_objection_fresh:
+        yield from _list_objection_lines(scenario, state)
     if Topic.BUDGET not in state.answer_counts:
         yield BUDGET_QUESTION
     if state.is_ready_to_buy:
