@@ -3,7 +3,6 @@
 import io
 import json
 from datetime import UTC, datetime, timedelta
-from functools import cache
 from typing import Any
 
 import jwt
@@ -18,12 +17,9 @@ from jwt.algorithms import RSAAlgorithm
 KEY_ID = "dev"
 ISSUERS = {"google": "https://accounts.google.com", "apple": "https://appleid.apple.com"}
 ID_TOKEN_LIFETIME = timedelta(minutes=10)
-
-
-@cache
-def get_private_key() -> rsa.RSAPrivateKey:
-    """Each process has its own key, so sign in on the worker that issued the token."""
-    return rsa.generate_private_key(public_exponent=65537, key_size=2048)
+# Each process has its own key, so sign in on the worker that issued the token. It is generated at
+# import because concurrent first requests would each generate a lazily cached one.
+PRIVATE_KEY = rsa.generate_private_key(public_exponent=65537, key_size=2048)
 
 
 def build_id_token_claims(provider: str, subject: str, nonce_hash: str) -> dict[str, Any]:
@@ -41,26 +37,25 @@ def build_id_token_claims(provider: str, subject: str, nonce_hash: str) -> dict[
 
 
 def sign_id_token(claims: dict[str, Any]) -> str:
-    return jwt.encode(claims, get_private_key(), algorithm="RS256", headers={"kid": KEY_ID})
+    return jwt.encode(claims, PRIVATE_KEY, algorithm="RS256", headers={"kid": KEY_ID})
 
 
 def build_google_key_set() -> dict[str, Any]:
-    private_key = get_private_key()
     name = x509.Name.from_rfc4514_string("CN=Full Ask development")
     now = datetime.now(UTC)
     certificate = x509.CertificateBuilder(
         issuer_name=name,
         subject_name=name,
-        public_key=private_key.public_key(),
+        public_key=PRIVATE_KEY.public_key(),
         serial_number=1,
         not_valid_before=now,
         not_valid_after=now + ID_TOKEN_LIFETIME,
-    ).sign(private_key, hashes.SHA256())
+    ).sign(PRIVATE_KEY, hashes.SHA256())
     return {KEY_ID: certificate.public_bytes(serialization.Encoding.PEM).decode()}
 
 
 def build_apple_key_set() -> dict[str, Any]:
-    key = RSAAlgorithm.to_jwk(get_private_key().public_key(), as_dict=True)
+    key = RSAAlgorithm.to_jwk(PRIVATE_KEY.public_key(), as_dict=True)
     return {"keys": [{**key, "kid": KEY_ID}]}
 
 
