@@ -1,6 +1,10 @@
-import { expect, type Page } from '@playwright/test'
+import type { Page } from '@playwright/test'
 
 import type { FakeRoutes, FakeServer } from '@/test/fakeServer'
+
+import { reportOffline, waitForText } from '../support/screen'
+
+export { pressButton, reportOffline, waitForText } from '../support/screen'
 
 export interface GalleryState {
   /** The screenshot's file name, such as `home-first-run`. */
@@ -19,21 +23,6 @@ export interface GalleryState {
   expectedText: string | RegExp
   /** Text to scroll into view in each variant, for content below the first screenful. */
   scrollToText?: string
-}
-
-export async function waitForText(page: Page, text: string | RegExp): Promise<void> {
-  const matches = page.getByText(text).or(page.getByLabel(text))
-  await expect(matches.filter({ visible: true }).first()).toBeVisible()
-}
-
-export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click()
-}
-
-/** Runs in the page. A real offline context would also cut the app off from Metro. */
-export function reportOffline(): void {
-  Object.defineProperty(navigator, 'onLine', { value: false, configurable: true })
-  window.dispatchEvent(new Event('offline'))
 }
 
 /** Takes the app offline once `loadedText` shows that it has cached its data. */

@@ -17,7 +17,7 @@ from daily_paths.services import open_daily_path
 from dev.billing import build_purchase
 from dev.sellers.seller import Seller
 from dev.sellers.strategies import GREETING, STRATEGIES, simulate_call
-from dev.text_call import TURN_GAP_SEC
+from dev.text_call import TURN_GAP_SEC, TextCall
 from engine.labels import Outcome, Topic
 from memberships.models import Plan, Status
 from memberships.services import record_purchase
@@ -88,6 +88,11 @@ def record_simulated_call(call: Call, strategy_name: str, seed: int) -> Outcome:
     """Store a simulated conversation in the live `call`, and return the outcome to end it with."""
     scenario = load_conversation(call).scenario
     text_call = simulate_call(scenario, DEMO_STRATEGIES[strategy_name], seed)
+    store_text_call(call, text_call, seed)
+    return text_call.outcome
+
+
+def store_text_call(call: Call, text_call: TextCall, seed: int) -> None:
     for exchange in text_call.exchanges:
         if user_turn := exchange.user_turn:
             reply_offset_sec = user_turn.t_offset_sec + user_turn.duration_sec + TURN_GAP_SEC
@@ -95,7 +100,6 @@ def record_simulated_call(call: Call, strategy_name: str, seed: int) -> Outcome:
         else:
             store_exchange(call, 0, exchange, 0)
     Call.objects.filter(id=call.id).update(seed=seed, accumulated_sec=text_call.elapsed_sec)
-    return text_call.outcome
 
 
 def _play_days(user: User, strategy_names: tuple[str, ...]) -> None:

@@ -13,20 +13,23 @@ from psycopg import sql
 from redis.exceptions import RedisError
 
 
-def create_database_if_missing() -> None:
+def create_database_if_missing(*, drop_existing: bool = False) -> None:
     parameters = connection.get_connection_params()
     database_name = parameters["dbname"]
     with psycopg.connect(**{**parameters, "dbname": "postgres"}, autocommit=True) as server:
+        if drop_existing:
+            statement = sql.SQL("DROP DATABASE IF EXISTS {}")
+            server.execute(statement.format(sql.Identifier(database_name)))
         query = "SELECT 1 FROM pg_database WHERE datname = %s"
         if server.execute(query, [database_name]).fetchone() is None:
             server.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(database_name)))
 
 
-def prepare_environment() -> None:
+def prepare_environment(*, drop_existing_database: bool = False) -> None:
     if shutil.which("flite") is None:
         sys.exit("flite is not on PATH: install it, because it is the buyer's voice.")
     try:
-        create_database_if_missing()
+        create_database_if_missing(drop_existing=drop_existing_database)
     except psycopg.Error as error:
         reason = str(error).splitlines()[0]
         sys.exit(f"PostgreSQL is unavailable: start it or set DATABASE_URL ({reason})")

@@ -1,6 +1,7 @@
 from django.urls import path
 
 from config import urls as production_urls
+from dev.account_views import CommissionView, NextBuyerView, PastCallView
 from dev.call_views import CallClockView, ScriptedBuyerView
 from dev.views import IdTokenView, StorePurchaseView
 
@@ -8,7 +9,10 @@ urlpatterns = [
     *production_urls.urlpatterns,
     path("dev/buyer", ScriptedBuyerView.as_view()),
     path("dev/call-clock", CallClockView.as_view()),
+    path("dev/commission", CommissionView.as_view()),
     path("dev/id-token", IdTokenView.as_view()),
+    path("dev/next-buyer", NextBuyerView.as_view()),
+    path("dev/past-calls", PastCallView.as_view()),
     path("dev/store/purchases", StorePurchaseView.as_view()),
 ]
 

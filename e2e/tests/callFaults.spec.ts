@@ -1,0 +1,53 @@
+import { getFinishedClipCount } from '../support/fakeAudio'
+import { expect, test } from '../support/fixtures'
+import { FUEL_QUESTION, LAST_CAR_QUESTION } from '../support/lines'
+import { pressButton, waitForText } from '../support/screen'
+
+test.beforeEach(async ({ page, account, call }) => {
+  await account.prepareCall()
+  await page.goto('/')
+  await call.startCall()
+  await call.sayLine(LAST_CAR_QUESTION)
+})
+
+test('acceptance 9: the call continues on headphones', async ({ page, call }) => {
+  await waitForText(page, 'Speaker')
+
+  await page.evaluate(() => localStorage.setItem('audioRoute', 'wired'))
+
+  await waitForText(page, 'Headphones')
+  await call.interruptBuyer()
+  const previousClipCount = await getFinishedClipCount(page)
+  await call.sayLine(FUEL_QUESTION)
+  await call.listenToBuyer()
+  await waitForText(page, /^You: .*spending on gas/i)
+  await waitForText(page, 'Your turn')
+  expect(await getFinishedClipCount(page)).toBeGreaterThan(previousClipCount)
+})
+
+test('a dropped connection resumes the same call', async ({ page, context, call }) => {
+  await call.interruptBuyer()
+
+  await context.setOffline(true)
+  await waitForText(page, 'Reconnecting…')
+  await context.setOffline(false)
+
+  await waitForText(page, 'Your turn')
+  await call.sayLine(FUEL_QUESTION)
+  await waitForText(page, /^You: .*last car/i)
+  await waitForText(page, /^You: .*spending on gas/i)
+})
+
+test('a connection lost for over 10 s ends the call as an error with its partial transcript', async ({
+  page,
+  context,
+  account,
+}) => {
+  await context.setOffline(true)
+
+  await waitForText(page, 'The call dropped.')
+  await pressButton(page, 'Continue')
+  await waitForText(page, 'No coaching for this call')
+  await expect(page.getByTestId('user-turn')).toContainText(/last car/i)
+  await expect.poll(() => account.listCalls()).toMatchObject([{ outcome: 'error', coaching: null }])
+})
