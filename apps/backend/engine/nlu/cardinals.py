@@ -19,6 +19,8 @@ _SCALES = {
     **dict.fromkeys(("thousand", "grand", "k", "gs"), 1_000),
     **dict.fromkeys(("million", "mil", "m"), 1_000_000),
 }
+_MIN_PRICE = 10_000
+_DISCOUNT_VERBS = frozenset({"knock", "take", "shave"})
 _NUMERAL_PATTERN = re.compile(r"\d{1,8}(?:\.\d{1,6})?")
 _FRACTIONS: dict[Tokens, float] = {("and", "a", "half"): 0.5, ("and", "a", "quarter"): 0.25}
 _PREFIX_VALUES = {
@@ -48,7 +50,10 @@ def read_cardinal(tokens: Tokens, start: int) -> Cardinal | None:
     while True:
         separator = get_token(tokens, end) if previous_scale else ""
         part = _read_hundreds(tokens, end + (separator in ("and", ",")))
-        if part is None or (separator == "," and not _continues_after_comma(tokens, part)):
+        if part is None:
+            break
+        is_discount = total < _MIN_PRICE or get_token(tokens, start - 1) in _DISCOUNT_VERBS
+        if separator == "," and not _continues_after_comma(tokens, part, is_discount):
             break
         scale = _SCALES.get(get_token(tokens, part.end), 1)
         if previous_scale and part.value * scale >= previous_scale:
@@ -141,10 +146,10 @@ def _read_fraction(tokens: Tokens, whole: Cardinal) -> Cardinal:
     return Cardinal(whole.value + float(f"0.{digits}"), end) if digits else whole
 
 
-def _continues_after_comma(tokens: Tokens, part: Cardinal) -> bool:
-    """Tell "24 thousand, five hundred" from "24 thousand, five hundred off"."""
+def _continues_after_comma(tokens: Tokens, part: Cardinal, is_discount: bool) -> bool:
+    """Tell one number ("two thousand, five hundred off") from a price and then a discount."""
     following = get_token(tokens, part.end)
-    is_separate = following in ("off", "down", "a", "per", "less")
+    is_separate = not is_discount and following in ("off", "down", "a", "per", "less")
     return following in ("thousand", "dollars") or (part.value >= 100 and not is_separate)
 
 

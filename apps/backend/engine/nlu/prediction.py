@@ -13,7 +13,7 @@ from engine.nlu.tokens import Tokens
 from engine.nlu.training import ACTS, TOPICS, Classifier
 
 # Chosen by cross-validation on the corpus.
-TOPIC_THRESHOLD = 0.2
+TOPIC_THRESHOLD = 0.3
 # A question is about something, so its best topic needs less support.
 BEST_QUESTION_TOPIC_THRESHOLD = 0.1
 _QUESTION_THRESHOLD = 0.45
