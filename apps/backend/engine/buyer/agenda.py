@@ -90,15 +90,18 @@ def return_to_open_issue(context: TurnContext) -> None:
     state, action = context.state, context.action
     open_concerns = get_concerns(context, ConcernStatus.DISCLOSED)
     focus_subject = context.previous_focus.subject if context.previous_focus else None
-    is_current = context.was_focus(FocusKind.HIDDEN_FACT) or any(
+    is_hidden_fact_open = state.hidden_fact_status == HiddenFactStatus.FOUND
+    is_current = (is_hidden_fact_open and context.was_focus(FocusKind.HIDDEN_FACT)) or any(
         concern.id == focus_subject for concern in open_concerns
     )
-    if is_current and state.hidden_fact_status != HiddenFactStatus.USED:
+    if is_current:
         if state.count_event(f"invitation:{focus_subject}") == 1:
             action.move.append(SharedLine("invite_solution"))
     elif focus_subject and focus_subject == state.open_objection_kind:
         if action.reaction is None:
             action.move.append(SharedLine("objection_stands"))
+    elif context.utterance.has_act(DialogueAct.EMPATHY, DialogueAct.REFLECTION):
+        return
     elif open_concerns and state.count_event(f"reminder:{open_concerns[0].id}") == 1:
         action.move += [SharedLine("return_to_concern"), open_concerns[0].disclosure]
         context.set_focus(FocusKind.CONCERN, open_concerns[0].id)

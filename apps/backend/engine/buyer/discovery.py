@@ -52,7 +52,7 @@ def answer_question(context: TurnContext) -> None:
     if utterance.analysis.text.count("?") > MAX_QUESTION_COUNT:
         context.action.react(SharedLine("too_many_questions"), Priority.MAJOR)
         context.can_earn = False
-    if uncover_concern_by_wording(context, topics):
+    if restate_hidden_fact(context, topics) or uncover_concern_by_wording(context, topics):
         return
     if not topics:
         answer_unclassified_question(context)
@@ -102,6 +102,19 @@ def asks_about_hidden_fact(context: TurnContext) -> bool:
             is_trusted and (not topics or Topic.FOLLOW_UP in topics)
         )
     return has_cue and is_on_topic
+
+
+def restate_hidden_fact(context: TurnContext, topics: list[Topic]) -> bool:
+    """Return True for a further question about a hidden fact that has just come out."""
+    utterance, hidden_fact = context.utterance, context.persona.hidden_fact
+    is_on_topic = not topics or topics[0] in (Topic.FOLLOW_UP, *hidden_fact.topics)
+    is_about_fact = (is_on_topic and utterance.has_keyword(hidden_fact.cues)) or (
+        utterance.matches(THIRD_PERSON_PATTERN) and utterance.has_keyword(["need", "help"])
+    )
+    is_open = context.state.hidden_fact_status == HiddenFactStatus.FOUND
+    if is_open and is_about_fact:
+        context.action.answer = hidden_fact.disclosure
+    return is_open and is_about_fact
 
 
 def uncover_concern_by_wording(context: TurnContext, topics: list[Topic]) -> bool:
@@ -186,10 +199,6 @@ def answer_follow_up(context: TurnContext) -> None:
     no_detail_line = SharedLine("skip_detail" if is_specific else "nothing_to_add")
     if was_question_just_asked(context) and context.utterance.has_keyword(["why"]):
         action.answer = SharedLine("question_reason")
-    elif context.was_focus(FocusKind.HIDDEN_FACT) and context.utterance.has_keyword(
-        ["need", "help"]
-    ):
-        action.answer = context.persona.hidden_fact.disclosure
     elif is_specific and not has_detail(context) and (topic := find_topic_by_words(context)):
         answer_topic_question(context, [topic])
     elif focus is None:

@@ -18,15 +18,25 @@ UNLINKED_FACT_WEIGHT = 0.6
 RECALL_PHRASES = ("you said", "you mentioned", "you told me", "you were saying")
 VOLUNTEERED_CONCERN_WEIGHT = 0.5
 # The persona's answers on these topics are opinions, so they also work as replies to a pitch.
-OPINION_TOPICS = frozenset(
-    Topic(name)
-    for name in (
-        *("safety", "condition", "warranty", "style", "storage", "parking", "resale_value"),
-        *("reliability", "fuel_economy", "seating", "towing", "technology", "comfort", "terrain"),
-        *("performance", "neighborhood", "schools", "layout", "kitchen", "outdoor_space"),
-        *("home_office", "noise", "renovation", "rental_income", "guests"),
-    )
-)
+OPINION_TOPICS = {
+    Topic.SAFETY,
+    Topic.CONDITION,
+    Topic.WARRANTY,
+    Topic.STYLE,
+    Topic.RESALE_VALUE,
+    Topic.RELIABILITY,
+    Topic.FUEL_ECONOMY,
+    Topic.TECHNOLOGY,
+    Topic.COMFORT,
+    Topic.PERFORMANCE,
+    Topic.SCHOOLS,
+    Topic.KITCHEN,
+    Topic.OUTDOOR_SPACE,
+    Topic.HOME_OFFICE,
+    Topic.NOISE,
+    Topic.RENOVATION,
+    Topic.RENTAL_INCOME,
+}
 
 
 def reject_false_claim(context: TurnContext, contradicted_id: str) -> None:

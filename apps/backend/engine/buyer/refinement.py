@@ -5,6 +5,7 @@ import re
 from engine.buyer.state import BuyerState, ConcernStatus
 from engine.buyer.utterance import Utterance, get_content_stems
 from engine.labels import DialogueAct
+from engine.money import format_dollars
 from engine.product import Product, ProductFact
 from engine.scenario import Scenario
 
@@ -97,12 +98,14 @@ def is_on_topic(utterance: Utterance, fact: ProductFact) -> bool:
 
 def states_quantity(utterance: Utterance, fact: ProductFact) -> bool:
     analysis = utterance.analysis
-    if fact.quantity is None or analysis.offer_price is not None or analysis.text.endswith("?"):
+    if analysis.offer_price is not None or analysis.text.endswith("?"):
         return False
-    is_stated = any(amount.cents == round(fact.quantity.value * 100) for amount in analysis.amounts)
-    return is_stated and (
-        fact.quantity.value >= MIN_DISTINCTIVE_VALUE or is_on_topic(utterance, fact)
-    )
+    spoken_cents = {amount.cents for amount in analysis.amounts}
+    if any(f"{format_dollars(cents)} " in fact.sentence for cents in spoken_cents):
+        return True
+    if fact.quantity is None or round(fact.quantity.value * 100) not in spoken_cents:
+        return False
+    return fact.quantity.value >= MIN_DISTINCTIVE_VALUE or is_on_topic(utterance, fact)
 
 
 def paraphrases_fact(utterance: Utterance, fact: ProductFact) -> bool:

@@ -21,24 +21,24 @@ confirm_price:
   warm: ["Okay, I'm in. So that's {price}, right?", "Just so I have it right, it's {price}?"]
   skeptical: ["All right. {price}, and not a dollar more, correct?",
     "So we're clear, the price is {price}?"]
-  aloof: ["Very well. The figure is {price}, yes?", "Then we're agreed on {price}?"]
+  aloof: ["Fine. The number is {price}, yes?", "Then we're agreed on {price}?"]
   any: ["Can you confirm it's {price}?", "Is it a yes at {price}?", "Do we have it at {price}?"]
 deal:
   warm: ["Then it's a deal at {price}. Thank you so much!",
     "Wonderful, {price} it is. I'm so glad I called."]
   skeptical: ["Done, {price}. Send me the paperwork.",
     "You've got a deal at {price}. Don't make me regret it."]
-  aloof: ["Then I'll take it, at {price}. You may draw up the papers.",
+  aloof: ["Then I'll take it, at {price}. Go ahead with the papers.",
     "Agreed, at {price}. I hadn't planned on that today."]
 pressured:
   warm: ["Oh, I don't like being rushed.", "That makes me a little uneasy."]
   skeptical: ["Don't try that on me.", "I've heard that line before."]
-  aloof: ["I'm in no hurry, whatever you may be.", "That sort of thing doesn't work on me."]
+  aloof: ["I'm in no hurry, even if you are.", "That sort of thing doesn't work on me."]
   any: ["Pressure isn't going to help.", "There's no need to push."]
 insulted:
   warm: ["Wow, that was really rude.", "That hurt."]
   skeptical: ["Watch how you talk to me.", "You've got some nerve."]
-  aloof: ["I beg your pardon.", "How very unpleasant."]
+  aloof: ["Excuse me, what?", "That was uncalled for."]
 first_warning:
   warm: ["I did say no, and I'm starting to feel pushed.",
     "Please don't push, I've told you how I feel."]
@@ -50,7 +50,7 @@ second_warning:
     "Please stop, this isn't how I want to buy a {noun}.", "I don't like where this is going."]
   skeptical: ["You're pushing again, and I don't like it.", "You're wearing my patience thin.",
     "You need to ease up."]
-  aloof: ["This is becoming tiresome.", "I'm losing what interest I had.",
+  aloof: ["This is getting old.", "I'm losing what interest I had.",
     "I don't care for this tone."]
 final_warning:
   warm: ["If you do that once more, I'm going to have to hang up."]

@@ -3,8 +3,8 @@ guarded:
   warm: ["Oh, I don't know, it's hard to put into words.", "Let me think about that one."]
   skeptical: ["I don't know you well enough for that yet.", "I'll keep that to myself for now.",
     "You'd have to ask me something more specific."]
-  aloof: ["Nothing I'd care to go into yet.", "I'd rather not say just now.",
-    "That's a rather broad question."]
+  aloof: ["Nothing I feel like going into yet.", "I'd rather not say just now.",
+    "That's a pretty broad question."]
   any: ["Ask me something more specific.", "I'm not ready to get into that."]
 nothing_to_add:
   any: ["That's about all there is to it.", "There's not much more to say about that.",
@@ -14,7 +14,7 @@ invite_solution:
   warm: ["Is that something you can help with?", "So how would this {noun} do with that?"]
   skeptical: ["So what does this {noun} do about it?", "Tell me why this one would be different."]
   aloof: ["I don't suppose this {noun} is any different.",
-    "Whether this {noun} helps, I couldn't say."]
+    "I doubt this {noun} changes that."]
   any: ["That's what I need solved.", "I'd like to hear how you'd handle that.",
     "What can you tell me about that?"]
 same_concern:
@@ -62,7 +62,7 @@ ignored_question:
 understood:
   warm: ["Yes, exactly.", "That's it, you've got it.", "Yes, that's just how it feels."]
   skeptical: ["That's right.", "So you were listening.", "You've got that right."]
-  aloof: ["Yes, that's it.", "Precisely.", "That's well put."]
+  aloof: ["Yes, that's it.", "Exactly.", "That's well put."]
   any: ["That's the heart of it.", "Exactly right."]
 agreed:
   any: ["Yes, that's right.", "Right.", "That's about it.", "Pretty much.", "You've got it.",
@@ -75,20 +75,20 @@ not_said:
 thanks_for_empathy:
   warm: ["Thank you for saying that.", "That's kind of you."]
   skeptical: ["Yeah, well, it is what it is.", "I appreciate that."]
-  aloof: ["Yes, well.", "That's good of you to say."]
+  aloof: ["Yes, well.", "That's nice of you to say."]
   any: ["Thanks.", "I'm glad you see it.", "It helps to hear that."]
 ignored_concern:
   warm: ["Okay, but that's not what I'm worried about.", "I'm not sure you heard what I just said."]
   skeptical: ["That's got nothing to do with what I just told you.",
     "You went right past my problem."]
-  aloof: ["That's rather beside my point.", "I'd just told you something, but never mind."]
+  aloof: ["That's kind of beside my point.", "I'd just told you something, but never mind."]
 ignored_objection:
   any: ["You skipped right over what I said.", "That doesn't answer my point.",
     "I don't think you heard me."]
 monologue:
   warm: ["Whoa, that's a lot to take in.", "Sorry, you lost me partway through."]
   skeptical: ["That was quite a speech.", "Give me the short version next time."]
-  aloof: ["I drifted off somewhere in the middle.", "That was rather long."]
+  aloof: ["I drifted off somewhere in the middle.", "That was a long one."]
   any: ["I can't get a word in.", "I stopped following a while ago."]
 repeated_line:
   warm: ["You did mention that.", "I think you said that already."]

@@ -16,11 +16,11 @@ echo_price:
 echo_high_price:
   warm: ["Oh, {price} is a lot.", "Hm, {price}."]
   skeptical: ["{price}? No.", "{price} is too high."]
-  aloof: ["{price}, my goodness.", "{price} seems optimistic."]
+  aloof: ["{price}, wow.", "{price} seems optimistic."]
 echo_concession:
   warm: ["{price} is closer, thank you.", "I appreciate you coming to {price}."]
   skeptical: ["{price} is better, but it's not there.", "{price}, now you're moving."]
-  aloof: ["{price} is somewhat less alarming.", "{price} is an improvement."]
+  aloof: ["{price} is a little less alarming.", "{price} is an improvement."]
   any: ["{price} is still a stretch.", "We're getting closer at {price}.",
     "I can't quite get to {price}."]
 echo_quick_discount:
@@ -31,7 +31,7 @@ echo_quick_discount:
 heard_hold:
   warm: ["I understand.", "I know you have your limits."]
   skeptical: ["I hear you, but I've got limits too.", "That's your position."]
-  aloof: ["As you like.", "You may be right."]
+  aloof: ["Suit yourself.", "You may be right."]
   any: ["I get that.", "Okay, I see where you stand."]
 not_at_that_price:
   any: ["Not at {price}.", "I can't say yes to {price}.", "I'm interested, but not at {price}.",
@@ -39,21 +39,21 @@ not_at_that_price:
 first_bid:
   warm: ["I was hoping for something like {bid}.", "Could you do {bid}?"]
   skeptical: ["I'll give you {bid}.", "My number is {bid}."]
-  aloof: ["I might consider it at {bid}.", "I'd have thought {bid}, if anything."]
+  aloof: ["I might consider it at {bid}.", "I was thinking {bid}, if anything."]
 raised_bid:
   warm: ["I could come up to {bid}.", "What if I did {bid}?"]
   skeptical: ["I'll go to {bid}.", "Make it {bid}."]
-  aloof: ["I could perhaps see {bid}.", "Let's say {bid}."]
+  aloof: ["I could maybe see {bid}.", "Let's say {bid}."]
   any: ["I can move to {bid}.", "How about {bid}?", "I'd go as far as {bid}."]
 highest_bid:
   warm: ["The most I can see paying right now is {bid}.", "I can stretch to {bid}."]
   skeptical: ["From what I've heard, it's worth {bid} to me.", "{bid}, and that's me stretching."]
-  aloof: ["As things stand, {bid} is my limit.", "I'd go to {bid}, and not cheerfully."]
+  aloof: ["As things stand, {bid} is my limit.", "I'd go to {bid}, and not happily."]
   any: ["I could get to {bid}, but that's it for now."]
 same_bid:
   warm: ["I'm still at {bid}, I'm afraid.", "I'd need a reason to go past {bid}."]
   skeptical: ["I'm staying at {bid}.", "Give me a reason to move off {bid}."]
-  aloof: ["I remain at {bid}.", "I've heard nothing to take me past {bid}."]
+  aloof: ["I'm sticking with {bid}.", "I've heard nothing to take me past {bid}."]
   any: ["My offer's still {bid}.", "For now it's {bid}.", "I'm not ready to go above {bid}.",
     "{bid} is where I am.", "Show me why it's worth more than {bid}."]
 lowered_bid:
@@ -88,7 +88,7 @@ withdrawn_discount:
 valued_add_on:
   warm: ["Oh, I'd really use that.", "That would actually mean a lot."]
   skeptical: ["Now that I can use.", "That's worth something to me."]
-  aloof: ["That would be of some use.", "I wouldn't refuse that."]
+  aloof: ["I could use that, actually.", "I wouldn't refuse that."]
 minor_add_on:
   any: ["I'll take it, though it's not a big deal to me.",
     "That's a nice extra, but it doesn't change much.", "That's fine, but it's not what I'm after."]

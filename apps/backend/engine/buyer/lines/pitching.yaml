@@ -18,12 +18,12 @@ feature_dump:
 good_answer:
   warm: ["Oh, good.", "Great, thank you."]
   skeptical: ["Okay, that checks out.", "Good, that matches the listing."]
-  aloof: ["That will do.", "Acceptable."]
+  aloof: ["That will do.", "That's fine, I guess."]
   any: ["That answers that.", "Good to know."]
 honest_answer:
   warm: ["That's too bad, but thanks for being honest.", "Oh well, I can live without it."]
   skeptical: ["At least that's a straight answer.", "Fine, I'd rather hear it now."]
-  aloof: ["A pity, but I appreciate the candor.", "I'd survive without it."]
+  aloof: ["Too bad, but at least you said so.", "I'd survive without it."]
   any: ["Thanks for telling me up front."]
 supporting_fact:
   warm: ["That's good to hear too.", "Oh, that helps."]
@@ -37,7 +37,7 @@ ask_for_proof:
   warm: ["I'd love to believe that, but what makes you sure?",
     "That's nice to hear, but is there something specific?"]
   skeptical: ["Everybody says that. What backs it up?", "Talk is cheap. Give me a fact."]
-  aloof: ["So one is always told. On what grounds?", "I'd need something more concrete."]
+  aloof: ["That's what I keep hearing. Based on what?", "I'd need something more concrete."]
   any: ["How would I know that?", "What does it actually have that helps with that?",
     "I need more than your word on that."]
 interesting_fact:
@@ -60,7 +60,7 @@ unwanted_pitch:
     "Okay, though that's not really why I called."]
   skeptical: ["You're pitching, and you haven't asked what matters to me.",
     "That doesn't do much for me."]
-  aloof: ["That leaves me rather cold.", "I can't say that moves me."]
+  aloof: ["That leaves me cold.", "I can't say that moves me."]
   any: ["I don't see how that helps me.", "That's not what will decide it.",
     "You're telling me about the {noun}, not about my situation.", "Lots of them have that.",
     "I wouldn't pay extra for that.", "It's still not speaking to me."]

@@ -2,7 +2,7 @@
 greeting:
   warm: ["Hi, thanks for picking up.", "Hello, nice to meet you.", "Hi there."]
   skeptical: ["Hello.", "Hi.", "Good, a real person."]
-  aloof: ["Hello there.", "Yes, hello.", "Good day."]
+  aloof: ["Hello there.", "Yes, hello.", "Oh, hi."]
 invite_pitch:
   warm: ["So where do we start?", "I'm not sure what to ask first, so go ahead."]
   skeptical: ["So what do you need to know?", "Go ahead, I'm listening."]
@@ -30,7 +30,7 @@ line_is_clear:
 allow_questions:
   warm: ["Sure, ask away.", "Of course, go ahead."]
   skeptical: ["Go ahead, but keep it quick.", "Ask what you need to."]
-  aloof: ["If you must.", "I can spare a few minutes."]
+  aloof: ["Sure, I guess.", "I can spare a few minutes."]
   any: ["That's fine with me."]
 lead_source:
   any: ["I came across the listing online.", "It turned up when I was searching.",
@@ -85,11 +85,11 @@ early_goodbye_ready:
 goodbye:
   warm: ["Okay, well, thanks for your time. Bye now."]
   skeptical: ["Suit yourself. I'll call someone else."]
-  aloof: ["Very well. Goodbye."]
+  aloof: ["Okay then. Goodbye."]
 silence:
   warm: ["Take your time.", "I'm still here, whenever you're ready.", "No rush."]
   skeptical: ["You still there?", "Did I lose you?", "I'm waiting."]
-  aloof: ["Is anyone there?", "I can call another time.", "It's gone rather quiet."]
+  aloof: ["Is anyone there?", "I can call another time.", "It's gone quiet."]
   any: ["Hello?", "Are you still with me?", "I think the line went quiet.", "Can you hear me?",
     "Go ahead when you're ready.", "I'm listening.", "Are you looking something up?",
     "Did we get cut off?", "I haven't gone anywhere.", "Was there something you wanted to ask?"]
