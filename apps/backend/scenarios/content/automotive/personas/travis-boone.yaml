@@ -47,7 +47,7 @@ objections:
     detail: Well, that's what he says. His might be the base model.
     reaction: Yeah, his sure doesn't have that.
   - kind: partner
-    line: My fiancee's going to want a word about this.
+    line: My other half's going to want a word about this.
     detail: We're saving for the wedding. Jess wants to know it's not just a toy.
     reaction: All right, Jess would go for that.
 product_questions:
