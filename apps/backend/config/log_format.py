@@ -1,5 +1,6 @@
 """Routes structlog and the standard library's logging through one formatter."""
 
+import logging
 import traceback
 from typing import Any
 
@@ -7,10 +8,17 @@ import structlog
 from structlog.typing import ExcInfo, Processor
 
 
-def format_exception_without_message(exception_info: ExcInfo) -> str:
+def format_exception_without_message(exc_info: ExcInfo) -> str:
     """Return frames and type only: an exception's message can quote a transcript or a token."""
-    exception_type, _, exception_traceback = exception_info
+    exception_type, _, exception_traceback = exc_info
     return "".join([*traceback.format_tb(exception_traceback), exception_type.__qualname__])
+
+
+def remove_task_exception_message(record: logging.LogRecord) -> bool:
+    """Celery quotes a failed task's exception, and a mail service's error names the recipient."""
+    if isinstance(record.args, dict):
+        record.args = {**record.args, "exc": "(message omitted)"}
+    return True
 
 
 def configure_logging(*, is_json: bool) -> dict[str, Any]:
@@ -49,6 +57,7 @@ def configure_logging(*, is_json: bool) -> dict[str, Any]:
         "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "structured"}},
         "root": {"handlers": ["console"], "level": "INFO"},
         "loggers": {
+            "celery.app.trace": {"filters": [remove_task_exception_message]},
             "django": {"handlers": [], "level": "INFO"},
             # These loggers print URL paths, which can hold a signed token. RequestLogMiddleware
             # logs each request by its route pattern instead.

@@ -117,6 +117,9 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, "socket_connect_timeout": 1
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_ACKS_LATE = True
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+# With a broadcast queue, a Celery 5.7 worker that holds a task crashes when Redis restarts.
+# Remote control has one. So has gossip, which only the option `--without-gossip` turns off.
+CELERY_WORKER_ENABLE_REMOTE_CONTROL = False
 CELERY_BEAT_SCHEDULER = "django_celery_beat.schedulers:DatabaseScheduler"
 CELERY_BEAT_SCHEDULE = {
     "close_orphaned_calls": {"task": "calls.tasks.close_orphaned_calls", "schedule": 15},

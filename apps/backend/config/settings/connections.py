@@ -3,20 +3,25 @@
 from typing import Any
 
 import environ
+from psycopg_pool import ConnectionPool
 
 DATABASE_POOL_TIMEOUT_SEC = 5
+DATABASE_RECONNECT_INTERVAL_SEC = 0.5
 CACHE_TIMEOUT_SEC = 1
 
 
 def build_databases(database_url: str, *, max_connection_count: int = 10) -> dict[str, Any]:
-    database = environ.Env.db_url_config(database_url)
-    database["CONN_HEALTH_CHECKS"] = True
+    database = environ.Env.db_url_config(database_url, engine="config.database")
     database["OPTIONS"] = {
         "connect_timeout": DATABASE_POOL_TIMEOUT_SEC,
         "pool": {
             "min_size": 2,
             "max_size": max_connection_count,
             "timeout": DATABASE_POOL_TIMEOUT_SEC,
+            # The pool doubles its delay between attempts until it gives up, which would extend an
+            # outage past the calls' heartbeat timeout. It gives up early, and `check` starts over.
+            "reconnect_timeout": DATABASE_RECONNECT_INTERVAL_SEC,
+            "reconnect_failed": ConnectionPool.check,
         },
         **database.get("OPTIONS", {}),
     }
