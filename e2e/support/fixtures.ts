@@ -1,3 +1,5 @@
+import { writeFile } from 'node:fs/promises'
+
 import { test as base, expect } from '@playwright/test'
 
 import { Account } from './account'
@@ -51,7 +53,7 @@ export const test = base.extend<TestFixtures, { bundle: void }>({
   async call({ page }, use, testInfo) {
     const call = new LiveCall(page)
     await use(call)
-    await testInfo.attach('transcript', { body: call.formatTranscript() })
+    await writeFile(testInfo.outputPath('transcript.txt'), call.formatTranscript())
   },
 })
 

@@ -1,6 +1,6 @@
 import { getFinishedClipCount } from '../support/fakeAudio'
 import { expect, test } from '../support/fixtures'
-import { FUEL_QUESTION, LAST_CAR_QUESTION } from '../support/lines'
+import { LAST_CAR_QUESTION, WINTER_QUESTION } from '../support/lines'
 import { pressButton, waitForText } from '../support/screen'
 
 test.beforeEach(async ({ page, account, call }) => {
@@ -18,9 +18,9 @@ test('acceptance 9: the call continues on headphones', async ({ page, call }) =>
   await waitForText(page, 'Headphones')
   await call.interruptBuyer()
   const previousClipCount = await getFinishedClipCount(page)
-  await call.sayLine(FUEL_QUESTION)
+  await call.sayLine(WINTER_QUESTION)
   await call.listenToBuyer()
-  await waitForText(page, /^You: .*spending on gas/i)
+  await waitForText(page, /^You: .*winter/i)
   await waitForText(page, 'Your turn')
   expect(await getFinishedClipCount(page)).toBeGreaterThan(previousClipCount)
 })
@@ -33,9 +33,9 @@ test('a dropped connection resumes the same call', async ({ page, context, call 
   await context.setOffline(false)
 
   await waitForText(page, 'Your turn')
-  await call.sayLine(FUEL_QUESTION)
+  await call.sayLine(WINTER_QUESTION)
   await waitForText(page, /^You: .*last car/i)
-  await waitForText(page, /^You: .*spending on gas/i)
+  await waitForText(page, /^You: .*winter/i)
 })
 
 test('a connection lost for over 10 s ends the call as an error with its partial transcript', async ({

@@ -44,7 +44,7 @@ test('"Retry from here" replays the costliest moment for no commission', async (
   await page.goto(`/calls/${deal.id}/coaching`)
 
   await pressButton(page, 'Retry from here')
-  await waitForText(page, 'You: It has all wheel drive for those icy roads.')
+  await waitForText(page, 'You: It has a top safety rating.')
   await expect(getFigure(page, 'Your offer')).toHaveText('—')
   await call.sayLine(LAST_CAR_QUESTION)
 
