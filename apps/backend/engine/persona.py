@@ -1,12 +1,14 @@
 """A buyer: the public profile, the secrets and the spoken lines. Prices are integer cents."""
 
 from enum import StrEnum
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 
-from pydantic import BeforeValidator, Field, PositiveInt, StringConstraints
+from pydantic import BeforeValidator, Field, PositiveInt, StringConstraints, model_validator
 
 from engine.frozen_model import FrozenModel
 from engine.labels import Topic
+
+HIDDEN_FACT_SUBJECT = "hidden_fact"
 
 HexColor = Annotated[str, StringConstraints(pattern=r"^[0-9a-f]{6}$")]
 SpokenLine = Annotated[str, StringConstraints(pattern=r"^[^{}]+[.?!]$", max_length=170)]
@@ -117,6 +119,21 @@ class Persona(FrozenModel):
     product_questions: tuple[ProductQuestion, ...] = Field(min_length=1, max_length=3)
     small_talk: SpokenLine = Field(description="Reply to: How are you today?")
     answers: dict[Topic, Answer]
+    details: dict[str, dict[str, SpokenLine]] = Field(
+        default={}, description="For each subject, a seller's questions and the reply to them"
+    )
+
+    @model_validator(mode="after")
+    def validate_detail_subjects(self) -> Self:
+        subjects = {HIDDEN_FACT_SUBJECT, *self.answers}
+        subjects.update(concern.id for concern in self.concerns)
+        subjects.update(objection.kind for objection in self.objections)
+        if unknown_subjects := sorted(self.details.keys() - subjects):
+            raise ValueError(
+                f"details: {unknown_subjects} must be a topic in answers, a concern id, "
+                f"an objection kind or {HIDDEN_FACT_SUBJECT!r}"
+            )
+        return self
 
     @property
     def first_name(self) -> str:

@@ -95,6 +95,9 @@ def return_to_open_issue(context: TurnContext) -> None:
         concern.id == focus_subject for concern in open_concerns
     )
     if is_current:
+        # Sympathy is not a pitch, so the buyer does not answer it with a challenge.
+        if context.utterance.has_act(DialogueAct.EMPATHY) and action.reaction is not None:
+            return
         if state.count_event(f"invitation:{focus_subject}") == 1:
             action.move.append(SharedLine("invite_solution"))
     elif focus_subject and focus_subject == state.open_objection_kind:

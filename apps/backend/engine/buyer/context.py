@@ -99,6 +99,7 @@ class TurnContext:
 
     def set_focus(self, kind: FocusKind, subject: str = "") -> None:
         self.state.focus = Focus(kind=kind, subject=subject)
+        self.state.subject_turn_numbers[subject or kind] = self.state.turn_number
 
     def has_effect(self, *kinds: EffectKind) -> bool:
         return any(effect.kind in kinds for effect in self.effects)

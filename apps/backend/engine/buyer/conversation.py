@@ -1,5 +1,7 @@
 """The buyer's entry points. Each is pure and deterministic for a seed."""
 
+import re
+
 from engine.buyer.action import BuyerAction, SharedLine
 from engine.buyer.agenda import announce_time_limit
 from engine.buyer.context import TurnContext, get_margin_amount
@@ -16,6 +18,8 @@ from engine.nlu.analysis import AnalysisContext, UtteranceAnalysis
 from engine.nlu.analyzer import analyze_utterance
 from engine.scenario import Scenario
 
+# "Waiting for what?" asks for more, not for the same words.
+ECHO_QUESTION_PATTERN = re.compile(r"\w+ (?:for|about|with|of|to|on|like) what$")
 MAX_CORRECTION_WORD_COUNT = 6
 PLEASED_TRUST = 0.75
 SKEPTICAL_TRUST = 0.3
@@ -95,7 +99,8 @@ def is_repeat_request(utterance: Utterance) -> bool:
     asks_again = utterance.has_act(DialogueAct.REPEAT_REQUEST) or utterance.has_keyword(
         ["where were we"]
     )
-    return asks_again and not (analysis.offer_price or analysis.cited_fact_ids)
+    is_echo_question = utterance.matches(ECHO_QUESTION_PATTERN)
+    return asks_again and not (analysis.offer_price or analysis.cited_fact_ids or is_echo_question)
 
 
 def is_correction(state: BuyerState, utterance: Utterance) -> bool:

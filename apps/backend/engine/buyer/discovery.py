@@ -4,6 +4,12 @@ import re
 
 from engine.buyer.action import Priority, SharedLine
 from engine.buyer.context import TurnContext
+from engine.buyer.details import (
+    find_factual_line,
+    find_line_by_words,
+    find_written_detail,
+    give_detail,
+)
 from engine.buyer.disclosure import (
     disclose_concern,
     disclose_hidden_fact,
@@ -14,9 +20,18 @@ from engine.buyer.disclosure import (
 )
 from engine.buyer.effects import EffectKind
 from engine.buyer.product_questions import was_question_just_asked
+from engine.buyer.question_forms import FACTUAL_FORMS, QuestionForm
 from engine.buyer.state import ConcernStatus, FocusKind, HiddenFactStatus
-from engine.buyer.topics import answer_topic, find_topic_by_words, get_question_topics, is_exhausted
+from engine.buyer.topics import (
+    GENERAL_TOPICS,
+    answer_topic,
+    find_topic_by_words,
+    get_question_topics,
+    is_exhausted,
+)
 from engine.buyer.tuning import MIN_TRUST_FOR_GENERAL_QUESTION, MIN_TRUST_TO_EXPLAIN_HINT
+from engine.buyer.unscripted import answer_by_form, answer_problem_question
+from engine.buyer.utterance import get_content_stems
 from engine.labels import DialogueAct, Topic
 
 DISLIKE_PATTERN = re.compile(r"\b(?:not (?:you )?like|dislike|wrong with|bother|change about)")
@@ -52,8 +67,11 @@ def answer_question(context: TurnContext) -> None:
     if utterance.analysis.text.count("?") > MAX_QUESTION_COUNT:
         context.action.react(SharedLine("too_many_questions"), Priority.MAJOR)
         context.can_earn = False
-    if restate_hidden_fact(context, topics) or uncover_concern_by_wording(context, topics):
-        return
+    if not any(rule(context, topics) for rule in SPECIFIC_QUESTION_RULES):
+        answer_by_topic(context, topics)
+
+
+def answer_by_topic(context: TurnContext, topics: list[Topic]) -> None:
     if not topics:
         answer_unclassified_question(context)
     elif is_general_question(context, topics[0]):
@@ -133,17 +151,64 @@ def uncover_concern_by_wording(context: TurnContext, topics: list[Topic]) -> boo
     return False
 
 
+def answer_detail_question(context: TurnContext, topics: list[Topic]) -> bool:
+    """Return True for a question about a particular, which a topic's next line would not fit."""
+    if context.repeated_turn_number is not None:
+        return False
+    if (detail := find_written_detail(context, topics)) is not None:
+        give_detail(context, detail)
+        if topics and topics[0] == detail.subject:
+            disclose_on_topic(context, topics)
+        return True
+    is_new_topic = bool(topics) and not (
+        topics[0] in context.state.answer_counts or topics[0] in GENERAL_TOPICS
+    )
+    if is_new_topic and not context.utterance.refers_back:
+        return False
+    if answer_problem_question(context):
+        return True
+    if context.utterance.question.form not in FACTUAL_FORMS or context.was_focus(FocusKind.BID):
+        return False
+    if (detail := find_factual_line(context, topics)) is not None:
+        give_detail(context, detail)
+        if topics and topics[0] == detail.subject:
+            disclose_on_topic(context, topics)
+    elif is_new_topic or (not topics and context.previous_focus is None):
+        return False
+    else:
+        answer_by_form(context)
+    return True
+
+
 def answer_topic_question(context: TurnContext, topics: list[Topic]) -> None:
-    state = context.state
     topic = topics[0]
     if (subject := context.get_focus_subject(FocusKind.CONCERN)) is not None:
         concern = context.persona.get_concern(subject)
         is_about_concern = topic in concern.topics and (
-            topic in state.answer_counts or context.utterance.has_keyword(concern.keywords)
+            topic in context.state.answer_counts or context.utterance.has_keyword(concern.keywords)
         )
         if is_about_concern and give_concern_detail(context, concern):
             return
-    answer_topic(context, topic)
+    if is_exhausted(context, topic) and is_new_question(context, topic):
+        answer_unscripted_question(context)
+    else:
+        answer_topic(context, topic)
+    disclose_on_topic(context, topics)
+
+
+def is_new_question(context: TurnContext, topic: Topic) -> bool:
+    """Whether the question asks for something that the answers on `topic` do not mention."""
+    utterance = context.utterance
+    known_text = " ".join((topic.replace("_", " "), *context.persona.answers.get(topic, ())))
+    return (
+        context.repeated_turn_number is None
+        and context.get_focus_subject(FocusKind.TOPIC) == topic
+        and utterance.question.stems.isdisjoint(get_content_stems(known_text))
+    )
+
+
+def disclose_on_topic(context: TurnContext, topics: list[Topic]) -> None:
+    state, topic = context.state, topics[0]
     if not is_willing_to_disclose(context):
         return
     for concern in get_concerns(context, ConcernStatus.UNDISCLOSED):
@@ -196,7 +261,6 @@ def has_detail(context: TurnContext) -> bool:
 def answer_follow_up(context: TurnContext) -> None:
     state, action, focus = context.state, context.action, context.previous_focus
     is_specific = bool(context.utterance.content_stems)
-    no_detail_line = SharedLine("skip_detail" if is_specific else "nothing_to_add")
     if was_question_just_asked(context) and context.utterance.has_keyword(["why"]):
         action.answer = SharedLine("question_reason")
     elif is_specific and not has_detail(context) and (topic := find_topic_by_words(context)):
@@ -210,16 +274,16 @@ def answer_follow_up(context: TurnContext) -> None:
         elif topic in BROAD_TOPICS:
             answer_general_question(context)
         else:
-            action.answer = no_detail_line
+            answer_unscripted_question(context)
     elif focus.kind == FocusKind.CONCERN:
         if not give_concern_detail(context, context.persona.get_concern(focus.subject)):
-            action.answer = no_detail_line
+            answer_unscripted_question(context)
     elif focus.kind == FocusKind.HINT and not state.is_hidden_fact_found:
         action.answer = SharedLine("private_matter")
     elif focus.kind == FocusKind.BID:
         action.answer = SharedLine("bid_reason")
     else:
-        action.answer = no_detail_line
+        answer_unscripted_question(context)
 
 
 def give_impression(context: TurnContext) -> None:
@@ -240,15 +304,31 @@ def answer_unclassified_question(context: TurnContext) -> None:
     if action.reaction_priority >= Priority.MAJOR or action.has_content:
         return
     last_reply = " ".join(context.state.last_sentences)
-    is_open = utterance.has_act(DialogueAct.OPEN_QUESTION)
-    if utterance.count_shared_stems(last_reply) > 0 and context.previous_focus is not None:
+    is_open = utterance.question.form != QuestionForm.YES_NO
+    is_on_subject = context.previous_focus is not None and (
+        utterance.count_shared_stems(last_reply) > 0 or utterance.refers_back
+    )
+    if is_on_subject:
         answer_follow_up(context)
     elif (topic := find_topic_by_words(context)) is not None:
         answer_topic_question(context, [topic])
-    elif len(utterance.content_stems) <= MAX_FOLLOW_UP_STEM_COUNT and (
+    elif len(utterance.question.stems) <= MAX_FOLLOW_UP_STEM_COUNT and (
         is_open or context.was_focus(FocusKind.CONCERN, FocusKind.HIDDEN_FACT)
     ):
         answer_follow_up(context)
     else:
-        action.answer = SharedLine("unknown_open_question" if is_open else "unknown_question")
-        action.is_fallback = True
+        answer_unscripted_question(context)
+
+
+def answer_unscripted_question(context: TurnContext) -> None:
+    question = context.utterance.question
+    if (detail := find_line_by_words(context)) is not None:
+        give_detail(context, detail)
+    elif question.form == QuestionForm.OPEN and not question.stems:
+        context.action.answer = SharedLine("nothing_to_add")
+    else:
+        answer_by_form(context)
+
+
+# The first of these that returns True has answered the question.
+SPECIFIC_QUESTION_RULES = (uncover_concern_by_wording, answer_detail_question, restate_hidden_fact)

@@ -13,6 +13,7 @@ from engine.buyer.disclosure import (
 from engine.buyer.effects import EffectKind
 from engine.buyer.state import ConcernStatus, FocusKind
 from engine.buyer.topics import GENERAL_TOPICS
+from engine.buyer.unscripted import react_to_personal_remark
 from engine.labels import DialogueAct, Mood, Topic
 from engine.persona import Concern
 
@@ -137,7 +138,8 @@ def acknowledge_empathy(context: TurnContext) -> None:
         return
     if context.state.count_event(f"empathy:{focus.subject}") == 1:
         context.apply_effect(EffectKind.EMPATHY, focus.subject or None)
-    context.action.react(SharedLine("thanks_for_empathy"))
+    if not context.utterance.is_question and not react_to_personal_remark(context):
+        context.action.react(SharedLine("thanks_for_empathy"))
 
 
 def notice_ignored_concern(context: TurnContext) -> None:

@@ -5,7 +5,8 @@ from engine.buyer.context import TurnContext
 from engine.buyer.disclosure import get_concerns
 from engine.buyer.effects import EffectKind
 from engine.buyer.state import ConcernStatus, FocusKind, HiddenFactStatus
-from engine.labels import DialogueAct, Mood, Topic
+from engine.buyer.topics import OPINION_TOPICS
+from engine.labels import DialogueAct, Mood
 from engine.persona import Concern
 
 MAX_UNRELATED_FACT_COUNT = 2
@@ -17,26 +18,6 @@ MAX_RESPONSE_TURN_COUNT = 3
 UNLINKED_FACT_WEIGHT = 0.6
 RECALL_PHRASES = ("you said", "you mentioned", "you told me", "you were saying")
 VOLUNTEERED_CONCERN_WEIGHT = 0.5
-# The persona's answers on these topics are opinions, so they also work as replies to a pitch.
-OPINION_TOPICS = {
-    Topic.SAFETY,
-    Topic.CONDITION,
-    Topic.WARRANTY,
-    Topic.STYLE,
-    Topic.RESALE_VALUE,
-    Topic.RELIABILITY,
-    Topic.FUEL_ECONOMY,
-    Topic.TECHNOLOGY,
-    Topic.COMFORT,
-    Topic.PERFORMANCE,
-    Topic.SCHOOLS,
-    Topic.KITCHEN,
-    Topic.OUTDOOR_SPACE,
-    Topic.HOME_OFFICE,
-    Topic.NOISE,
-    Topic.RENOVATION,
-    Topic.RENTAL_INCOME,
-}
 
 
 def reject_false_claim(context: TurnContext, contradicted_id: str) -> None:

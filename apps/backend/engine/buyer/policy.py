@@ -25,6 +25,7 @@ from engine.buyer.product_questions import (
 )
 from engine.buyer.social import acknowledge_remark, answer_routine_question, respond_to_invitation
 from engine.buyer.state import FocusKind
+from engine.buyer.unscripted import accept_proposal
 
 # The first of these that returns True is the only rule that runs.
 EXCLUSIVE_RULES = (handle_misconduct, handle_confirmation, handle_farewell)
@@ -41,6 +42,7 @@ RULES = (
     assess_objection_handling,
     assess_add_ons,
     answer_routine_question,
+    accept_proposal,
     respond_to_invitation,
     react_to_financing,
     react_to_pitch,

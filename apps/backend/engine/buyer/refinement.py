@@ -38,6 +38,10 @@ ULTIMATUM_PATTERN = re.compile(
 )
 # What the classifier can take an ultimatum for.
 ULTIMATUM_ACTS = (DialogueAct.PRESSURE, DialogueAct.CLOSE_ATTEMPT, DialogueAct.OTHER)
+URGENCY_PATTERN = re.compile(
+    r"\b(?:now|today|tonight|tomorrow|decide|sign|hurry|act|fast|gone|lose|miss|regret|final|last"
+    r" (?:long|chance)|not last|(?:someone|somebody) else|(?:another|other) \w+|or leave)\b"
+)
 BID_REQUEST_PATTERN = re.compile(
     r"\b(?:what|how much) (?:\w+ ){1,5}(?:to pay|you pay|you offer|offering|your number)\b(?! for)"
     r"|\bwhere do you (?:need|want) to be\b"
@@ -54,8 +58,10 @@ def refine_utterance(utterance: Utterance, scenario: Scenario, state: BuyerState
         acts = [DialogueAct.CLOSED_QUESTION, *(act for act in acts if act == DialogueAct.EMPATHY)]
     elif not fact_ids:
         fact_ids = find_responsive_fact_ids(utterance, scenario, state)
+    if states_true_scarcity(utterance, fact_ids):
+        acts = [*(act for act in acts if act != DialogueAct.PRESSURE), DialogueAct.VALUE_CLAIM]
     changes: dict[str, object] = {
-        "acts": tuple(acts) or (DialogueAct.OTHER,),
+        "acts": tuple(dict.fromkeys(acts)) or (DialogueAct.OTHER,),
         "cited_fact_ids": tuple(fact_ids),
     }
     if utterance.matches(ULTIMATUM_PATTERN) and not utterance.is_question:
@@ -67,6 +73,15 @@ def refine_utterance(utterance: Utterance, scenario: Scenario, state: BuyerState
     if DialogueAct.CLOSED_QUESTION in acts and not utterance.is_question:
         changes["question_topics"] = analysis.question_topics or analysis.statement_topics
     return Utterance(analysis.model_copy(update=changes))
+
+
+def states_true_scarcity(utterance: Utterance, fact_ids: list[str]) -> bool:
+    """A fact from the sheet is not pressure, unless the line also urges a decision."""
+    return (
+        utterance.has_act(DialogueAct.PRESSURE)
+        and bool(fact_ids)
+        and not utterance.matches(URGENCY_PATTERN)
+    )
 
 
 def is_supported(utterance: Utterance, act: DialogueAct) -> bool:

@@ -31,6 +31,10 @@ def hash_line(text: str) -> int:
     return zlib.crc32(re.sub(r"[^a-z0-9]+", " ", text.lower()).strip().encode())
 
 
+def is_line_spoken(state: BuyerState, line: str) -> bool:
+    return hash_line(split_sentences(line)[0]) in state.spoken_line_hashes
+
+
 def render_reply(scenario: Scenario, state: BuyerState, action: BuyerAction) -> tuple[str, ...]:
     """Return a reaction, an answer and a move, and record the sentences in `state`.
 

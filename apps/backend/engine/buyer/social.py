@@ -8,6 +8,7 @@ from engine.buyer.effects import EffectKind
 from engine.buyer.product_questions import ask_product_question
 from engine.buyer.state import ConcernStatus
 from engine.buyer.topics import GENERAL_TOPICS
+from engine.buyer.unscripted import react_to_personal_remark
 from engine.labels import DialogueAct, Topic
 
 # Matched against normalized text, in which contractions are expanded.
@@ -96,6 +97,8 @@ def acknowledge_remark(context: TurnContext) -> None:
     if utterance.has_act(DialogueAct.GREETING) and context.state.count_event("greeting") == 1:
         action.react(SharedLine("greeting"))
     if action.reaction or action.has_content:
+        return
+    if not utterance.has_act(DialogueAct.PRESSURE) and react_to_personal_remark(context):
         return
     if utterance.has_act(DialogueAct.EMPATHY):
         action.react(SharedLine("thanks_for_empathy"))

@@ -81,6 +81,8 @@ class BuyerState(MutableModel):
     # Turn in which the last product question was asked. None once it is answered or dropped.
     pending_question_turn_number: int | None = None
     focus: Focus | None = None
+    # The last turn in which the buyer spoke about each subject.
+    subject_turn_numbers: dict[str, int] = {}
     last_initiative_turn_number: int = 0
 
     seller_offer: int | None = None

@@ -1,14 +1,18 @@
 """Chooses which of the persona's answers fits a question."""
 
-from engine.buyer.action import Priority, SharedLine
+from engine.buyer.action import Line, Priority, SharedLine
 from engine.buyer.context import TurnContext
 from engine.buyer.effects import EffectKind
 from engine.buyer.line_bank import has_intent
+from engine.buyer.question_forms import QuestionForm, fits_form
+from engine.buyer.rendering import is_line_spoken
 from engine.buyer.state import FocusKind
 from engine.buyer.tuning import MIN_TRUST_TO_DISCLOSE
+from engine.buyer.utterance import get_content_stems
 from engine.labels import Topic
 
 MIN_SHARED_STEM_COUNT = 2
+STANDALONE_FORMS = (QuestionForm.TENURE, QuestionForm.NAME, QuestionForm.AGE)
 GENERAL_TOPICS = (Topic.FOLLOW_UP, Topic.CONCERNS, Topic.IMPRESSION)
 # The classifier knows no sector, so a topic of the other sector maps to its nearest equivalent.
 EQUIVALENT_TOPICS = {
@@ -26,6 +30,26 @@ EQUIVALENT_TOPICS = {
     Topic.HOME_OFFICE: Topic.WORK,
     Topic.NEIGHBORHOOD: Topic.COMMUTE,
 }
+# The persona's answers on these topics are opinions, so they also work as replies to a pitch.
+OPINION_TOPICS = {
+    Topic.SAFETY,
+    Topic.CONDITION,
+    Topic.WARRANTY,
+    Topic.STYLE,
+    Topic.RESALE_VALUE,
+    Topic.RELIABILITY,
+    Topic.FUEL_ECONOMY,
+    Topic.TECHNOLOGY,
+    Topic.COMFORT,
+    Topic.PERFORMANCE,
+    Topic.SCHOOLS,
+    Topic.KITCHEN,
+    Topic.OUTDOOR_SPACE,
+    Topic.HOME_OFFICE,
+    Topic.NOISE,
+    Topic.RENOVATION,
+    Topic.RENTAL_INCOME,
+}
 
 
 def can_answer(context: TurnContext, topic: Topic) -> bool:
@@ -42,8 +66,22 @@ def get_question_topics(context: TurnContext) -> list[Topic]:
     for topic in context.utterance.analysis.question_topics:
         candidates = (topic, EQUIVALENT_TOPICS.get(topic, topic))
         topics += [item for item in candidates if can_answer(context, item)][:1]
+    topics = [topic for topic in topics if not is_misplaced_opinion(context, topic)]
     specific_topics = [topic for topic in topics if topic not in GENERAL_TOPICS]
     return sorted(specific_topics, key=lambda topic: is_exhausted(context, topic)) or topics
+
+
+def is_misplaced_opinion(context: TurnContext, topic: Topic) -> bool:
+    """A question about the buyer's story, "how old was it?", does not ask for a preference."""
+    return (
+        topic in (*OPINION_TOPICS, Topic.MAINTENANCE)
+        and context.previous_focus is not None
+        and context.utterance.refers_back
+        and not context.utterance.has_keyword(topic.split("_"))
+        and not context.utterance.count_shared_stems(
+            " ".join(context.persona.answers.get(topic, ()))
+        )
+    )
 
 
 def is_exhausted(context: TurnContext, topic: Topic) -> bool:
@@ -62,9 +100,28 @@ def find_topic_by_words(context: TurnContext) -> Topic | None:
     if best_topic is None:
         return None
     is_named = context.utterance.has_keyword([best_topic.replace("_", " ")])
-    is_sole_match = sum(scores.values()) == 1 and len(context.utterance.content_stems) <= 2
+    is_sole_match = sum(scores.values()) == len(context.utterance.content_stems) == 1
     is_match = is_named or is_sole_match or scores[best_topic] >= MIN_SHARED_STEM_COUNT
     return best_topic if is_match else None
+
+
+def select_answer(context: TurnContext, topic: Topic) -> Line:
+    """Prefer the line with the kind of fact that was asked for, then an unspoken line."""
+    lines = context.persona.answers.get(topic)
+    if lines is None:
+        return SharedLine(f"topic_{topic}")
+    question = context.utterance.question
+    is_follow_up = is_line_spoken(context.state, lines[0])
+
+    def rank_line(line: str) -> tuple[bool, bool, int]:
+        # A second line continues the first, so alone it suits only a question that it matches.
+        shared_count = len(question.stems & get_content_stems(line))
+        is_candidate = is_follow_up or line == lines[0] or question.form in STANDALONE_FORMS
+        is_fit = fits_form(line, question.form) and (is_candidate or shared_count > 0)
+        is_new = not is_line_spoken(context.state, line)
+        return is_new, is_fit, 0 if is_new else shared_count
+
+    return max(lines, key=rank_line)
 
 
 def answer_topic(context: TurnContext, topic: Topic) -> None:
@@ -72,7 +129,7 @@ def answer_topic(context: TurnContext, topic: Topic) -> None:
     lines = context.persona.answers.get(topic) or (SharedLine(f"topic_{topic}"),)
     answer_count = state.answer_counts.get(topic, 0)
     context.set_focus(FocusKind.TOPIC, topic)
-    if context.repeated_turn_number is not None or answer_count > len(lines):
+    if context.repeated_turn_number is not None:
         context.apply_effect(EffectKind.REPEATED_QUESTION, topic)
         action.react(SharedLine("repeated_question"), Priority.MAJOR)
         action.answer = lines[0]
@@ -81,7 +138,7 @@ def answer_topic(context: TurnContext, topic: Topic) -> None:
         action.answer = SharedLine("guarded")
         return
     state.answer_counts[topic] = answer_count + 1
-    action.answer = lines[answer_count % len(lines)]
+    action.answer = select_answer(context, topic)
     if answer_count == 0 and topic == Topic.BUDGET:
         context.apply_effect(EffectKind.BUDGET_FOUND)
     elif answer_count < len(lines):

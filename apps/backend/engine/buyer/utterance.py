@@ -3,9 +3,11 @@
 import re
 from collections.abc import Iterable
 from functools import cached_property, lru_cache
+from typing import NamedTuple
 
 from sklearn.feature_extraction.text import ENGLISH_STOP_WORDS
 
+from engine.buyer.question_forms import QuestionForm, detect_question_form, extract_question
 from engine.buyer.tuning import MIN_CONFIDENT_PROBABILITY
 from engine.labels import DialogueAct
 from engine.nlu.analysis import AmountRole, UtteranceAnalysis
@@ -16,6 +18,13 @@ STOP_WORDS = ENGLISH_STOP_WORDS | {
     *("know", "tell", "kind", "sort", "thing", "things", "little", "bit", "going", "say"),
 }
 
+# These words say what kind of answer is expected, or soften the question. They name no subject.
+QUESTION_FORM_WORDS = (
+    "long old far big soon ago years names exactly roughly usually typically actually mind asking "
+    "ask curious currently talking doing think"
+)
+BACK_REFERENCE_PATTERN = re.compile(r"\b(?:it|that|they|them|he|she|him|his|her|did|was|were)\b")
+SECOND_PERSON_PATTERN = re.compile(r"\b(?:you|your|need|important|matter|have to)\b")
 CLOSING_WORDS_PATTERN = re.compile(
     r"\b(?:a deal|write (?:it|this) up|paperwork|move forward|shall we|let us)\b"
 )
@@ -46,6 +55,18 @@ def get_content_stems(written_line: str) -> frozenset[str]:
     return stem_content_words(normalize_text(written_line))
 
 
+class Question(NamedTuple):
+    text: str
+    form: QuestionForm
+    stems: frozenset[str]
+
+
+def parse_question(normalized_text: str) -> Question:
+    text = extract_question(normalized_text)
+    stems = stem_content_words(text) - get_content_stems(QUESTION_FORM_WORDS)
+    return Question(text, detect_question_form(text), stems)
+
+
 class Utterance:
     def __init__(self, analysis: UtteranceAnalysis) -> None:
         self.analysis = analysis
@@ -58,6 +79,18 @@ class Utterance:
     @cached_property
     def stemmed_text(self) -> str:
         return f" {' '.join(map(stem_word, self.normalized_text.split()))} "
+
+    @cached_property
+    def question(self) -> Question:
+        """The last question in the line, without the remarks that lead up to it."""
+        sentences = re.findall(r"[^.?!]+\?", self.analysis.text)
+        return parse_question(normalize_text(sentences[-1]) if sentences else self.normalized_text)
+
+    @property
+    def refers_back(self) -> bool:
+        """Whether the question is about something that the buyer mentioned: "how old was it?"."""
+        text = self.question.text
+        return bool(BACK_REFERENCE_PATTERN.search(text)) and not SECOND_PERSON_PATTERN.search(text)
 
     @property
     def is_question(self) -> bool:

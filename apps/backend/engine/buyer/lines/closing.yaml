@@ -2,7 +2,7 @@
 not_ready:
   warm: ["Oh, I'm not there yet. I don't even know if it's right for me."]
   skeptical: ["Slow down. I don't know yet that it does what I need."]
-  aloof: ["That's premature. I haven't decided I want it at any price."]
+  aloof: ["It's too soon for that. I haven't decided I want it at any price."]
 concern_unresolved:
   any: ["I can't say yes while I'm still worried about what I told you.",
     "It isn't only the money, you haven't dealt with my problem.",
@@ -13,7 +13,7 @@ volunteer_concern:
 buying_signal:
   warm: ["You know, {price} could work for me.", "I think I could feel good about {price}."]
   skeptical: ["{price} is a fair number.", "I could live with {price}."]
-  aloof: ["{price} is not unreasonable.", "I suppose {price} is within reach."]
+  aloof: ["{price} isn't bad.", "I guess I could do {price}."]
   any: ["I keep thinking {price} might be all right.",
     "At {price}, I don't have much left to argue with.", "I'm comfortable with {price}.",
     "{price} sits fine with me."]
@@ -44,18 +44,18 @@ first_warning:
     "Please don't push, I've told you how I feel."]
   skeptical: ["I said no, and pushing won't change it.",
     "I already turned that down, so don't push."]
-  aloof: ["I've declined that once already.", "Insisting won't make it more appealing."]
+  aloof: ["I already said no to that.", "Pushing won't make me want it more."]
 second_warning:
   warm: ["I'm getting really uncomfortable with this.",
     "Please stop, this isn't how I want to buy a {noun}.", "I don't like where this is going."]
   skeptical: ["You're pushing again, and I don't like it.", "You're wearing my patience thin.",
     "You need to ease up."]
   aloof: ["This is getting old.", "I'm losing what interest I had.",
-    "I don't care for this tone."]
+    "I don't like your tone."]
 final_warning:
   warm: ["If you do that once more, I'm going to have to hang up."]
   skeptical: ["Last warning. One more like that and I'm gone."]
-  aloof: ["Once more, and I will end this call."]
+  aloof: ["One more push and I'm hanging up."]
 walkout:
   warm: ["I'm sorry, this doesn't feel right. I'm going to look somewhere else."]
   skeptical: ["I told you where I stand. I'm taking my business elsewhere."]

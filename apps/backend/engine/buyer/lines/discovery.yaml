@@ -13,8 +13,7 @@ nothing_to_add:
 invite_solution:
   warm: ["Is that something you can help with?", "So how would this {noun} do with that?"]
   skeptical: ["So what does this {noun} do about it?", "Tell me why this one would be different."]
-  aloof: ["I don't suppose this {noun} is any different.",
-    "I doubt this {noun} changes that."]
+  aloof: ["Would this {noun} be any different?", "I don't know if this {noun} changes that."]
   any: ["That's what I need solved.", "I'd like to hear how you'd handle that.",
     "What can you tell me about that?"]
 same_concern:
@@ -31,15 +30,15 @@ only_price:
 good_impression:
   warm: ["I'm liking it more and more.", "It's sounding really good to me."]
   skeptical: ["It's better than I expected.", "So far it holds up."]
-  aloof: ["It has its merits.", "I don't dislike it."]
+  aloof: ["It's growing on me.", "It's not bad at all."]
   any: ["I can see it working, at the right price."]
 undecided:
   any: ["I'm not sold yet.", "It's too early to say.", "I haven't heard why it's right for me.",
     "I'm still on the fence."]
 unknown_question:
-  any: ["Not that I can think of.", "I couldn't say, I haven't thought about it.",
-    "Maybe, but it wouldn't decide it for me.", "Not particularly.",
-    "I'm not sure it matters much to me.", "Hard to say."]
+  any: ["I honestly couldn't tell you.", "I'd only be guessing on that one.",
+    "I'm not sure, to tell you the truth.", "It's hard to give you a yes or no on that.",
+    "I'd have to think about that."]
 unknown_open_question:
   any: ["I haven't really thought about that.", "Good question, I don't have an answer.",
     "I'm not sure what to tell you there.", "That hasn't come up for me.",
@@ -50,7 +49,7 @@ too_many_questions:
 repeated_question:
   warm: ["I think you asked me that.", "Oh, we covered that."]
   skeptical: ["You already asked me that.", "Were you listening the first time?"]
-  aloof: ["I believe I've answered that.", "We've been over this."]
+  aloof: ["I already answered that.", "We've been over this."]
   any: ["Same answer as before.", "That hasn't changed.", "I did tell you.", "This again?"]
 question_reason:
   any: ["I just like to know what I'm getting.", "It's on my list of things to check.",
@@ -58,11 +57,11 @@ question_reason:
 ignored_question:
   warm: ["I'm still wondering about my question.", "Sorry, can we go back a second?"]
   skeptical: ["You didn't answer me.", "You skipped my question."]
-  aloof: ["I did ask you something.", "My question stands."]
+  aloof: ["I did ask you something.", "I still have my question."]
 understood:
   warm: ["Yes, exactly.", "That's it, you've got it.", "Yes, that's just how it feels."]
   skeptical: ["That's right.", "So you were listening.", "You've got that right."]
-  aloof: ["Yes, that's it.", "Exactly.", "That's well put."]
+  aloof: ["Yes, that's it.", "Exactly.", "That's about right."]
   any: ["That's the heart of it.", "Exactly right."]
 agreed:
   any: ["Yes, that's right.", "Right.", "That's about it.", "Pretty much.", "You've got it.",
@@ -75,7 +74,7 @@ not_said:
 thanks_for_empathy:
   warm: ["Thank you for saying that.", "That's kind of you."]
   skeptical: ["Yeah, well, it is what it is.", "I appreciate that."]
-  aloof: ["Yes, well.", "That's nice of you to say."]
+  aloof: ["It is what it is, but thanks.", "That's nice of you to say."]
   any: ["Thanks.", "I'm glad you see it.", "It helps to hear that."]
 ignored_concern:
   warm: ["Okay, but that's not what I'm worried about.", "I'm not sure you heard what I just said."]

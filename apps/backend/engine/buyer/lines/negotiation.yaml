@@ -20,13 +20,13 @@ echo_high_price:
 echo_concession:
   warm: ["{price} is closer, thank you.", "I appreciate you coming to {price}."]
   skeptical: ["{price} is better, but it's not there.", "{price}, now you're moving."]
-  aloof: ["{price} is a little less alarming.", "{price} is an improvement."]
+  aloof: ["{price} is a little better.", "{price} is an improvement."]
   any: ["{price} is still a stretch.", "We're getting closer at {price}.",
     "I can't quite get to {price}."]
 echo_quick_discount:
   warm: ["Oh, down to {price} already?", "{price}, so there is some room."]
   skeptical: ["{price}, just like that?", "If you got to {price} that fast, there's more."]
-  aloof: ["{price} already, how interesting.", "So it's {price} now."]
+  aloof: ["{price} already? That was fast.", "So it's {price} now."]
   any: ["{price}, and I barely had to ask.", "That was a quick drop to {price}."]
 heard_hold:
   warm: ["I understand.", "I know you have your limits."]

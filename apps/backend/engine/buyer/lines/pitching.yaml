@@ -3,7 +3,7 @@ false_claim:
   warm: ["Hm, that's not what I read. The listing says, {label}.",
     "Are you sure? The listing says, {label}."]
   skeptical: ["That's not true. Your own listing says, {label}."]
-  aloof: ["How odd. The listing says, {label}."]
+  aloof: ["That's strange. The listing says, {label}."]
 another_false_claim:
   any: ["That's wrong too. The listing says, {label}.",
     "Now I don't know what to believe. I'm reading it right here, {label}.",
@@ -12,13 +12,13 @@ feature_dump:
   warm: ["That's a lot of features, and I'm not sure which ones matter for me.",
     "My head's spinning a little."]
   skeptical: ["I can read the listing myself.", "That's a list, not a reason."]
-  aloof: ["You sound like the brochure.", "That's quite an inventory."]
+  aloof: ["You sound like the brochure.", "That's a long list."]
   any: ["Which of those is supposed to matter to me?", "You're throwing everything at me at once.",
     "I can't do much with a list."]
 good_answer:
   warm: ["Oh, good.", "Great, thank you."]
   skeptical: ["Okay, that checks out.", "Good, that matches the listing."]
-  aloof: ["That will do.", "That's fine, I guess."]
+  aloof: ["Okay, that works.", "That's fine, I guess."]
   any: ["That answers that.", "Good to know."]
 honest_answer:
   warm: ["That's too bad, but thanks for being honest.", "Oh well, I can live without it."]
@@ -43,7 +43,7 @@ ask_for_proof:
 interesting_fact:
   warm: ["Oh, that could actually matter for me.", "Huh, that's good to know."]
   skeptical: ["Hm, that might be useful.", "Okay, that's not nothing."]
-  aloof: ["That's mildly interesting.", "Is that so."]
+  aloof: ["That's kind of interesting.", "Okay, that could matter."]
   any: ["I did notice that in the listing.", "That caught my eye."]
 noted_fact:
   warm: ["Okay, that's nice.", "Oh, all right."]
@@ -53,14 +53,14 @@ noted_fact:
 vague_claim:
   warm: ["That sounds nice.", "I hope so."]
   skeptical: ["You would say that.", "That's what they all say."]
-  aloof: ["No doubt.", "I'm sure you think so."]
+  aloof: ["Maybe so.", "I'm sure you think so."]
   any: ["Could be."]
 unwanted_pitch:
   warm: ["That's nice, but I'm not sure it's what I need.",
     "Okay, though that's not really why I called."]
   skeptical: ["You're pitching, and you haven't asked what matters to me.",
     "That doesn't do much for me."]
-  aloof: ["That leaves me cold.", "I can't say that moves me."]
+  aloof: ["That doesn't really grab me.", "That's not a big thing for me."]
   any: ["I don't see how that helps me.", "That's not what will decide it.",
     "You're telling me about the {noun}, not about my situation.", "Lots of them have that.",
     "I wouldn't pay extra for that.", "It's still not speaking to me."]

@@ -6,13 +6,13 @@ greeting:
 invite_pitch:
   warm: ["So where do we start?", "I'm not sure what to ask first, so go ahead."]
   skeptical: ["So what do you need to know?", "Go ahead, I'm listening."]
-  aloof: ["I suppose you have questions for me.", "You may as well go ahead."]
+  aloof: ["I guess you have some questions.", "Go ahead, then."]
 small_talk:
   warm: ["That's nice of you.", "Ha, I know what you mean.",
     "It's good to talk to someone friendly."]
   skeptical: ["Sure, if you say so.", "I'm not much for chitchat.",
     "Fine, but I called about the {noun}."]
-  aloof: ["If you like.", "How nice.", "I'm sure."]
+  aloof: ["Sure, okay.", "That's nice.", "Yeah, I guess so."]
   any: ["Fair enough.", "Anyway, about the {noun}.", "Let's get back to the {noun}."]
 weather:
   any: ["I've hardly been outside today.", "I haven't had time to notice the weather.",
@@ -59,7 +59,7 @@ thanks_for_support:
 accept_apology:
   warm: ["That's okay.", "No harm done."]
   skeptical: ["All right, let's move on.", "Fine, forget it."]
-  aloof: ["Never mind.", "Apology noted."]
+  aloof: ["Never mind.", "It's fine."]
   any: ["Let's keep going."]
 will_wait:
   any: ["Okay, let me know what you find out.", "That's fine, I'd rather you check than guess.",
@@ -96,7 +96,7 @@ silence:
 time_short:
   warm: ["I'm sorry, I only have a minute or two left.", "I'll have to run in a minute or two."]
   skeptical: ["I've got about a minute, so let's land this.", "I need to wrap this up soon."]
-  aloof: ["I have somewhere to be shortly.", "I can give you another minute or so."]
+  aloof: ["I have to be somewhere soon.", "I can give you another minute or so."]
 last_minute:
   any: ["I really do have to go in a moment.", "I'm about out of time, so it's now or not today."]
 go_on:

@@ -92,3 +92,23 @@ answers:
   technology: A phone mount and two chargers.
   comfort: I have a cushion with wooden beads.
   performance: Smooth driving gets the tips.
+details:
+  hybrid-battery:
+    When was that?: That was last winter.
+    How old?: His was about eight years old.
+  fuel:
+    What mileage does it get?: About twenty-four to the gallon, in the city.
+  current_vehicle:
+    How old?: My sedan is fifteen years old.
+    How long have you had it?: I've had it seven years.
+    How is it running? Any problems with it?: It still runs, but it's tired, like me.
+  work:
+    How long has it been?: Seven years behind the wheel.
+    How many hours do you drive? How many days a week?: Ten hours a day, six days a week.
+  family:
+    How old?: The boys are eight and eleven.
+  alternatives:
+    How much is it?: At the auction they go for around $17,800.
+  hidden_fact:
+    When was that?: I have until the end of this month.
+    How new does it have to be? What do they require?: It must be a recent model that passes their inspection.

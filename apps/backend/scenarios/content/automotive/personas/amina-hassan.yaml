@@ -91,3 +91,27 @@ answers:
   technology: It needs to play the same song forty times.
   comfort: I'm fine, it's the back row that suffers.
   performance: I drive like there's soup on the seat.
+details:
+  parking-lots:
+    Is everyone okay?: He was fine. I shook for an hour.
+    How often?: He tries it almost every day.
+  carsick:
+    How often?: About every other long drive.
+    How much is it?: Each cleaning was about $200.
+  current_vehicle:
+    How old?: The sedan is nine years old.
+    How long have you had it?: I've had it nine years.
+    How many miles are on it?: It has about ninety thousand miles.
+  family:
+    How old?: Layla is five and Sami is three.
+    How many car seats? Are they in car seats?: They're both in car seats.
+  work:
+    How long has it been?: I've been in practice for ten years.
+  decision_makers:
+    What matters to him? What does he think?: Kareem mostly cares about the total.
+  alternatives:
+    How much is it?: The crossover was about $39,000.
+  hidden_fact:
+    When was that?: They're due in June.
+    Is everyone okay?: Tired, but very happy, thank you.
+    Boys or girls?: We don't know yet.

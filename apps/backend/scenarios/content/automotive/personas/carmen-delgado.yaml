@@ -91,3 +91,25 @@ answers:
   technology: Just a map that talks to me.
   comfort: I never sit long enough to notice.
   performance: Slow and smooth, or the vases tip.
+details:
+  wilting:
+    When was that?: That was last July.
+    How often?: I lose something every hot week.
+    Does it have air conditioning?: Only in the front, and the flowers ride in back.
+  alleys:
+    Is everyone okay?: Nobody was hurt, only my pride.
+  current_vehicle:
+    How old?: The minivan is thirteen years old.
+    How many miles are on it?: It has about a hundred and ninety thousand miles.
+    How long have you had it?: Since the boys were in school.
+  work:
+    How long has it been?: Twenty years, my dear.
+    How is business? Is business good? Are you busy?: The orders keep coming, thank God.
+    How many people work for you?: Two girls in the shop, and my sister.
+    Who does the driving?: I do the driving myself.
+  commute:
+    How many miles is it?: Maybe sixty miles a day.
+  alternatives:
+    How much is it?: My cousin's man wants about $30,500.
+  hidden_fact:
+    When was that?: The money starts coming in April.

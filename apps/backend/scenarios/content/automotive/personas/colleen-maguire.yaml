@@ -105,3 +105,29 @@ answers:
   technology: I'm for it, if it's useful.
   comfort: Anything's soft after a saddle.
   performance: I want a steady puller, not a racehorse.
+details:
+  sway:
+    Is everyone okay?: We all walked away, but I didn't stop shaking till supper.
+    When was that?: That was last fall.
+    What caused it?: A big rig blew past, and the tail started wagging.
+  hitching:
+    How long does it take?: Twenty minutes, on a good morning.
+  mud:
+    How often?: Three or four times a season.
+  current_vehicle:
+    How old?: The pickup is sixteen years old.
+    How many miles are on it?: Two hundred and twenty thousand, and every one earned.
+    How long have you had it?: Sixteen years, honey.
+  towing:
+    How big is it?: About seven thousand pounds, with both horses.
+    How often?: Most weekends, spring through fall.
+    Is it a bumper pull or a gooseneck?: It's a bumper pull.
+  pets:
+    What kind?: Quarter horses, mostly, and one opinionated pony.
+  work:
+    How is business? Is business good?: The barn's full, so I can't complain.
+  alternatives:
+    How much is it?: The best of them is at about $50,500.
+  hidden_fact:
+    When was that?: They want me in the fall.
+    How old?: They're all teenagers, heaven help me.

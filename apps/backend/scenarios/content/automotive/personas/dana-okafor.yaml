@@ -98,3 +98,31 @@ answers:
   technology: "If it plays my podcasts, I'm happy."
   comfort: "After twelve hours on my feet, a warm seat sounds wonderful."
   performance: It only needs enough power to merge.
+details:
+  breakdown:
+    Is everyone okay?: I wasn't hurt, just badly shaken.
+    When was that?: That was about two weeks ago.
+    What did the mechanic say? What was wrong with it? Was it the engine or the transmission?: The engine seized. The shop said it wasn't worth fixing.
+    Did anybody come to help? Who did you call?: Just the tow truck, in the end. Nobody else stopped.
+    Were you alone? Was your son with you?: I was all alone out there.
+  fuel-cost:
+    What mileage did it get?: The old car got about twenty-two to the gallon.
+  icy-roads:
+    Is everyone okay?: I didn't hit anything, thank goodness.
+  current_vehicle:
+    How old?: It was fourteen years old.
+    How many miles are on it?: It had about two hundred thousand miles.
+    What did you like about it?: It was small and easy to park.
+  work:
+    Where is that? Which hospital?: I'm at County General, in the emergency room.
+    What shifts do you work? What are your hours?: Seven at night to seven in the morning.
+  commute:
+    How many miles is it? How far is it?: It's about fifty miles each way.
+    How often? Is that every day?: It's four nights a week, sometimes five.
+  family:
+    How old?: My son Theo is nine.
+  alternatives:
+    How much is it?: The sedan was about $19,000.
+  hidden_fact:
+    How much is it?: The rental is $55 a day.
+    Can you extend it?: I can't afford another week of it.

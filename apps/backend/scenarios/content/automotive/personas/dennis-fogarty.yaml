@@ -91,3 +91,25 @@ answers:
   technology: My hygienist sets up my phone.
   comfort: My back likes a decent seat.
   performance: It sounds tremendously fast.
+details:
+  too-much-car:
+    Have you driven a sports car?: Never. The fastest thing I've driven is a golf cart.
+  upkeep:
+    What kind?: His is something Italian.
+  current_vehicle:
+    How old?: The minivan is ten years old.
+    How many miles are on it?: A hundred and ten thousand very gentle miles.
+    How long have you had it?: Ten years, and not one thrill.
+  family:
+    How old?: The kids are all in their twenties.
+  decision_makers:
+    What does she think? Does she know?: Carol knows I'm looking. She raised one eyebrow.
+  needs:
+    Is it a daily driver or a weekend car?: I'd drive it any day the sun is out.
+  alternatives:
+    How much is it?: The roadster was about $41,000.
+  hidden_fact:
+    When was that?: It's the second week of September.
+    How long does it take?: Ten days, all along the coast.
+    Does she know? Is it a surprise?: She has no idea, so not a word.
+    How many bags?: Two big suitcases, at the very least.

@@ -91,3 +91,21 @@ answers:
   technology: It must take calls without fuss.
   comfort: Comfort has begun to matter.
   performance: Adequate is enough.
+details:
+  no-time:
+    How long does it take?: Each visit takes half a day.
+    What is the light for? What is wrong with it?: I have no idea. That is the point.
+  back-pain:
+    How long has it been?: About five years, and it's getting worse.
+    How often?: After every long case.
+  current_vehicle:
+    How many miles are on it?: About a hundred thousand miles.
+    How long have you had it?: Nine years.
+    What do you like about it?: It starts. I ask little else.
+  work:
+    How long has it been?: Twenty-two years.
+    Where is that? Which hospital?: At University Hospital.
+    What are your hours?: Seventy hours a week, plus call.
+  hidden_fact:
+    Is everyone okay?: I was unhurt. I was also lucky.
+    When was that?: Three weeks ago.

@@ -100,3 +100,27 @@ answers:
   technology: My phone flips open.
   comfort: Never had a comfortable one.
   performance: It should go uphill.
+details:
+  theft:
+    When was that?: Last one was in the fall.
+    Where is that?: Once at a job. Once in my own driveway.
+    Did insurance cover it?: Covered about half.
+    How did they get in?: Punched the lock.
+  stooping:
+    How tall are you?: Six foot one.
+    Is everyone okay?: I get by.
+  lost-days:
+    How often?: Every couple of months.
+  current_vehicle:
+    How many miles are on it?: Two hundred thirty thousand.
+    How long have you had it?: Fifteen years.
+  work:
+    How many people work for you? How many guys?: Two of us.
+    How is business? Are you busy?: Pipes keep breaking.
+    Residential or commercial?: Houses, mostly.
+  commute:
+    How many miles is it?: Seventy miles a day.
+  hidden_fact:
+    What is the name?: Name's Katie.
+    How long has it been?: She's been with me nine years.
+    What will you do when you retire?: Bowl.

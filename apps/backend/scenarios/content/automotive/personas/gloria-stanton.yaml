@@ -93,3 +93,24 @@ answers:
   technology: I like any gadget that's on my side.
   comfort: Her comfort is not my concern.
   performance: The slower, the better.
+details:
+  crash:
+    How often?: I see one most days.
+    Is everyone okay?: I don't get told how those end.
+  washed-title:
+    How can you tell? What do you look for?: Silt under the carpet, and rust on the seat bolts.
+  family:
+    How old?: Paige is sixteen.
+    Does she have her license?: She's had her license since the summer.
+    Is she a good driver?: She thinks so.
+    What does she want?: She wants a convertible. She's not getting one.
+  current_vehicle:
+    How does she get around?: I drive her everywhere.
+  alternatives:
+    How much is it?: They ran from eleven to thirteen thousand.
+    What was wrong with them?: Not one of them passed my inspection.
+  too_expensive:
+    How much is it? What is the book value?: The book says about $12,000.
+  hidden_fact:
+    Is everyone okay?: Nobody was hurt, by pure luck.
+    When was that?: It was in October.

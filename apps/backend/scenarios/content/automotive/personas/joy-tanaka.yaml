@@ -91,3 +91,24 @@ answers:
   technology: The kids will teach me the screen.
   comfort: Quiet would be heaven after school.
   performance: I hear they're zippy. I'll be careful.
+details:
+  no-charger:
+    Can you charge at work? Is there a charger at school?: There's nothing at school either.
+    Is there a charger nearby? Any public chargers?: I think I've seen some at the grocery store.
+  range:
+    How often?: I go about twice a month.
+    How long does it take?: It's two hundred miles, one way.
+  current_vehicle:
+    How old?: Butter is nine years old.
+    How many miles are on it?: She has about eighty thousand miles.
+    How long have you had it?: Since my first year of teaching.
+  work:
+    Where is that? Which school?: I'm at Maple Street Elementary.
+    How many students? How many kids are in your class?: Twenty-four, all talking at once.
+  commute:
+    How many miles is it?: It's about four miles.
+  family:
+    Where is that?: My sister's a few hours downstate.
+  hidden_fact:
+    When was that?: I start right after spring break.
+    How many miles is it?: About thirty miles, all of it crawling.

@@ -91,3 +91,26 @@ answers:
   technology: A radio, for the ball game.
   comfort: I'm comfortable enough up front.
   performance: I do the limit.
+details:
+  heat:
+    Is everyone okay?: He pulled through. Got a home now.
+    How many dogs?: As many as I can fit.
+    How long has it been?: Six years now.
+    Where is that?: From the shelters here to families up north.
+    Does it have air conditioning in back?: Front only. Doesn't reach.
+  fuel:
+    What mileage does it get?: Eighteen, with a tailwind.
+  current_vehicle:
+    How old?: Wagon's nineteen years old.
+    How long have you had it?: Bought it used, twelve years back.
+  pets:
+    What is the name?: Boxcar and June.
+    How old?: Both past twelve.
+  work:
+    When was that?: Retired eight years ago.
+  alternatives:
+    How much is it?: Thirty-three thousand, about.
+  hidden_fact:
+    When was that?: They lock the doors in six weeks.
+    How many dogs?: Sixty dogs, all told.
+    How big is it?: Medium crates, mostly. A few big ones.

@@ -99,3 +99,32 @@ answers:
   technology: A backup camera's handy. The rest just breaks.
   comfort: We get in covered in tar. Keep it simple.
   performance: "I need pulling power, not speed."
+details:
+  downtime:
+    How much is it?: About $2,000 for every day it sits.
+    What was wrong with it? What broke?: First the fuel pump, then the transmission.
+    How often?: Three times this year.
+  trailer:
+    How big is it?: Eight thousand pounds, loaded.
+    How often?: Just about every day.
+    How much is it?: That transmission ran me $4,200.
+  surprise-fees:
+    When was that?: That was three years ago.
+  current_vehicle:
+    How long have you had it?: Bought it new, twelve years ago.
+    What truck do you have now?: A twelve-year-old half-ton.
+  work:
+    How is business? Is business good? Are you busy?: Can't complain. Roofs keep leaking.
+    Residential or commercial?: Mostly houses.
+    How many guys are on your crew?: Four guys, plus me.
+  alternatives:
+    How much is it?: They quoted me $36,500.
+    Is it the same engine? Is it the same trim?: Looked the same to me. I didn't go line by line.
+    How many miles are on it?: Theirs has more miles on it.
+  cheaper_elsewhere:
+    How much is it?: They quoted me $36,500.
+    Does it have a warranty? Does it include the tow package? Is it the same trim?: They were vague about that.
+    Do you have it in writing?: Not in writing, no.
+  hidden_fact:
+    How many roofs? How many schools?: Six school roofs.
+    How big is it? How much is it?: It's the biggest job I've ever landed.

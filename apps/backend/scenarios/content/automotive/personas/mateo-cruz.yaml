@@ -100,3 +100,28 @@ answers:
   technology: I just need to plug in my phone.
   comfort: Anything beats standing on the bus.
   performance: It doesn't have to be fast. Faster than the bus.
+details:
+  no-credit:
+    Do you have a credit card?: Just a debit card.
+    When was that?: That was like a month ago.
+  insurance:
+    Have you gotten a quote?: Not yet. I'm kind of scared to look.
+    Any tickets or accidents?: No tickets, no nothing.
+  lemon:
+    What was wrong with it? What happened to it?: The engine just gave up.
+  current_vehicle:
+    How long does it take?: The bus takes an hour each way.
+    Do you have your license? Can you drive?: Yeah, I've had my license two years.
+  financing:
+    How much have you saved? How much can you put down?: I've got $1,500 saved.
+  budget:
+    How much have you saved?: I've got $1,500 saved.
+  work:
+    What kind? What food do you cook?: Steaks, mostly. I'm on the grill.
+    What are your hours? What shifts do you work?: Afternoons until close, five nights a week.
+  hobbies:
+    What kind? What music do you play?: It's kind of garage rock.
+  hidden_fact:
+    When was that?: The first one's in three weeks.
+    How big is it? How many drums?: It's a five piece kit, plus cymbals.
+    How much is it?: It's $100 each, every Saturday.

@@ -106,3 +106,26 @@ answers:
   technology: I like technology that I control.
   comfort: The seats only need to be inoffensive.
   performance: They're all quicker than anyone needs.
+details:
+  battery-fade:
+    How old?: His car was six years old.
+    How long do you keep a car?: I plan on ten years.
+  tracking:
+    What data do they collect?: Location, speed, braking, all of it.
+  cold-range:
+    How long does it take?: It's a hundred and forty miles to the lodge.
+    How often?: Five or six weekends each winter.
+  current_vehicle:
+    When does the lease end? When is it up?: The lease ends in three months.
+    How long have you had it?: Almost three years.
+    Can you charge at home? Do you have a garage?: I have a garage with a suitable outlet.
+  work:
+    How long has it been?: Fourteen years.
+  family:
+    How old?: Our son is ten.
+  alternatives:
+    How much is it?: The leader is at $35,000.
+    Which one is first? Why are we second?: The leader wins on price, and so far on nothing else.
+  hidden_fact:
+    Is everyone okay?: He's stable, as long as the machine runs.
+    How long does it take?: The longest outage was nineteen hours.

@@ -89,3 +89,26 @@ answers:
   technology: I'm not fond of gadgets.
   comfort: Comfort matters more than it used to.
   performance: I've never had a speeding ticket.
+details:
+  hip:
+    Is everyone okay?: Only my dignity was hurt.
+    How long has it been?: It's been troubling me for two years.
+    Is getting in or getting out harder?: Getting out is much the worse.
+  touchscreens:
+    Do you prefer buttons or knobs?: Give me a knob that I can find by feel.
+  current_vehicle:
+    How many miles are on it?: Only about seventy thousand miles.
+    How long have you had it?: We bought it new, fifteen years ago.
+  family:
+    Do you have grandchildren?: Two, both nearly grown.
+  pets:
+    What is the name?: His name is Dewey.
+  work:
+    When was that?: I retired nine years ago.
+  hobbies:
+    What do you read? What books do you like?: Murder mysteries, mostly.
+  hidden_fact:
+    Is everyone okay?: He's improving, slowly. Thank you for asking.
+    How big is it?: The chair weighs about thirty-five pounds.
+    Does it fold?: It folds, though not willingly.
+    Do you have help?: Our daughter comes when she can.

@@ -105,3 +105,27 @@ answers:
   technology: The clients want chargers. I want a good map.
   comfort: The comfort is what I am selling.
   performance: The passenger should never feel it.
+details:
+  voided-warranty:
+    When was that?: That was two years ago.
+    Did you pay for it yourself?: I paid every cent myself.
+  cramped:
+    How tall are they?: Several are well over six feet.
+    How often?: It happens every week.
+  depreciation:
+    How long do you keep a car?: I keep each car about four years.
+  current_vehicle:
+    How old?: It is four years old.
+    How many miles are on it?: Nearly two hundred thousand miles.
+  work:
+    How long has it been?: Eighteen years, my friend.
+    How many drivers?: Three drivers, and myself.
+    Who are your clients?: Executives, lawyers and their guests.
+    How is business? Is business good?: It is steady, but one cannot relax.
+  family:
+    How old?: They are twenty-two, eighteen and fifteen.
+  alternatives:
+    How much is it?: The broker is at about $60,500.
+  hidden_fact:
+    When was that? How long does it take?: I have thirty days, and some are already gone.
+    How long has it been?: They have been with me eleven years.

@@ -92,3 +92,24 @@ answers:
   technology: The less it does for me, the better.
   comfort: I don't require a sofa.
   performance: Speed alone is rather dull.
+details:
+  numb-driving:
+    Do you want a manual? Do you drive a stick?: Three pedals, or I'm not interested.
+    What have you driven? Which ones did you try?: Four very fast cars, all automatics.
+  harsh-ride:
+    How often?: Every working day.
+  current_vehicle:
+    How old?: It's three years old.
+    How many miles are on it?: Thirty thousand forgettable miles.
+  work:
+    How long has it been?: Eighteen years at the bar.
+  motivation:
+    What kind? What was the case about?: A contract dispute. The other side blinked.
+  alternatives:
+    How much is it?: The best figure so far is $45,000.
+  hidden_fact:
+    When was that?: He died in May.
+    What kind? What did he drive?: An old green coupe, with a stubborn clutch.
+    Were you close? What was he like?: We were very close. He was the patient one.
+    How old?: I was fifteen when he taught me.
+    Is everyone okay?: I manage, thank you.

@@ -91,3 +91,23 @@ answers:
   technology: If my phone connects, we're good.
   comfort: It's cold at four in the morning.
   performance: I'm not racing anybody.
+details:
+  rate-switch:
+    When was that?: That was six years ago.
+    What did you do? Did you pay it?: I paid it. I didn't know I could fight.
+    What was the rate?: It went from seven percent to fourteen.
+  repair-bill:
+    How much is it?: Anything over $500 and I'm in trouble.
+  current_vehicle:
+    How old?: It's about six years old.
+    How many miles are on it?: Around eighty thousand miles.
+  financing:
+    What is your credit score? How is your credit?: It's just under seven hundred now, and I earned every point.
+  work:
+    How long has it been?: Twelve years on the radio.
+  family:
+    Boys or girls?: One of each.
+  hidden_fact:
+    When was that?: He's coming for it Sunday.
+    Is everyone okay?: I'm all right. Better than I've been in years.
+    How will you get to work?: I won't. The buses don't run that early.

@@ -91,3 +91,29 @@ answers:
   technology: Give me switches I can work in gloves.
   comfort: After a shift, I'm pretty beat.
   performance: I want grunt, not speed.
+details:
+  highway-noise:
+    What kind?: His has a soft top and mud tires.
+    How long does it take?: It's about an hour each way.
+  rust:
+    When was that?: That was last month.
+    Can it be fixed? Can you weld it?: There's nothing left to weld to.
+  current_vehicle:
+    How many miles are on it?: About a hundred and sixty thousand miles.
+    How long have you had it?: I've had it ten years.
+  work:
+    What shifts do you work? What is your schedule?: One day on, two days off.
+  hobbies:
+    What trails do you ride?: Rocky forest trails, mostly. Nothing crazy.
+    How often?: A couple of times a month.
+  family:
+    When is the wedding?: The wedding's next fall.
+  pets:
+    What is the name?: His name's Chief.
+  alternatives:
+    How much is it?: The closest one was about $42,000.
+  hidden_fact:
+    Is everyone okay?: She's okay now. It scared us both.
+    How deep does it get?: About two feet, at the worst of it.
+    How long does it take?: She's forty minutes out.
+    How old?: She's seventy-four.

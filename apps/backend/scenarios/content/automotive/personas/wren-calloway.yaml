@@ -91,3 +91,22 @@ answers:
   technology: I carry paper maps.
   comfort: I'm used to not having much.
   performance: Slow and strong is what I need.
+details:
+  stuck:
+    How often?: Three or four times a season.
+    Is everyone okay?: Sore. Otherwise fine.
+    Is it mud or snow?: Mud in spring, snow the rest of the time.
+    Were you alone?: I'm always alone out there.
+  no-signal:
+    Is everyone okay?: She recovered. She has a desk job now.
+    Do you carry a satellite phone?: The project has one. It's never my turn.
+  current_vehicle:
+    How old?: The wagon's seventeen years old.
+    How many miles are on it?: Two hundred and ten thousand miles.
+  work:
+    Where is that?: High up, in the northern range.
+    What gear do you carry?: Cameras, traps, and food for two weeks.
+    How long do you stay out?: About two weeks at a time.
+  hidden_fact:
+    How big is it? How tall are you?: I'm five foot nine, lying down.
+    Will you sleep in it?: Every night, yes.

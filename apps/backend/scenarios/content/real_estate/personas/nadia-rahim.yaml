@@ -102,3 +102,24 @@ answers:
   renovation: I know what contractors charge. No.
   rental_income: There won't be a spare inch.
   guests: Thirty relatives, twice a year.
+details:
+  water:
+    What do you look for?: Stains, fresh paint in a basement, and which way the ground slopes.
+  traffic:
+    Is everyone okay?: He was fine. The driver stopped with a foot to spare.
+  crowding:
+    How many bedrooms do you need?: Four bedrooms, at the least.
+  current_home:
+    How long have you lived there?: We've been here eleven years.
+  family:
+    How old?: Fourteen, nine, nine and five.
+  home_sale:
+    Is it listed? Is it on the market?: It's spoken for, more or less.
+  financing:
+    How much are you approved for?: I'd rather not say how much the bank would lend.
+    Are you approved?: Yes, we have the letter.
+  alternatives:
+    How much is it?: The closest was listed at $655,000.
+  hidden_fact:
+    When was that? How long does it take?: We need ninety days.
+    Is it under contract? Are the buyers solid?: It's signed, and they're solid. Only slow.

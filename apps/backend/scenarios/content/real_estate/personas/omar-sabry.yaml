@@ -93,3 +93,29 @@ answers:
   renovation: I've had enough things in pieces.
   rental_income: I'd be living in it.
   guests: My mother visits, and reorganizes the kitchen.
+details:
+  daughters:
+    How old?: They're seven and ten.
+    What is the name?: Salma and Mona.
+    How often?: Every other weekend, and Wednesdays.
+    Would they each want their own room?: A room each would mean everything to them.
+  one-income:
+    How much is it?: Anything much past $2,100 a month is trouble.
+  family:
+    What is the name?: Salma and Mona.
+    How often?: Every other weekend, and Wednesdays.
+  current_home:
+    How long have you lived there?: Ten months.
+    How much is the rent?: The rent is $1,700.
+    How big is it? How many bedrooms?: It has one bedroom.
+    When is your lease up?: It's month to month.
+  work:
+    How long has it been?: Fifteen years.
+  financing:
+    How much are you approved for?: The amount stays between me and the bank, for now.
+  alternatives:
+    How much is it?: The cheapest was about $345,000.
+  hidden_fact:
+    When was that?: The hearing is in five weeks.
+    What does the judge need to see?: A settled address, with proper beds for them.
+    Is everyone okay?: I don't sleep much.

@@ -92,3 +92,28 @@ answers:
   renovation: I have no interest in a project.
   rental_income: I don't want to be anyone's landlord.
   guests: I don't entertain much.
+details:
+  noise:
+    How long has it been?: Ever since they moved the bus stop, three years ago.
+    How many hours do you work? Is that full time?: It's full time, eight or nine hours a day.
+  repairs:
+    What went wrong? What happened?: There was a slow leak behind the shower wall.
+  current_home:
+    How long have you lived there?: Twelve years, in the same apartment.
+    How much is the rent?: I pay $2,100 a month.
+    When is your lease up?: It's month to month.
+    How big is it?: About six hundred square feet.
+  work:
+    How long has it been?: About fourteen years.
+    What languages do you translate?: German and Japanese, into English.
+    Is that full time?: It's full time, yes.
+  layout:
+    What would you use the extra space for? What is the third bedroom for?: One room would be my office, and one I'd keep spare.
+  financing:
+    How much are you approved for?: It's enough. I won't give you the number.
+  alternatives:
+    How much is it?: The nearest rival is asking $405,000.
+  hidden_fact:
+    How old?: He's seventy-eight.
+    Is everyone okay?: He's sharp as ever. It's only his knees.
+    Does he use a walker or a wheelchair?: He uses a walker.

@@ -102,3 +102,25 @@ answers:
   renovation: Trim, sure. Nothing big.
   rental_income: That would mean people.
   guests: Not if I can help it.
+details:
+  workshop:
+    When was that?: Have to be out by fall.
+    What power do you need?: Three phase, or close to it.
+    How big is it? How much space do you need?: Thousand square feet, at least.
+  development:
+    How much land do you want? How many acres?: Five acres would do.
+  rot:
+    What do you look for?: Sills first. Then the roof line.
+  current_home:
+    How long have you lived there?: Nineteen years.
+  work:
+    How long has it been?: Twenty-five years.
+    What wood do you use?: Walnut and white oak.
+    How is business? Are you busy?: Two year waiting list.
+  financing:
+    How much are you approved for?: I'd rather not say how much the bank would lend.
+  hidden_fact:
+    What is the name?: Biscuit and Major.
+    How old?: Both past twenty.
+    Where is that?: Boarded, forty minutes off.
+    What do they need?: Two stalls, some grass, a good fence.

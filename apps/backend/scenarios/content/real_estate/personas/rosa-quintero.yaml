@@ -93,3 +93,28 @@ answers:
   renovation: We could manage paint, not much more.
   rental_income: We'd rent out the upstairs.
   guests: Everybody comes to us on Sundays.
+details:
+  mortgage:
+    How much rent would you need?: If a tenant covered half, I could sleep.
+  privacy:
+    How long have you lived there?: Twenty years, come August.
+  current_home:
+    How long have you lived there?: Twenty years, come August.
+    How much is the rent?: We pay $1,500 a month.
+    When is your lease up?: It renews in June.
+  work:
+    How long has it been?: Seventeen years, and a lot of tater tots.
+  family:
+    How old?: Our son is twenty.
+    What is he studying?: Engineering, if you can believe it.
+  decision_makers:
+    What does he think? What matters to him?: Hector needs to see the numbers on paper.
+  financing:
+    How much are you approved for?: The amount stays between me and the bank, for now.
+    Are you approved? Have you talked to a lender?: The credit union said yes. I nearly fainted.
+  needs:
+    Have you been a landlord?: Never. My aunt says she'll teach us.
+  hidden_fact:
+    What do you need in a kitchen?: A big oven and a long counter, that's all.
+    How long has it been?: About four years now.
+    When was that?: He gave me until June.

@@ -93,3 +93,29 @@ answers:
   renovation: I don't have the bandwidth.
   rental_income: Not on the roadmap.
   guests: Daniel's parents come for a month at a time.
+details:
+  school:
+    How old?: Owen's fifteen, a sophomore.
+    What is he into? What does he like?: Robots. He's on the team at school.
+  dogs:
+    What is the name?: Pixel and Moose.
+    How high does the fence need to be?: Six feet, or they treat it as a suggestion.
+    How often?: About once a month.
+  pets:
+    What kind? How many dogs?: Two huskies.
+    What is the name?: Pixel and Moose.
+  current_home:
+    How long have you lived there?: About nine years.
+    How big is it? How many bedrooms?: Three bedrooms, stacked up.
+  work:
+    When do you start?: Officially, July.
+    How long has it been?: Eleven years at this company.
+  financing:
+    How much are you approved for?: It's enough. I won't give you the number.
+  decision_makers:
+    What does he think? What matters to him?: Daniel's not thrilled about moving at all.
+  alternatives:
+    How much is it?: The top row is at $660,000.
+  hidden_fact:
+    How many students?: About twenty a week.
+    What does he need?: A room where nobody outside can hear a beginner.

@@ -102,3 +102,26 @@ answers:
   renovation: I haven't the years to spare.
   rental_income: Strangers in my beds? Certainly not.
   guests: Fewer than I would like.
+details:
+  grandchildren:
+    How many grandchildren?: Seven, at the last count.
+    How old?: They run from three to sixteen.
+    How often?: Twice a year, if I'm fortunate.
+    How many bedrooms do you need?: Four bedrooms would hold them.
+  speedboats:
+    When was that?: That was three summers ago.
+  winter:
+    Would you live there year round?: All twelve months.
+  family:
+    How old?: The grandchildren run from three to sixteen.
+  current_home:
+    How long have you lived there?: Thirty-one years.
+  work:
+    When was that?: I stepped down two years ago.
+  hobbies:
+    Do you have a boat?: A canoe, which Arthur regards as a yacht.
+  alternatives:
+    How much is it?: They ranged around nine hundred thousand.
+  hidden_fact:
+    Is everyone okay?: He's recovering well, and complaining about the diet.
+    How long does it take? How close does it need to be?: Twenty minutes is the most I'll accept.

@@ -93,3 +93,25 @@ answers:
   renovation: I'd paint. That's about my limit.
   rental_income: Me, a landlord? No thanks.
   guests: I serve people all night. Nobody's coming over.
+details:
+  late-nights:
+    Is everyone okay?: I got my door shut in time. I was shaking, though.
+    How often?: Five nights a week.
+    Did you call the police? Did the landlord fix it?: I reported it. Nothing happened.
+  surprise-bills:
+    What was it for?: The roof, apparently.
+  current_home:
+    How long have you lived there?: Six years.
+    How much is the rent?: It's $1,600 a month.
+    When is your lease up?: It's up in June.
+  commute:
+    Do you have a car?: No car. I take the light rail.
+  work:
+    What are your hours? What shifts do you work?: Evenings until two, five nights a week.
+  financing:
+    How much are you approved for?: I'd rather not say how much the bank would lend.
+  hidden_fact:
+    How old?: He's five.
+    Is he friendly? Is he well behaved?: He's a total baby. He's scared of the toaster.
+    Why is that?: It's always the weight limit or the breed.
+    How long have you had it?: I've had him four years.

@@ -107,3 +107,23 @@ answers:
   renovation: Only if the price pays for it.
   rental_income: I'd rent out both floors.
   guests: Two weeks, then they go on the lease.
+details:
+  bad-tenant:
+    How much is it?: Thirty thousand dollars, with the lawyer.
+    When was that?: That ended two years ago.
+  old-systems:
+    How much is it?: Forty thousand dollars, for one wall.
+  utilities:
+    Were the meters separate?: One boiler, one meter, one fool paying.
+  work:
+    How many buildings do you own? How many units? How many doors?: Six buildings now, twenty-two doors.
+    How long has it been?: Thirty years.
+    Do you manage them yourself?: Who else would I trust?
+  needs:
+    What return do you want? What cap rate?: Six percent, after everything.
+    Would you live in it?: No. Both floors are for rent.
+  alternatives:
+    How much is it?: The best one is asking $510,000.
+  hidden_fact:
+    When was that? How long does it take?: Three weeks, and not a day more.
+    Is it an exchange?: Yes, an exchange. So you know the clock.

@@ -93,3 +93,27 @@ answers:
   renovation: My ladder days are over.
   rental_income: Oh, heavens, no.
   guests: The cribbage fellows come on Thursdays.
+details:
+  upkeep:
+    How big is it?: It's half an acre, and it grows every year.
+    Do you have any help?: Janet's boys come when they can.
+  thin-walls:
+    When was that?: Oh, that was fifty years ago.
+  current_home:
+    How long have you lived there?: Forty four years.
+    Is it paid off?: Every penny.
+  family:
+    How old?: The boys are twelve and fifteen.
+    How long were you married?: Forty eight years, and I'd do it again.
+  motivation:
+    When was that?: Helen passed three years ago.
+  work:
+    When was that?: I hung up the bag twelve years ago.
+  home_sale:
+    How much is it? What is it worth?: They tell me about three hundred thousand.
+  hobbies:
+    Who is your favorite?: Oh, the piano players. Any of them.
+  hidden_fact:
+    Is everyone okay?: I'm all right. I just don't like asking for rides.
+    What do you need nearby? Where do you need to walk to?: A grocery, a drugstore and the library.
+    Does your daughter know?: I haven't told Janet the whole of it.

@@ -106,3 +106,28 @@ answers:
   renovation: I've waited on enough drummers. No contractors.
   rental_income: Nobody's staying there but me.
   guests: One party a year. It's a good one.
+details:
+  privacy:
+    Is everyone okay?: She was scared. So was I, honestly.
+    How often?: A few times a week.
+    When was that?: That was last spring.
+  lost-view:
+    When was that?: About five years back.
+  building-finances:
+    What would you want to see?: The reserve fund, and the last audit.
+  current_home:
+    How long have you lived there?: About two years.
+    When is your lease up?: Whenever I say it is.
+  work:
+    How long has it been?: Thirty years.
+    What kind? What music do you make?: Soul, mostly. Some hip hop.
+    Who have you worked with?: I don't drop names.
+    Do you record at home?: No. Home's where it stops.
+  family:
+    What is the name?: I keep her name out of things.
+  alternatives:
+    How much is it?: The best offer's around $1,300,000.
+  hidden_fact:
+    How big is it?: Some are six feet across.
+    What kind? What did she paint?: Oils. Mostly people from our block.
+    What do they need?: Long walls, and no direct sun.

@@ -102,3 +102,28 @@ answers:
   renovation: Negative. Ready to go, or forget it.
   rental_income: I'm not looking for a roommate.
   guests: My sister, once a year.
+details:
+  empty-house:
+    What did they take?: A laptop and my dad's watch.
+    When was that?: Two years ago.
+    Does anyone check on it?: Nobody. That's the problem.
+  day-sleep:
+    What hours do you sleep?: Eight in the morning until three.
+  call-out:
+    How often?: One week out of four.
+    How long does it take?: Fifty minutes, on a good day.
+  current_home:
+    How long have you lived there?: Four years.
+    How much is the rent?: It's $1,900 a month.
+    When is your lease up?: It's month to month.
+  work:
+    How long has it been?: Nineteen years, counting the Air Force.
+    What kind? What do you fly?: Wide body freighters.
+    How often are you home?: About twelve nights a month.
+  financing:
+    How much are you approved for?: The amount stays between me and the bank, for now.
+  alternatives:
+    How much is it?: All around $350,000.
+  hidden_fact:
+    When was that?: The list comes out next year.
+    Would you come back? Would you keep it?: I'd keep it and come back.

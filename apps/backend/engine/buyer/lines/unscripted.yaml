@@ -1,0 +1,63 @@
+# Replies by the kind of question or remark. None may state a fact about the persona.
+unknown_age:
+  any: ["Old enough, let's put it that way.", "I'd have to stop and count the years."]
+unknown_tenure:
+  any: ["A good while now.", "Long enough that I've stopped counting."]
+unknown_duration:
+  any: ["I've never really measured it.", "It varies, so I couldn't give you one number."]
+unknown_frequency:
+  any: ["Often enough that I notice.", "It varies from week to week."]
+unknown_count:
+  any: ["I'd have to count them up.", "I don't have an exact count for you."]
+unknown_amount:
+  any: ["I don't have the exact figure in front of me.", "I'd have to look up the amount.",
+    "I haven't put an exact number on it."]
+unknown_size:
+  any: ["I don't have the measurements with me.", "I've never measured, so I'd be guessing."]
+unknown_name:
+  any: ["I'd rather leave names out of it for now.", "Let's skip the names, if you don't mind."]
+unknown_time:
+  any: ["I couldn't give you an exact date.", "I'd have to check my calendar for that."]
+unknown_location:
+  any: ["Not too far from here.", "Around this area, more or less."]
+unknown_reason:
+  any: ["No deeper reason than what I told you.", "It's just how things worked out."]
+unknown_choice:
+  any: ["I don't lean strongly either way.", "It could go either way, honestly."]
+unknown_preference:
+  any: ["It might be nice, but it won't decide it for me.", "That's not high on my list.",
+    "I could take it or leave it."]
+unknown_willingness:
+  any: ["I might, if the rest of it makes sense.", "Possibly, but I'd want the details first."]
+confirm_worry:
+  any: ["Yes, more than I'd like.", "Yes, it's been on my mind a lot."]
+answer_wellbeing:
+  any: ["Getting by, thanks for asking.", "All right for now, but it's on my mind."]
+answer_impact:
+  any: ["It's not good, and I think about it more than I'd like.",
+    "It would keep wearing on me, so I want it settled.", "It's a real strain, honestly."]
+answer_benefit:
+  any: ["It would take a real load off my mind.", "It would mean one big thing less to worry about.",
+    "That would make a real difference to me."]
+accept_documents:
+  any: ["Yes, I'd like to have that in writing.", "Sure, send it over and I'll read it.",
+    "That would help, thanks."]
+accept_appointment:
+  any: ["I could probably make it in, if we can agree on the rest first.",
+    "Let's pick the exact time once we've settled things.", "I can be flexible on the time."]
+allow_explanation:
+  any: ["Sure, go ahead.", "Okay, let's hear it.", "Please do."]
+shared_experience:
+  warm: ["Oh, then you know just how it is.", "It's nice to talk to someone who gets it."]
+  any: ["Then you know what I'm talking about.", "So you've seen it up close."]
+thanks_for_praise:
+  any: ["Thank you, I appreciate that.", "Thanks, that's good to hear."]
+seller_hardship:
+  any: ["I know you have to make a living, but so do I.",
+    "I get that, but I have to look after my side."]
+market_noted:
+  any: ["That's useful to know.", "Okay, I'll keep that in mind."]
+no_pressure_noted:
+  any: ["Good, I appreciate that.", "That suits me fine.", "That's how I like it."]
+credentials_noted:
+  any: ["Then you should know your stuff.", "Good, then I'll expect straight answers."]

@@ -1,0 +1,108 @@
+"""The kind of answer that a question expects, and whether a line is of that kind."""
+
+import re
+from enum import StrEnum
+
+
+class QuestionForm(StrEnum):
+    AGE = "age"
+    TENURE = "tenure"  # How long something has been so.
+    DURATION = "duration"  # How long something takes, or how far it is.
+    FREQUENCY = "frequency"
+    COUNT = "count"
+    AMOUNT = "amount"
+    SIZE = "size"
+    NAME = "name"
+    TIME = "time"
+    LOCATION = "location"
+    WELLBEING = "wellbeing"  # Whether someone is all right.
+    BENEFIT = "benefit"  # What a solution would mean.
+    IMPACT = "impact"  # What a problem does or how it feels.
+    REASON = "reason"
+    KIND = "kind"
+    OPEN = "open"
+    CHOICE = "choice"
+    YES_NO = "yes_no"
+
+
+_AUXILIARY = r"(?:do|does|did|is|are|was|were|have|has|had|can|could|will|would|should)"
+_SUBJECT = r"(?:you|your|he|she|they|it|that|this|there|the|anyone|anybody|we|i)"
+# Matched against normalized text, in which contractions are expanded.
+_QUESTION_START_PATTERN = re.compile(
+    r"(?<!know )(?<!that is )(?<!here is )(?<!see )(?<!get )\b(?:how|what|why|which)\b"
+    rf"|\b(?:when|where|who) (?:\w+ ){{0,1}}{_AUXILIARY}\b(?<! you are)(?<! you have)|\btell me\b"
+)
+_INVERSION_PATTERN = re.compile(rf"(?<!that )(?<!it )(?<!this )\b{_AUXILIARY} {_SUBJECT}\b")
+# The first match wins.
+_FORM_PATTERNS = {
+    form: re.compile(pattern)
+    for form, pattern in {
+        QuestionForm.AGE: r"^how old|^what (?:year|ages?|grade)\b",
+        QuestionForm.TENURE: r"^how long (?:have|has|had|were|did you (?:have|own|live|work))"
+        r"|^how long you been|^how many years",
+        QuestionForm.TIME: r"^when\b(?! you)|^how (?:soon|long ago|recent)|^what (?:time|day|date)",
+        QuestionForm.DURATION: r"^how (?:long|far)\b",
+        QuestionForm.FREQUENCY: r"^how (?:often|many (?:times|days a))",
+        QuestionForm.COUNT: r"^how many",
+        QuestionForm.SIZE: r"^how (?:big|heavy|tall|large|wide)|^what size|^(?:what|how).* weigh",
+        QuestionForm.BENEFIT: r"^what (?:would|will) (?:\w+ ){1,6}(?:mean|change|be worth|do for)"
+        r"|^how (?:much )?would (?:it|that) (?:feel|help|change)|^what difference",
+        QuestionForm.AMOUNT: r"^how much(?! (?:room|space|time|of|does that (?:matter|worry)))"
+        r"|^what (?:\w+ ){1,7}(?:cost\w*|quot\w+|paying|charg\w+|spending|run you)\b",
+        QuestionForm.NAME: r"^what (?:\w+ ){1,3}names?\b|^what (?:is|are) \w+ called",
+        QuestionForm.LOCATION: r"^where\b",
+        QuestionForm.WELLBEING: r"^(?:is|are|was|were|did) (?:\w+ ){1,3}(?:okay|all right|hurt)$"
+        r"|^how (?:is|are) (?:\w+ ){1,2}(?:doing|holding up|coping|feeling)(?: now)?$",
+        QuestionForm.IMPACT: r"^(?:how|what) (?:\w+ ){1,5}(?:affect\w*|impact\w*|feel|do(?:ing)? to"
+        r"|been like)\b(?! about)|^what (?:is|was) (?:that|it) like|^what (?:would )?happens? if",
+        QuestionForm.REASON: r"^(?:why|how come)\b",
+        QuestionForm.KIND: r"^(?:what|which) (?:kind|type|sort|breed)",
+        QuestionForm.OPEN: r"^(?:how|what|which|who|when|tell me)\b",
+        QuestionForm.CHOICE: r"\bor (?!not|no\b|anything|something|so\b|what)",
+    }.items()
+}
+
+_NUMBER = (
+    r"(?:\d+|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\w+teen|twenty|thirty"
+    r"|forty|fifty|sixty|seventy|eighty|ninety|hundred|thousand|dozen)"
+)
+_MONTH_OR_DAY = (
+    r"(?:January|February|March|April|May|June|July|August|September|October|November|December"
+    r"|(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day)"
+)
+# Matched against a written line. A question of one of these forms asks for a particular fact.
+_ANSWER_PATTERNS = {
+    form: re.compile(pattern)
+    for form, pattern in {
+        QuestionForm.AGE: rf"(?i)year.old|(?:he's|who's) {_NUMBER}\b|{_NUMBER} and {_NUMBER}\.",
+        QuestionForm.TENURE: rf"(?i)\b{_NUMBER} (?:years|months)\b|\bsince\b",
+        QuestionForm.DURATION: r"(?i)\b(?:minutes|hours?|miles|blocks|days|weeks|years)\b",
+        QuestionForm.FREQUENCY: r"(?i)\b(?:every|twice|once|times|a (?:day|week)|weekends|half)\b",
+        QuestionForm.COUNT: rf"(?i)\b{_NUMBER}\b",
+        QuestionForm.AMOUNT: r"\$|\b(?:dollars|bucks|grand|percent|thousand\b(?! miles| pounds))",
+        QuestionForm.SIZE: r"\b(?:pounds?|feet|foot|tons|bedrooms?)\b",
+        QuestionForm.NAME: rf"[a-z,] (?!{_MONTH_OR_DAY})[A-Z][a-z]+|^[A-Z][a-z]+ .* and [A-Z][a-z]",
+        QuestionForm.TIME: rf"{_MONTH_OR_DAY}|(?i:\b(?:spring|summer|fall|winter|ago|week|month"
+        r"|year|soon|morning)s?\b)",
+        QuestionForm.LOCATION: r"\b(?:downtown|town|city|county|country|away|(?:in|on|to) [A-Z])",
+    }.items()
+}
+FACTUAL_FORMS = frozenset(_ANSWER_PATTERNS)
+
+
+def extract_question(normalized_text: str) -> str:
+    """Return `normalized_text` from the start of its last question, or all of it without one."""
+    matches = list(_QUESTION_START_PATTERN.finditer(normalized_text))[-1:]
+    matches = matches or list(_INVERSION_PATTERN.finditer(normalized_text))[:1]
+    return normalized_text[matches[0].start() :] if matches else normalized_text
+
+
+def detect_question_form(question: str) -> QuestionForm:
+    """`question` is a result of `extract_question`."""
+    forms = (form for form, pattern in _FORM_PATTERNS.items() if pattern.search(question))
+    return next(forms, QuestionForm.YES_NO)
+
+
+def fits_form(line: str, form: QuestionForm) -> bool:
+    """Whether `line` states the kind of fact that `form` asks for."""
+    return form in FACTUAL_FORMS and _ANSWER_PATTERNS[form].search(line) is not None
