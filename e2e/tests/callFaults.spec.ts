@@ -1,11 +1,14 @@
 import { getFinishedClipCount } from '../support/fakeAudio'
 import { expect, test } from '../support/fixtures'
 import { LAST_CAR_QUESTION, WINTER_QUESTION } from '../support/lines'
-import { pressButton, waitForText } from '../support/screen'
+import { openTab, pressButton, waitForText } from '../support/screen'
 
 test.beforeEach(async ({ page, account, call }) => {
   await account.prepareCall()
-  await page.goto('/')
+  // The preview downloads SQLite from Metro, which must finish before a test goes offline.
+  await page.goto('/history')
+  await waitForText(page, 'No calls yet.')
+  await openTab(page, 'Home')
   await call.startCall()
   await call.sayLine(LAST_CAR_QUESTION)
 })
