@@ -26,8 +26,10 @@ module.exports = ({ projectRoot }) => ({
     package: APPLICATION_ID,
     // A backup would copy call transcripts off the phone and outlive account deletion.
     allowBackup: false,
-    // expo-file-system asks for these, but the app writes only to its own cache.
     blockedPermissions: [
+      // Expo's template asks to draw over other apps, which the app never does.
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      // expo-file-system asks for these, but the app writes only to its own cache.
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],

@@ -6,10 +6,11 @@ import { getErrorStatus } from '@/lib/api/errors'
 import { getCall } from '@/lib/api/generated/sdk.gen'
 import { buildPartialCall, type PartialCallRecord } from '@/lib/calls/partialCall'
 import { type EndedCall, isEndedCall } from '@/lib/calls/types'
+import { useServices } from '@/lib/services/ServicesContext'
 
 const LIVE_CALL_POLL_INTERVAL_MS = 1_000
 
-export type CallLookup = { status: 'ended'; call: EndedCall } | { status: 'live' | 'notFound' }
+type CallLookup = { status: 'ended'; call: EndedCall } | { status: 'live' | 'notFound' }
 
 /** Reads a call from this phone, and fetches and stores it when it is not there yet. */
 export function useCall(callId: string) {
@@ -59,9 +60,14 @@ function useRefreshAfterWrite(): () => Promise<void> {
 /** `onDeleted` runs before the screens refresh, so that one showing the call can leave first. */
 export function useDeleteCall(onDeleted: () => void) {
   const repository = useCallRepository()
+  const { sharing } = useServices()
   const refreshAfterWrite = useRefreshAfterWrite()
   return useMutation({
-    mutationFn: (callId: string) => repository.deleteCall(callId),
+    async mutationFn(callId: string) {
+      // The last shared image may show this call.
+      sharing.clearSharedImage()
+      await repository.deleteCall(callId)
+    },
     onSuccess() {
       onDeleted()
       return refreshAfterWrite()

@@ -29,5 +29,9 @@ export function useCallSync() {
 /** Returns a function that starts a sync now. Offline, the sync waits and the promise does not. */
 export function useRequestSync(): () => Promise<void> {
   const queryClient = useQueryClient()
-  return () => queryClient.invalidateQueries({ queryKey: [CALL_SYNC_KEY] })
+  return async () => {
+    // Invalidation alone would join the first sync of a launch, which has already sent its deletions.
+    await queryClient.cancelQueries({ queryKey: [CALL_SYNC_KEY] })
+    await queryClient.invalidateQueries({ queryKey: [CALL_SYNC_KEY] })
+  }
 }

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react'
 
 import { useMicrophoneLevel } from '@/hooks/useMicrophoneLevel'
-import { getErrorMessage } from '@/lib/api/errors'
+import { getErrorMessage, isUnexpectedError } from '@/lib/api/errors'
 import { submitDrillAttempt } from '@/lib/api/generated/sdk.gen'
 import type { DrillAttempt } from '@/lib/api/generated/types.gen'
 import { type AnswerFailure, type SpokenAnswer, startSpokenAnswer } from '@/lib/call/spokenAnswer'
@@ -58,6 +58,7 @@ export function useDrillAnswer(drillId: string, onGraded: (attempt: DrillAttempt
     try {
       showFeedback((await submitDrillAttempt({ body: { drillId, text } })).data)
     } catch (error) {
+      if (isUnexpectedError(error)) services.crashReporter.reportError(error)
       setState({ phase: 'idle', failure: { isSilence: false, message: getErrorMessage(error) } })
     }
   }

@@ -6,7 +6,7 @@ import { useServices } from '@/lib/services/ServicesContext'
 
 const ENTITLEMENT_QUERY_KEY = ['entitlement']
 
-export type StoreAction = { type: 'buy'; planId: PlanId } | { type: 'restore' }
+type StoreAction = { type: 'buy'; planId: PlanId } | { type: 'restore' }
 
 export function useEntitlement() {
   const { billing } = useServices()

@@ -20,7 +20,7 @@ export function useMicrophonePermission() {
     onSuccess: (newStatus) => queryClient.setQueryData(PERMISSION_QUERY_KEY, newStatus),
   })
 
-  /** Reads the permission again, prompts if it never has, and calls `onGranted` if it is granted. */
+  /** Reads the permission again, prompts if it can, and calls `onGranted` if it is granted. */
   function requestPermission(onGranted?: () => void): void {
     request.mutate(undefined, {
       onSuccess(newStatus) {

@@ -25,7 +25,7 @@ export interface CallFailure {
   message: string
 }
 
-export interface CallClock {
+interface CallClock {
   elapsedSec: number
   /** The time at which `elapsedSec` was read, or null while the clock is stopped. */
   runningSinceMs: number | null
@@ -44,7 +44,7 @@ export interface CallState {
   clock: CallClock
   maxDurationSec: number | null
   outcome: Outcome | null
-  /** The phone ended the call without the server, so its transcript is the only one at hand. */
+  /** The phone ended the call without the server, so its transcript is the only one available. */
   isEndedLocally: boolean
   failure: CallFailure | null
 }

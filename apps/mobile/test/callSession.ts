@@ -8,6 +8,7 @@ import { createFakeServices, createMemoryStorage } from '@/test/fakeServices'
 import { SESSION } from '@/test/fixtures/account'
 import { buildNoDealCall } from '@/test/fixtures/calls'
 import { buildSnapshot, buildSpeech, LIVE_CALL } from '@/test/fixtures/liveCall'
+import { advanceTimers } from '@/test/timers'
 import { createVoiceServices } from '@/test/voiceServices'
 
 interface CallOptions {
@@ -15,10 +16,8 @@ interface CallOptions {
   phoneState?: Partial<FakeAudioDriver>
 }
 
-export const advanceTimers = (durationMs: number) => jest.advanceTimersByTimeAsync(durationMs)
-
 /** Starts a call whose socket has authenticated and received nothing yet. */
-export async function dialCall({ routes, phoneState }: CallOptions = {}) {
+export async function connectCall({ routes, phoneState }: CallOptions = {}) {
   jest.useFakeTimers()
   jest.clearAllTimers()
   const server = new FakeServer({
@@ -43,7 +42,7 @@ export async function dialCall({ routes, phoneState }: CallOptions = {}) {
 
 /** Starts a call in which the buyer is 200 ms into a one-second opening. */
 export async function openCall(options?: CallOptions) {
-  const call = await dialCall(options)
+  const call = await connectCall(options)
   call.emitEvents(buildSnapshot(), buildSpeech(0))
   await advanceTimers(200)
   return call

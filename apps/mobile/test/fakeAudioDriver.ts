@@ -46,7 +46,7 @@ class FakeStream implements CaptureStream {
     return { remove: () => this.listeners.delete(listener) }
   }
 
-  private emitBuffer(): void {
+  emitBuffer(): void {
     const { inputSampleRate: sampleRate, inputAmplitude, players } = this.phone
     // There is no echo cancellation.
     if (players.some((player) => player.isAudible)) this.phone.echoBufferCount += 1

@@ -5,7 +5,7 @@ import type { ClipPlayer, PlaybackStatus } from '@/lib/audio/driver'
 
 import type { FakeAudioDriver } from './fakeAudioDriver'
 
-export const CLIP_DURATION_MS = 1_000
+const CLIP_DURATION_MS = 1_000
 const TICK_MS = 50
 const SESSION_DEACTIVATION_DELAY_MS = 100
 const isIos = Platform.OS === 'ios'

@@ -1,6 +1,6 @@
 // Shared by Jest and the screenshot gallery, so it imports nothing from React Native.
 
-export interface FakeRequest {
+interface FakeRequest {
   method: string
   path: string
   query: Record<string, string>

@@ -7,7 +7,7 @@ import type { FakeServer } from '@/test/fakeServer'
 import { FakeSocketServer } from '@/test/fakeSockets'
 import { createMemoryDatabase } from '@/test/memoryDatabase'
 
-export interface FakeNetwork extends NetworkMonitor {
+interface FakeNetwork extends NetworkMonitor {
   setIsOnline: (isOnline: boolean) => void
 }
 

@@ -1,7 +1,7 @@
 import type { ClientEvent } from '@/lib/call/eventSocket'
 
 /** The app's end of a socket, with the server's actions as methods. It answers pings. */
-export class FakeSocket {
+class FakeSocket {
   onopen: (() => void) | null = null
   onmessage: ((event: { data: string }) => void) | null = null
   onclose: (() => void) | null = null

@@ -1,7 +1,11 @@
 import { readFileSync } from 'node:fs'
 import type { Database, InitSqlJsStatic } from 'sql.js'
 
+import type { EndedCall } from '@/lib/calls/types'
+import { CallRepository } from '@/lib/database/callRepository'
 import { LocalDatabase, type SqlConnection, type SqlValue } from '@/lib/database/localDatabase'
+import { ACCOUNT_ID } from '@/test/fixtures/account'
+import { SYNC_PAGE_SIZE } from '@/test/fixtures/calls'
 
 const initSqlJs = jest.requireActual<InitSqlJsStatic>('sql.js/dist/sql-wasm.js')
 
@@ -44,4 +48,22 @@ export async function openMemoryConnection(): Promise<SqlConnection> {
 
 export function createMemoryDatabase(): LocalDatabase {
   return new LocalDatabase(openMemoryConnection)
+}
+
+export function createAccountRepository(database: LocalDatabase): CallRepository {
+  return new CallRepository(database, ACCOUNT_ID, () => true)
+}
+
+/** The database of a phone that has synced `calls`. */
+export async function createDatabaseWithCalls(calls: EndedCall[]): Promise<LocalDatabase> {
+  const database = createMemoryDatabase()
+  const repository = createAccountRepository(database)
+  let startIndex = 0
+  // An empty list is one page too: it records the sync.
+  do {
+    const page = calls.slice(startIndex, startIndex + SYNC_PAGE_SIZE)
+    await repository.applyChanges({ calls: page, deletedCallIds: [], cursor: calls.length })
+    startIndex += SYNC_PAGE_SIZE
+  } while (startIndex < calls.length)
+  return database
 }

@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native'
 import { renderRouter } from 'expo-router/testing-library'
 import path from 'node:path'
-import type { ReactNode } from 'react'
+import { Profiler, type ReactNode } from 'react'
 
 import { ServicesContext } from '@/lib/services/ServicesContext'
 import type { Services } from '@/lib/services/types'
@@ -11,6 +11,7 @@ import { FakeServer, type FakeRoutes } from '@/test/fakeServer'
 import { createFakeNetwork, createFakeServices, createMemoryStorage } from '@/test/fakeServices'
 import { SESSION } from '@/test/fixtures/account'
 import { createDefaultRoutes, NOW } from '@/test/fixtures/routes'
+import { advanceTimers } from '@/test/timers'
 
 export interface RenderAppOptions {
   /** Added to, or replacing, the default routes. */
@@ -19,6 +20,8 @@ export interface RenderAppOptions {
   isSignedIn?: boolean
   isOnline?: boolean
   hasSeenMicrophoneIntro?: boolean
+  /** Called for each React commit anywhere in the app. */
+  onRender?: () => void
 }
 
 /** Renders the real routes and layouts at `url`, with fake services and fake timers at `NOW`. */
@@ -39,7 +42,9 @@ export async function renderApp(url: string, options: RenderAppOptions = {}) {
   const view = renderRouter(path.join(__dirname, '../app'), {
     initialUrl: url,
     wrapper: ({ children }: { children: ReactNode }) => (
-      <ServicesContext value={services}>{children}</ServicesContext>
+      <Profiler id="app" onRender={() => options.onRender?.()}>
+        <ServicesContext value={services}>{children}</ServicesContext>
+      </Profiler>
     ),
   })
   await advanceTime(0)
@@ -54,5 +59,5 @@ export async function renderApp(url: string, options: RenderAppOptions = {}) {
 }
 
 export async function advanceTime(durationMs: number): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs))
+  await act(() => advanceTimers(durationMs))
 }

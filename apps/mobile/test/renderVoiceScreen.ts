@@ -9,7 +9,7 @@ import { createVoiceServices } from '@/test/voiceServices'
 /** Long enough for requests, sockets and the microphone to start. */
 const SETTLE_TIME_MS = 100
 
-export interface VoiceScreenOptions extends RenderAppOptions {
+interface VoiceScreenOptions extends RenderAppOptions {
   phoneState?: Partial<FakeAudioDriver>
 }
 

@@ -4,7 +4,7 @@ import { client } from '@/lib/api/generated/client.gen'
 import { getAccessToken, refreshAccessToken } from '@/lib/auth/session'
 import type { Services } from '@/lib/services/types'
 
-export const REQUEST_TIMEOUT_MS = 15_000
+const REQUEST_TIMEOUT_MS = 15_000
 
 type Transport = Pick<Services, 'apiUrl' | 'httpAdapter'>
 

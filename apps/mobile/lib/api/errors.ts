@@ -18,7 +18,7 @@ export function getErrorCode(error: unknown): string | undefined {
 }
 
 /** True when no response arrived: the server is unreachable or the request timed out. */
-export function isNetworkError(error: unknown): boolean {
+function isNetworkError(error: unknown): boolean {
   return isAxiosError(error) && !error.response
 }
 

@@ -1,4 +1,4 @@
-import { AudioModule } from 'expo-audio'
+import { AudioModule, getRecordingPermissionsAsync } from 'expo-audio'
 import {
   isBluetoothHeadphonesConnected,
   isWiredHeadphonesConnected,
@@ -8,7 +8,7 @@ import { deviceAudioDriver } from './deviceAudioDriver'
 
 jest.mock('expo-audio', () => ({
   AudioModule: { AudioStream: jest.fn() },
-  getRecordingPermissionsAsync: async () => ({ status: 'undetermined', granted: false }),
+  getRecordingPermissionsAsync: jest.fn(),
   requestRecordingPermissionsAsync: async () => ({ status: 'denied', granted: false }),
 }))
 jest.mock('react-native-device-info', () => ({
@@ -37,8 +37,15 @@ it('captures with a stream, which writes no file', () => {
   expect(stream).toBeInstanceOf(AudioModule.AudioStream)
 })
 
-it('reads the permission status without prompting', async () => {
-  expect(await deviceAudioDriver.getPermission()).toBe('undetermined')
+it.each([
+  [{ status: 'granted', granted: true, canAskAgain: true }, 'granted'],
+  [{ status: 'undetermined', granted: false, canAskAgain: true }, 'undetermined'],
+  [{ status: 'denied', granted: false, canAskAgain: true }, 'undetermined'],
+  [{ status: 'denied', granted: false, canAskAgain: false }, 'denied'],
+])('reads the permission %j as %s', async (response, expectedStatus) => {
+  getRecordingPermissionsAsync.mockResolvedValue(response)
+
+  expect(await deviceAudioDriver.getPermission()).toBe(expectedStatus)
 })
 
 it('returns the answer to the permission prompt', async () => {

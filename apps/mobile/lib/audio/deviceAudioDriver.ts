@@ -13,12 +13,19 @@ import {
   isWiredHeadphonesConnected,
 } from 'react-native-device-info'
 
-import type { AudioDriver, AudioRoute } from './driver'
+import type { AudioDriver, AudioRoute, PermissionStatus } from './driver'
 
 /** expo-audio has no route getter and no route event. */
 async function getRoute(): Promise<AudioRoute> {
   if (await isBluetoothHeadphonesConnected()) return 'bluetooth'
   return (await isWiredHeadphonesConnected()) ? 'wired' : 'speaker'
+}
+
+/** Android reports an expired "Only this time" grant as denied, although it prompts again. */
+async function getPermission(): Promise<PermissionStatus> {
+  const { granted, canAskAgain } = await getRecordingPermissionsAsync()
+  if (granted) return 'granted'
+  return canAskAgain ? 'undetermined' : 'denied'
 }
 
 export const deviceAudioDriver: AudioDriver = {
@@ -28,7 +35,7 @@ export const deviceAudioDriver: AudioDriver = {
   setAudioMode: setAudioModeAsync,
   setIsAudioActive: setIsAudioActiveAsync,
   getRoute,
-  getPermission: async () => (await getRecordingPermissionsAsync()).status,
+  getPermission,
   requestPermission: async () => (await requestRecordingPermissionsAsync()).status,
   openSettings,
   isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),

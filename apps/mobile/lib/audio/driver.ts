@@ -7,6 +7,7 @@ import type {
 } from 'expo-audio'
 
 export type AudioRoute = 'speaker' | 'wired' | 'bluetooth'
+/** `undetermined` means that the system prompt can be shown. */
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined'
 export type PlaybackStatus = Pick<AudioStatus, 'didJustFinish' | 'error'>
 
@@ -40,7 +41,7 @@ export interface ClipPlayer {
   ) => Subscription
 }
 
-/** The native calls under a drill or a call. It holds no logic, so a fake replaces only the phone. */
+/** The native calls under a drill or a call. It holds no state, so a fake replaces only the phone. */
 export interface AudioDriver {
   createStream: (options: Required<Omit<AudioStreamOptions, 'onBuffer'>>) => CaptureStream
   createPlayer: (url: string, options: AudioPlayerOptions) => ClipPlayer

@@ -1,8 +1,7 @@
 import { AccessibilityInfo } from 'react-native'
 
+import { advanceTimers } from '@/test/timers'
 import { createVoiceServices } from '@/test/voiceServices'
-
-const advanceTimers = (durationMs) => jest.advanceTimersByTimeAsync(durationMs)
 
 let phone, audio
 
@@ -210,6 +209,14 @@ describe('session', () => {
     phone.permission = 'undetermined'
 
     expect(await audio.requestPermission()).toBe('granted')
+  })
+
+  it('reports a declined prompt as denied although Android would prompt again', async () => {
+    Object.assign(phone, { permission: 'undetermined', promptAnswer: 'denied' })
+    await audio.requestPermission()
+    phone.permission = 'undetermined'
+
+    expect(await audio.getPermission()).toBe('denied')
   })
 
   it('does not prompt again after a denial', async () => {

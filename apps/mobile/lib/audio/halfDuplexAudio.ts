@@ -16,6 +16,7 @@ export class HalfDuplexAudio {
   private activity: Capture | Playback | null = null
   private lastOperation: Promise<void> = Promise.resolve()
   private isRecordOnly = false
+  private wasPromptDeclined = false
   private route: AudioRoute = 'speaker'
 
   constructor(
@@ -24,7 +25,7 @@ export class HalfDuplexAudio {
   ) {}
 
   startCapture(options: CaptureOptions): void {
-    const onInterruption = this.stopBefore(options.onInterruption)
+    const onInterruption = this.wrapWithStop(options.onInterruption)
     const capture = new Capture(this.driver, { ...options, onInterruption })
     this.stop()
     this.activity = capture
@@ -35,7 +36,7 @@ export class HalfDuplexAudio {
   }
 
   startPlayback(options: PlaybackOptions): ClipQueue {
-    const onInterruption = this.stopBefore(options.onInterruption)
+    const onInterruption = this.wrapWithStop(options.onInterruption)
     const playback = new Playback(this.driver, { ...options, onInterruption })
     this.stop()
     this.activity = playback
@@ -69,21 +70,26 @@ export class HalfDuplexAudio {
     return this.route
   }
 
-  getPermission(): Promise<PermissionStatus> {
-    return this.driver.getPermission()
+  /** Android allows a second prompt after a denial. The app shows none until its next launch. */
+  async getPermission(): Promise<PermissionStatus> {
+    const status = await this.driver.getPermission()
+    return status === 'undetermined' && this.wasPromptDeclined ? 'denied' : status
   }
 
-  /** Reads the permission again, and shows the system prompt if it has never been answered. */
+  /** Reads the permission again, and shows the system prompt if it is `undetermined`. */
   async requestPermission(): Promise<PermissionStatus> {
-    const status = await this.driver.getPermission()
-    return status === 'undetermined' ? this.driver.requestPermission() : status
+    const status = await this.getPermission()
+    if (status !== 'undetermined') return status
+    const newStatus = await this.driver.requestPermission()
+    this.wasPromptDeclined = newStatus === 'denied'
+    return newStatus
   }
 
   openSettings(): void {
     this.driver.openSettings().catch(this.crashReporter.reportError)
   }
 
-  private stopBefore(callback: () => void): () => void {
+  private wrapWithStop(callback: () => void): () => void {
     return () => {
       this.stop()
       callback()

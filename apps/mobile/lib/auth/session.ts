@@ -1,5 +1,6 @@
 import { getErrorStatus } from '@/lib/api/errors'
 import { refreshSession } from '@/lib/api/generated/sdk.gen'
+import { revokeRefreshToken } from '@/lib/auth/revocations'
 import { clearCallData } from '@/lib/database/callWrites'
 import { UserFacingError } from '@/lib/errors'
 import { removePersistedQueries } from '@/lib/query/persistence'
@@ -79,6 +80,7 @@ export async function endSession(reason: SessionEndReason): Promise<void> {
     removePersistedQueries(session.accountId),
     clearCallData(database, session.accountId, { keepPendingDeletions }),
     Promise.resolve().then(sharing.clearSharedImage),
+    reason === 'signedOut' ? revokeRefreshToken(secureStorage, session.refreshToken) : undefined,
   ]).catch(reportStorageError)
 }
 

@@ -1,6 +1,7 @@
-import { advanceTimers, dialCall, reachUserTurn } from '@/test/callSession'
+import { connectCall, reachUserTurn } from '@/test/callSession'
 import { respondWith } from '@/test/fakeServer'
 import { buildSnapshot, buildSocketError, buildSpeech, OPENING } from '@/test/fixtures/liveCall'
+import { advanceTimers } from '@/test/timers'
 
 /** Drops the connection on the user's turn and brings the network back after `outageMs`. */
 async function simulateOutage(call, outageMs) {
@@ -85,7 +86,7 @@ it('replaces a half-open socket after 5 s of silence', async () => {
 
 it('refreshes a rejected token and authenticates again', async () => {
   const tokens = { accessToken: 'new-access', refreshToken: 'new-refresh' }
-  const { emitEvents, socketServer } = await dialCall({
+  const { emitEvents, socketServer } = await connectCall({
     routes: { 'POST /auth/refresh': respondWith(tokens) },
   })
   emitEvents(buildSocketError('unauthenticated', 'Please sign in again.', true))
@@ -97,7 +98,7 @@ it('refreshes a rejected token and authenticates again', async () => {
 })
 
 it('reports a full worker at once before the call has begun', async () => {
-  const { emitEvents, getState } = await dialCall()
+  const { emitEvents, getState } = await connectCall()
   emitEvents(buildSocketError('serverBusy', 'All our buyers are busy.', true))
 
   expect(getState().failure).toEqual({ code: 'serverBusy', message: 'All our buyers are busy.' })
@@ -121,7 +122,7 @@ it('leaves a call that continued on another phone running', async () => {
 })
 
 it('fails without an outcome when the first socket never connects', async () => {
-  const call = await dialCall()
+  const call = await connectCall()
   await simulateOutage(call, 10_000)
 
   expect(call.getState()).toMatchObject({ status: 'failed', outcome: null })

@@ -23,8 +23,8 @@ export const MICROPHONE_DENIED_CODE = 'microphoneDenied'
 const MICROPHONE_DENIED = { code: MICROPHONE_DENIED_CODE, message: 'Calls need the microphone.' }
 const UNREACHABLE = { code: 'unreachable', message: 'Check your connection and try again.' }
 const LOST_WORDS_NOTICE = 'Your last words didn’t get through. Say them again.'
-/** After these errors the call is not this phone's to end. */
-const DISOWNED_CALL_CODES: SocketErrorEvent['code'][] = ['superseded', 'refused']
+/** After these errors the call may be live on another connection, so the app must not end it. */
+const OWNERSHIP_ERROR_CODES: SocketErrorEvent['code'][] = ['superseded', 'refused']
 
 /** The parts that exist once the server has created the call. */
 interface ActiveCall {
@@ -199,9 +199,11 @@ export class CallSession {
   }
 
   private handleConnectionFailure(error: SocketErrorEvent | null): void {
-    const isDisowned = error !== null && DISOWNED_CALL_CODES.includes(error.code)
-    if (this.active?.connection.hasConnected && !isDisowned) this.finishWithError()
-    else this.fail(error ?? UNREACHABLE)
+    if (!this.active?.connection.hasConnected) return this.fail(error ?? UNREACHABLE)
+    if (error && OWNERSHIP_ERROR_CODES.includes(error.code)) return this.fail(error)
+    // A resume that timed out leaves the call paused on the server, so it can be tried again.
+    if (!error && this.hasStatus('connecting')) return this.pause()
+    this.finishWithError()
   }
 
   private finishWithError(): void {

@@ -45,13 +45,13 @@ export function startSpokenAnswer(
     path: `/ws/drills/${drillId}`,
     schema: zDrillServerEvent,
     onEvent: handleEvent,
-    onDisconnect: () => fail(DISCONNECTED),
+    onDisconnect: () => failAnswer(DISCONNECTED),
   })
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'background') fail(INTERRUPTED)
+    if (appState === 'background') failAnswer(INTERRUPTED)
   })
 
-  function close(): void {
+  function closeAnswer(): void {
     if (isClosed) return
     isClosed = true
     appStateSubscription.remove()
@@ -60,8 +60,8 @@ export function startSpokenAnswer(
     listener.onLevel(0)
   }
 
-  function fail(failure: AnswerFailure): void {
-    close()
+  function failAnswer(failure: AnswerFailure): void {
+    closeAnswer()
     listener.onFailure(failure)
   }
 
@@ -75,15 +75,15 @@ export function startSpokenAnswer(
             socket.sendAudio(frame)
             listener.onLevel(measureLevel(frame))
           },
-          onInterruption: () => fail(INTERRUPTED),
+          onInterruption: () => failAnswer(INTERRUPTED),
         })
       case 'partialTranscript':
         return listener.onPartialTranscript(event.text)
       case 'feedback':
-        close()
+        closeAnswer()
         return listener.onFeedback(event)
       case 'error':
-        return fail({ isSilence: event.code === 'noSpeech', message: event.message })
+        return failAnswer({ isSilence: event.code === 'noSpeech', message: event.message })
     }
   }
 
@@ -93,6 +93,6 @@ export function startSpokenAnswer(
       listener.onLevel(0)
       socket.sendEvent({ type: 'finishAnswer' })
     },
-    cancel: close,
+    cancel: closeAnswer,
   }
 }

@@ -12,7 +12,7 @@ import {
 import { deleteCallRows, selectPendingDeletions, upsertCallRows } from './callWrites'
 import type { LocalDatabase, SqlConnection } from './localDatabase'
 
-export interface CallChangePage {
+interface CallChangePage {
   calls: readonly EndedCall[]
   deletedCallIds: readonly string[]
   cursor: number

@@ -10,6 +10,8 @@ export interface SqlConnection {
   withTransactionAsync: (task: () => Promise<void>) => Promise<void>
 }
 
+type Task<Result> = (connection: SqlConnection) => Promise<Result>
+
 /**
  * Opens and migrates the database on first use, then runs one task at a time: a transaction on a
  * shared connection would otherwise include the statements of every concurrent task.
@@ -20,14 +22,18 @@ export class LocalDatabase {
 
   constructor(private readonly openConnection: () => Promise<SqlConnection>) {}
 
-  read<Result>(task: (connection: SqlConnection) => Promise<Result>): Promise<Result> {
+  read<Result>(task: Task<Result>): Promise<Result> {
+    return this.enqueueTask(task)
+  }
+
+  write(task: Task<void>): Promise<void> {
+    return this.enqueueTask((connection) => connection.withTransactionAsync(() => task(connection)))
+  }
+
+  private enqueueTask<Result>(task: Task<Result>): Promise<Result> {
     const result = this.lastTask.then(async () => task(await this.getConnection()))
     this.lastTask = result.catch(() => undefined)
     return result
-  }
-
-  write(task: (connection: SqlConnection) => Promise<void>): Promise<void> {
-    return this.read((connection) => connection.withTransactionAsync(() => task(connection)))
   }
 
   private async getConnection(): Promise<SqlConnection> {

@@ -1,7 +1,7 @@
 import type { SqlConnection } from './localDatabase'
 
 /** Append only: a phone's `user_version` is the number of entries that it has applied. */
-export const MIGRATIONS: readonly string[] = [
+const MIGRATIONS: readonly string[] = [
   `
   CREATE TABLE calls (
     account_id TEXT NOT NULL,

@@ -1,5 +1,3 @@
-import * as SecureStore from 'expo-secure-store'
-
 import { deviceAudioDriver } from '@/lib/audio/deviceAudioDriver'
 import { HalfDuplexAudio } from '@/lib/audio/halfDuplexAudio'
 import { createOAuthIdentity } from '@/lib/auth/oauthIdentity'
@@ -7,6 +5,7 @@ import { createBilling } from '@/lib/billing/billing'
 import { createSentryReporter } from '@/lib/crashReports/sentryReporter'
 import { createDeviceDatabase } from '@/lib/database/deviceDatabase'
 import { deviceNetworkMonitor } from '@/lib/services/deviceNetworkMonitor'
+import { deviceSecureStorage } from '@/lib/services/deviceSecureStorage'
 import type { Services } from '@/lib/services/types'
 import { deviceSharing } from '@/lib/sharing/deviceSharing'
 
@@ -16,11 +15,7 @@ export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
     httpAdapter: 'xhr',
-    secureStorage: {
-      getItem: SecureStore.getItemAsync,
-      setItem: SecureStore.setItemAsync,
-      removeItem: SecureStore.deleteItemAsync,
-    },
+    secureStorage: deviceSecureStorage,
     network: deviceNetworkMonitor,
     identity: createOAuthIdentity(apiUrl, {
       google: process.env.EXPO_PUBLIC_GOOGLE_CLIENT_ID,
