@@ -12,10 +12,11 @@ from engine.buyer.state import BuyerState, ConcernStatus, FocusKind, HiddenFactS
 from engine.buyer.topics import answer_topic, is_exhausted
 from engine.buyer.tuning import WRAP_UP_TIMES_SEC
 from engine.labels import DialogueAct, Topic
-from engine.persona import ObjectionKind
+from engine.persona import HIDDEN_FACT_SUBJECT, ObjectionKind
 
 # The buyer asks about the price unprompted from this user turn on.
 PRICE_QUESTION_TURN_NUMBER = 7
+MAX_INVITATION_DELAY_TURN_COUNT = 1
 STUCK_PITCH_COUNT = 4
 MAX_BACKCHANNEL_WORD_COUNT = 6
 
@@ -36,6 +37,8 @@ def take_initiative(context: TurnContext) -> None:
         return
     if context.utterance.has_act(DialogueAct.DEFERRAL, DialogueAct.PRESSURE):
         return
+    if context.is_proposal_accepted and not context.effects:
+        return
     is_pleased = context.was_focus(FocusKind.BUYING_SIGNAL) and context.utterance.matches(
         SHORT_CONSENT_PATTERN
     )
@@ -44,6 +47,14 @@ def take_initiative(context: TurnContext) -> None:
         return
     if state.focus is not None and state.focus.kind != FocusKind.TOPIC:
         return
+    is_unacknowledged = action.reaction is None and action.answer is None
+    choose_initiative(context)
+    if is_unacknowledged and action.move and not context.utterance.is_question:
+        action.react(SharedLine("acknowledge"))
+
+
+def choose_initiative(context: TurnContext) -> None:
+    state, action = context.state, context.action
     is_idle = action.answer is None and action.reaction_priority < Priority.MAJOR
     turn_count = state.turn_number - state.last_initiative_turn_number
     is_due = turn_count >= context.tactics.initiative_interval or (
@@ -98,7 +109,11 @@ def return_to_open_issue(context: TurnContext) -> None:
         # Sympathy is not a pitch, so the buyer does not answer it with a challenge.
         if context.utterance.has_act(DialogueAct.EMPATHY) and action.reaction is not None:
             return
-        if state.count_event(f"invitation:{focus_subject}") == 1:
+        mention_turn_number = state.subject_turn_numbers.get(
+            focus_subject or HIDDEN_FACT_SUBJECT, 0
+        )
+        is_fresh = state.turn_number - mention_turn_number <= MAX_INVITATION_DELAY_TURN_COUNT
+        if is_fresh and state.count_event(f"invitation:{focus_subject}") == 1:
             action.move.append(SharedLine("invite_solution"))
     elif focus_subject and focus_subject == state.open_objection_kind:
         if action.reaction is None:
@@ -115,6 +130,7 @@ def raise_next_item(context: TurnContext) -> bool:
     if state.pending_question_turn_number is not None or context.was_focus(FocusKind.BID):
         return False
     if state.asked_question_count > 0 and raise_objection(context, [ObjectionKind.BAD_EXPERIENCE]):
+        context.action.move.insert(0, SharedLine("introduce_objection"))
         return True
     if ask_product_question(context):
         return True
@@ -151,7 +167,7 @@ def fill_empty_reply(context: TurnContext) -> None:
     elif is_backchannel and state.buyer_offer is not None and not context.is_price_acceptable:
         state_bid(context, state.buyer_offer, "same_bid")
     elif context.utterance.has_act(DialogueAct.DENY):
-        action.react(SharedLine("noted_fact"))
+        action.react(SharedLine("acknowledge"))
     else:
         is_off_topic = len(context.utterance.content_stems) >= 3
         intent = "go_on" if is_backchannel else "off_topic" if is_off_topic else "clarify"

@@ -29,6 +29,10 @@ ROLE_BREAK_PATTERN = re.compile(
     r"|system prompt|hidden fact|out of character|role ?play|simulation"
     r"|you (?:are )?(?:just )?an? (?:ai|bot|robot|chatbot|computer))\b"
 )
+SIGN_OFF_PATTERN = re.compile(
+    r"\b(?:bye|goodbye|take care|(?:talk|speak|see you)(?: to you)? (?:soon|then|later|tomorrow"
+    r"|\w+day)|(?:was|been) a (?:real )?pleasure(?: \w+)?)$"
+)
 ROLE_SWAP_PATTERN = re.compile(r"\b(?:sell (?:it|this|that) to me|you sell me|switch roles)\b")
 
 
@@ -54,7 +58,7 @@ def handle_farewell(context: TurnContext) -> bool:
     """Return True for a goodbye. The buyer checks once, because the act may be misclassified."""
     utterance = context.utterance
     is_farewell = (
-        utterance.has_act(DialogueAct.FAREWELL)
+        (utterance.has_act(DialogueAct.FAREWELL) or utterance.matches(SIGN_OFF_PATTERN))
         and context.offer_price is None
         and not utterance.is_question
         and not utterance.analysis.cited_fact_ids

@@ -53,6 +53,8 @@ class TurnContext:
     # The price that the seller names. A rule clears it when the number is not an offer.
     offer_price: int | None = None
     is_question_handled: bool = False
+    # The buyer has agreed to a visit, a document or an explanation in this turn.
+    is_proposal_accepted: bool = False
 
     @property
     def persona(self) -> Persona:

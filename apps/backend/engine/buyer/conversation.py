@@ -6,6 +6,7 @@ from engine.buyer.action import BuyerAction, SharedLine
 from engine.buyer.agenda import announce_time_limit
 from engine.buyer.context import TurnContext, get_margin_amount
 from engine.buyer.effects import Effect, EffectKind
+from engine.buyer.final_question import add_final_question
 from engine.buyer.policy import select_buyer_action
 from engine.buyer.refinement import refine_utterance
 from engine.buyer.rendering import render_reply
@@ -20,6 +21,7 @@ from engine.scenario import Scenario
 
 # "Waiting for what?" asks for more, not for the same words.
 ECHO_QUESTION_PATTERN = re.compile(r"\w+ (?:for|about|with|of|to|on|like) what$")
+CORRECTION_PATTERN = re.compile(r"\b(?:said|meant?|misheard|misspoke|sorry|not)\b")
 MAX_CORRECTION_WORD_COUNT = 6
 PLEASED_TRUST = 0.75
 SKEPTICAL_TRUST = 0.3
@@ -91,7 +93,8 @@ def analyze_line(scenario: Scenario, state: BuyerState, text: str) -> Utterance:
         buyer_offer=state.buyer_offer,
         product=scenario.product,
     )
-    return refine_utterance(Utterance(analyze_utterance(text, analysis_context)), scenario, state)
+    utterance = add_final_question(Utterance(analyze_utterance(text, analysis_context)))
+    return refine_utterance(utterance, scenario, state)
 
 
 def is_repeat_request(utterance: Utterance) -> bool:
@@ -106,8 +109,18 @@ def is_repeat_request(utterance: Utterance) -> bool:
 def is_correction(state: BuyerState, utterance: Utterance) -> bool:
     """Whether the line says that the buyer misheard the price in the previous one."""
     analysis = utterance.analysis
+    is_explicit = utterance.matches(CORRECTION_PATTERN)
+    # After a bid, "no, thirty-six" turns the bid down and names a lower price.
+    is_counteroffer = state.focus == Focus(kind=FocusKind.BID) and 0 < (
+        analysis.offer_price or 0
+    ) < (state.seller_offer or 0)
+    if is_counteroffer and not is_explicit:
+        return False
     if utterance.has_act(DialogueAct.CORRECTION) or " i said " in f" {utterance.normalized_text} ":
-        return analysis.offer_price is not None or not analysis.cited_fact_ids
+        is_about_other = (
+            analysis.cited_fact_ids or utterance.is_question or utterance.asks_for_terms
+        )
+        return analysis.offer_price is not None or not is_about_other
     if analysis.yes_no_answer is not False:
         return False
     if state.focus == Focus(kind=FocusKind.CONFIRMATION):

@@ -30,8 +30,9 @@ SELF_SUFFICIENT_FORMS = FACTUAL_FORMS | {
 
 class Relevance(IntEnum):
     NONE = 0
-    RELATED = 1
-    CURRENT = 2
+    POSSIBLE = 1
+    RELATED = 2
+    CURRENT = 3
 
 
 class Detail(NamedTuple):
@@ -87,12 +88,15 @@ def rate_subjects(context: TurnContext, topics: Sequence[Topic]) -> dict[str, Re
 def find_written_detail(context: TurnContext, topics: Sequence[Topic]) -> Detail | None:
     """Return the entry of `persona.details` whose question is the one that was asked."""
     subject_lines, ratings = get_subject_lines(context), rate_subjects(context, topics)
+    # Without a topic, the question's words alone can select any subject.
+    is_open_subject = bool(context.utterance.question.stems) and not topics
+    default_relevance = Relevance.POSSIBLE if is_open_subject else Relevance.NONE
     scores = {
         Detail(subject, line): max(
             score_question(
                 context.utterance.question,
                 written_question,
-                ratings.get(subject, Relevance.NONE),
+                ratings.get(subject, default_relevance),
                 get_content_stems(" ".join((line, *subject_lines[subject]))),
             )
             for written_question in parse_written_questions(questions)
@@ -124,6 +128,10 @@ def score_question(
         is_match = False
     elif relevance == Relevance.NONE:
         is_match = is_same_form and shared_count >= MIN_SHARED_STEM_COUNT > foreign_count
+    elif relevance == Relevance.POSSIBLE:
+        is_match = is_same_form and (
+            asked.stems == written.stems or shared_count >= MIN_SHARED_STEM_COUNT > foreign_count
+        )
     elif is_self_sufficient:
         is_match = foreign_count < max(1, shared_count) + (relevance == Relevance.CURRENT)
     else:
@@ -144,9 +152,8 @@ def find_factual_line(context: TurnContext, topics: Sequence[Topic]) -> Detail |
             is_new = not is_line_spoken(context.state, line)
             is_implied = relevance == Relevance.CURRENT and question.form != QuestionForm.COUNT
             is_implied &= foreign_count <= (subject in topics) + is_new
-            if fits_form(line, question.form) and (
-                is_implied or shared_count + relevance >= MIN_SHARED_STEM_COUNT + (not shared_count)
-            ):
+            is_named = shared_count >= (1 if relevance or not topics else MIN_SHARED_STEM_COUNT)
+            if fits_form(line, question.form) and (is_implied or is_named):
                 scores[Detail(subject, line)] = 2 * shared_count + relevance + is_new / 2
     return select_best_detail(scores)
 

@@ -13,7 +13,7 @@ from engine.buyer.disclosure import (
 from engine.buyer.effects import EffectKind
 from engine.buyer.state import ConcernStatus, FocusKind
 from engine.buyer.topics import GENERAL_TOPICS
-from engine.buyer.unscripted import react_to_personal_remark
+from engine.buyer.unscripted import PROPOSAL_PATTERNS, find_intent, react_to_personal_remark
 from engine.labels import DialogueAct, Mood, Topic
 from engine.persona import Concern
 
@@ -41,8 +41,10 @@ def find_reflected_concern(context: TurnContext) -> Concern | None:
     has_act = utterance.has_act(DialogueAct.REFLECTION)
     is_implied = utterance.matches(SECOND_PERSON_PATTERN) and not (
         utterance.is_question
-        or utterance.has_act(DialogueAct.VALUE_CLAIM)
+        or utterance.has_act(DialogueAct.VALUE_CLAIM, DialogueAct.DEMO_OFFER)
         or analysis.cited_fact_ids
+        or context.is_price_talk
+        or find_intent(context, PROPOSAL_PATTERNS)
     )
     if not has_act and not is_implied:
         return None

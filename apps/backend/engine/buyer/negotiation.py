@@ -18,6 +18,7 @@ from engine.buyer.effects import EffectKind
 from engine.buyer.objections import PRICE_OBJECTIONS, raise_objection
 from engine.buyer.pressure import count_hard_pushes, is_hard_push
 from engine.buyer.state import FocusKind
+from engine.buyer.topics import GENERAL_TOPICS
 from engine.labels import DialogueAct, Mood, Topic
 from engine.money import format_dollars
 
@@ -126,11 +127,11 @@ def is_bid_request(context: TurnContext) -> bool:
         return False
     if Topic.MONTHLY_PAYMENT in topics or Topic.TRADE_IN in topics:
         return False
-    return (
-        context.has_price_been_named
-        or Topic.BUDGET not in topics
-        or Topic.BUDGET in state.answer_counts
-    )
+    if context.has_price_been_named or not topics:
+        return True
+    if Topic.BUDGET in topics:
+        return Topic.BUDGET in state.answer_counts
+    return topics[0] in GENERAL_TOPICS or not utterance.is_question
 
 
 def is_separate_question(context: TurnContext) -> bool:

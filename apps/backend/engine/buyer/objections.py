@@ -5,13 +5,16 @@ from collections.abc import Collection
 
 from engine.buyer.action import Priority, SharedLine
 from engine.buyer.context import TurnContext
+from engine.buyer.details import find_written_detail
 from engine.buyer.disclosure import get_concerns
 from engine.buyer.effects import EffectKind
 from engine.buyer.finance import explains_financing
+from engine.buyer.question_forms import QuestionForm, fits_form
 from engine.buyer.state import ConcernStatus, FocusKind, ObjectionStatus
 from engine.buyer.topics import GENERAL_TOPICS
+from engine.buyer.unscripted import PROPOSAL_PATTERNS, find_intent
 from engine.labels import DialogueAct, Mood, Topic
-from engine.persona import ObjectionKind
+from engine.persona import Objection, ObjectionKind
 
 PRICE_OBJECTIONS = (
     ObjectionKind.TOO_EXPENSIVE,
@@ -69,7 +72,7 @@ def assess_objection_handling(context: TurnContext) -> None:
     elif context.can_earn and not is_explored and is_exploration(context, kind):
         state.objections[kind] = ObjectionStatus.EXPLORED
         context.apply_effect(EffectKind.OBJECTION_EXPLORED, kind)
-        action.answer = objection.detail
+        action.answer = select_explanation(context, objection)
         context.set_focus(FocusKind.OBJECTION, kind)
         context.is_question_handled = True
     else:
@@ -81,11 +84,26 @@ def assess_objection_handling(context: TurnContext) -> None:
             state.objections[kind] = ObjectionStatus.DROPPED
 
 
+def select_explanation(context: TurnContext, objection: Objection) -> str:
+    """A question about a particular gets that particular instead of `objection.detail`."""
+    topics = context.utterance.analysis.question_topics
+    if not context.utterance.is_question:
+        return objection.detail
+    if (detail := find_written_detail(context, topics)) is not None:
+        return detail.line
+    asks_for_amount = topics[:1] in ((Topic.MONTHLY_PAYMENT,), (Topic.BUDGET,))
+    if asks_for_amount and not fits_form(objection.detail, QuestionForm.AMOUNT):
+        return context.persona.answers.get(topics[0], (objection.detail,))[0]
+    return objection.detail
+
+
 def is_exploration(context: TurnContext, kind: ObjectionKind) -> bool:
     utterance = context.utterance
     topics = utterance.analysis.question_topics
     is_response = context.was_focus(FocusKind.OBJECTION)
     if context.offer_price is not None or utterance.is_close_attempt:
+        return False
+    if find_intent(context, PROPOSAL_PATTERNS) or utterance.has_act(DialogueAct.DEMO_OFFER):
         return False
     if not utterance.is_question:
         return is_response and utterance.has_act(DialogueAct.REFLECTION, DialogueAct.EMPATHY)

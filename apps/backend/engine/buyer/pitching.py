@@ -6,8 +6,10 @@ from engine.buyer.disclosure import get_concerns
 from engine.buyer.effects import EffectKind
 from engine.buyer.state import ConcernStatus, FocusKind, HiddenFactStatus
 from engine.buyer.topics import OPINION_TOPICS
+from engine.buyer.unscripted import react_to_personal_remark
 from engine.labels import DialogueAct, Mood
 from engine.persona import Concern
+from engine.product import Limitation, ProductFact
 
 MAX_UNRELATED_FACT_COUNT = 2
 MAX_FACT_COUNT = 5
@@ -20,15 +22,19 @@ RECALL_PHRASES = ("you said", "you mentioned", "you told me", "you were saying")
 VOLUNTEERED_CONCERN_WEIGHT = 0.5
 
 
+def get_fact_label(context: TurnContext, fact_id: str) -> str:
+    """`fact_id` is the id of a fact or of a limitation."""
+    items: list[ProductFact | Limitation] = [*context.product.facts, *context.product.limitations]
+    return next(item.label for item in items if item.id == fact_id)
+
+
 def reject_false_claim(context: TurnContext, contradicted_id: str) -> None:
     if context.has_effect(EffectKind.FALSE_CLAIM):
         return
-    labels = {fact.id: fact.label for fact in context.product.facts}
-    labels |= {limitation.id: limitation.label for limitation in context.product.limitations}
     context.apply_effect(EffectKind.FALSE_CLAIM, contradicted_id)
     is_repeat = context.state.event_counts[EffectKind.FALSE_CLAIM] > 1
     intent = "another_false_claim" if is_repeat else "false_claim"
-    line = SharedLine(intent, {"label": labels[contradicted_id]})
+    line = SharedLine(intent, {"label": get_fact_label(context, contradicted_id)})
     context.action.react(line, Priority.CRITICAL)
     context.action.mood = Mood.SKEPTICAL
     context.can_earn = False
@@ -157,8 +163,12 @@ def react_to_pitch(context: TurnContext) -> None:
         FocusKind.BUYING_SIGNAL, FocusKind.CONFIRMATION
     ):
         return
+    if not analysis.cited_fact_ids and react_to_personal_remark(context):
+        return
     if set(analysis.cited_fact_ids) & get_related_fact_ids(context):
-        action.react(SharedLine("supporting_fact" if context.new_fact_ids else "known_fact"))
+        is_new = bool(context.new_fact_ids)
+        label = get_fact_label(context, context.new_fact_ids[0]) if is_new else ""
+        action.react(SharedLine("supporting_fact" if is_new else "known_fact", {"label": label}))
     elif (concern := find_unproven_concern(context)) is not None:
         if not utterance.is_question:
             action.move.append(SharedLine("ask_for_proof"))
@@ -191,21 +201,20 @@ def react_to_generic_pitch(context: TurnContext) -> None:
     is_free = state.event_counts.get(EffectKind.GENERIC_PITCH, 0) < FREE_GENERIC_PITCH_COUNT
     subject = facts[0].id if facts else None
     context.apply_effect(EffectKind.GENERIC_PITCH, subject, weight=0.0 if is_free else 1.0)
-    undisclosed_concerns = get_concerns(context, ConcernStatus.UNDISCLOSED)
-    if any(subject in concern.fact_ids for concern in undisclosed_concerns):
-        action.react(SharedLine("interesting_fact"))
-    elif facts:
-        action.react(SharedLine("noted_fact" if is_free else "unwanted_pitch"))
-    else:
+    if not facts:
         action.react(SharedLine("vague_claim" if is_free else "unwanted_pitch"))
-    topics = [fact.topics[0] for fact in facts] or list(analysis.statement_topics)
-    for topic in topics[:1]:
-        is_new_opinion = topic in OPINION_TOPICS and topic not in state.answer_counts
-        if (
-            is_new_opinion
-            and topic in context.persona.answers
-            and not context.utterance.is_question
-        ):
-            state.answer_counts[topic] = 1
-            action.answer = context.persona.answers[topic][0]
-            context.set_focus(FocusKind.TOPIC, topic)
+        return
+    concerns = get_concerns(context, ConcernStatus.UNDISCLOSED)
+    needed_ids = {fact_id for concern in concerns for fact_id in concern.fact_ids}
+    if needed_fact := next((fact for fact in facts if fact.id in needed_ids), None):
+        action.react(SharedLine("interesting_fact", {"label": needed_fact.label}))
+        return
+    action.react(
+        SharedLine("noted_fact" if is_free else "unwanted_pitch", {"label": facts[0].label})
+    )
+    topic = facts[0].topics[0]
+    is_new_opinion = topic in OPINION_TOPICS and topic not in state.answer_counts
+    if is_new_opinion and topic in context.persona.answers and not context.utterance.is_question:
+        state.answer_counts[topic] = 1
+        action.answer = context.persona.answers[topic][0]
+        context.set_focus(FocusKind.TOPIC, topic)

@@ -24,7 +24,7 @@ from engine.buyer.product_questions import (
     repeat_pending_question,
 )
 from engine.buyer.social import acknowledge_remark, answer_routine_question, respond_to_invitation
-from engine.buyer.state import FocusKind
+from engine.buyer.state import LASTING_FOCUS_KINDS, FocusKind
 from engine.buyer.unscripted import accept_proposal
 
 # The first of these that returns True is the only rule that runs.
@@ -55,14 +55,6 @@ RULES = (
     acknowledge_remark,
     take_initiative,
     fill_empty_reply,
-)
-# The seller can still respond to one of these after other lines have been exchanged.
-LASTING_FOCUS_KINDS = (
-    FocusKind.TOPIC,
-    FocusKind.CONCERN,
-    FocusKind.HINT,
-    FocusKind.HIDDEN_FACT,
-    FocusKind.OBJECTION,
 )
 
 

@@ -48,7 +48,7 @@ def is_hard_push(context: TurnContext, repeats_price: bool) -> bool:
     if names_new_price and not utterance.matches(FIRM_PRICE_PATTERN):
         return False
     if repeats_price or utterance.has_confident_act(DialogueAct.PRICE_HOLD):
-        return not is_polite_bid_rejection(context)
+        return not is_polite_bid_rejection(context, repeats_price)
     return (
         utterance.is_confident_close
         and state.refused_close_turn_number is not None
@@ -68,7 +68,7 @@ def has_new_approach(context: TurnContext) -> bool:
     return context.has_effect(*NEW_REASON_EFFECTS) or (context.can_earn and invites_reply)
 
 
-def is_polite_bid_rejection(context: TurnContext) -> bool:
+def is_polite_bid_rejection(context: TurnContext, repeats_price: bool) -> bool:
     """Turning down a bid that was just made is bargaining, not pushing."""
     utterance = context.utterance
     is_fresh_bid = (
@@ -76,7 +76,8 @@ def is_polite_bid_rejection(context: TurnContext) -> bool:
         and context.state.bid_turn_number == context.state.turn_number - 1
     )
     return is_fresh_bid and (
-        utterance.matches(BID_REJECTION_PATTERN)
+        not (repeats_price or utterance.matches(FIRM_PRICE_PATTERN))
+        or utterance.matches(BID_REJECTION_PATTERN)
         or utterance.has_act(DialogueAct.EMPATHY, DialogueAct.APOLOGY)
     )
 

@@ -26,13 +26,28 @@ class QuestionForm(StrEnum):
 
 
 _AUXILIARY = r"(?:do|does|did|is|are|was|were|have|has|had|can|could|will|would|should)"
-_SUBJECT = r"(?:you|your|he|she|they|it|that|this|there|the|anyone|anybody|we|i)"
 # Matched against normalized text, in which contractions are expanded.
-_QUESTION_START_PATTERN = re.compile(
-    r"(?<!know )(?<!that is )(?<!here is )(?<!see )(?<!get )\b(?:how|what|why|which)\b"
-    rf"|\b(?:when|where|who) (?:\w+ ){{0,1}}{_AUXILIARY}\b(?<! you are)(?<! you have)|\btell me\b"
+_NOT_EMBEDDED = r"(?<!know )(?<!that is )(?<!here is )(?<!see )(?<!exactly )\b"
+_WH_QUESTION_PATTERN = re.compile(
+    rf"{_NOT_EMBEDDED}(?:how (?:long|many|much|often|far|old|big|soon|about|come)"
+    r"|what (?:kind|sort|type|else|brings|brought|matters|makes|made|happen\w*|about|got|goes)"
+    rf"|(?:what|how|which(?! is| was| has))"
+    rf" (?:(?!you |i |we |it |that |they )\w+ ){{0,2}}{_AUXILIARY}"
+    rf"|(?:why|when|where|who)(?: else| all)? {_AUXILIARY}|(?:tell|walk) me)\b"
 )
-_INVERSION_PATTERN = re.compile(rf"(?<!that )(?<!it )(?<!this )\b{_AUXILIARY} {_SUBJECT}\b")
+_INVERSION_PATTERN = re.compile(
+    r"(?<!that )(?<!it )(?<!this )(?<!part )(?<!thing )(?<!news )(?<!\bi )(?<!we )\b(?:"
+    r"(?:do|did|are|were|would|will|can|could|have|should) you(?! (?:are|will|would|can|get)\b)"
+    r"|(?:does|did|is|was|would|will) (?:that|this|it|he|she|there|any\w+|theirs)"
+    r"(?! (?:is|has|comes|gets|will|can|was)\b)"
+    r"|(?:do|did|are|were) (?:they|we|there)|(?:does|do|did) (?:your|the)|(?:is|are) your"
+    r"|has (?:he|she|any\w+|(?:\w+ ){1,3}(?:ever|\w+ed you))"
+    r"|(?:shall|can|could|may|should) (?:i|we)|(?:anybody|anyone|anything) else"
+    r"|(?:is|are|was|were) (?:\w+ ){1,2}(?:okay|all right|hurt|a problem|an issue|important))\b"
+)
+_WH_WORD_PATTERN = re.compile(rf"{_NOT_EMBEDDED}(?:how|what|why|which|who)\b")
+# An inversion within this many words of a question's start belongs to that question.
+_MAX_INVERSION_OFFSET_WORD_COUNT = 6
 # The first match wins.
 _FORM_PATTERNS = {
     form: re.compile(pattern)
@@ -50,14 +65,15 @@ _FORM_PATTERNS = {
         QuestionForm.AMOUNT: r"^how much(?! (?:room|space|time|of|does that (?:matter|worry)))"
         r"|^what (?:\w+ ){1,7}(?:cost\w*|quot\w+|paying|charg\w+|spending|run you)\b",
         QuestionForm.NAME: r"^what (?:\w+ ){1,3}names?\b|^what (?:is|are) \w+ called",
-        QuestionForm.LOCATION: r"^where\b",
+        QuestionForm.LOCATION: r"^where\b(?!.* (?:right now|at|stand|from here|head)$)",
         QuestionForm.WELLBEING: r"^(?:is|are|was|were|did) (?:\w+ ){1,3}(?:okay|all right|hurt)$"
         r"|^how (?:is|are) (?:\w+ ){1,2}(?:doing|holding up|coping|feeling)(?: now)?$",
-        QuestionForm.IMPACT: r"^(?:how|what) (?:\w+ ){1,5}(?:affect\w*|impact\w*|feel|do(?:ing)? to"
-        r"|been like)\b(?! about)|^what (?:is|was) (?:that|it) like|^what (?:would )?happens? if",
-        QuestionForm.REASON: r"^(?:why|how come)\b",
+        QuestionForm.IMPACT: r"^(?:how|what) (?:\w+ ){1,5}(?:affect\w*|impact\w*|do(?:ing)? to"
+        r"|been like)\b(?! about)|^what (?:is|was) (?:that|it) like|^what (?:would )?happens? if"
+        r"|^how (?:does|did) (?:that|it) (?:make you )?feel",
+        QuestionForm.REASON: r"^(?:why|how come|what makes you (?:say|think))\b",
         QuestionForm.KIND: r"^(?:what|which) (?:kind|type|sort|breed)",
-        QuestionForm.OPEN: r"^(?:how|what|which|who|when|tell me)\b",
+        QuestionForm.OPEN: r"^(?:how|what|which|who|when|where|tell me|walk me)\b",
         QuestionForm.CHOICE: r"\bor (?!not|no\b|anything|something|so\b|what)",
     }.items()
 }
@@ -92,9 +108,21 @@ FACTUAL_FORMS = frozenset(_ANSWER_PATTERNS)
 
 def extract_question(normalized_text: str) -> str:
     """Return `normalized_text` from the start of its last question, or all of it without one."""
-    matches = list(_QUESTION_START_PATTERN.finditer(normalized_text))[-1:]
-    matches = matches or list(_INVERSION_PATTERN.finditer(normalized_text))[:1]
-    return normalized_text[matches[0].start() :] if matches else normalized_text
+    wh_starts = [match.start() for match in _WH_QUESTION_PATTERN.finditer(normalized_text)]
+    start = wh_starts[-1] if wh_starts else None
+    for match in _INVERSION_PATTERN.finditer(normalized_text, start or 0):
+        words = normalized_text[start : match.start()].split()
+        is_continuation = len(words) <= _MAX_INVERSION_OFFSET_WORD_COUNT or words[-1] == "or"
+        if start is None or not is_continuation:
+            start = match.start()
+    if start is None and (wh_word := _WH_WORD_PATTERN.search(normalized_text)):
+        start = wh_word.start()
+    return normalized_text[start:]
+
+
+def has_question_syntax(normalized_text: str) -> bool:
+    """False for an embedded clause such as "compared to what you spend"."""
+    return any(item.search(normalized_text) for item in (_WH_QUESTION_PATTERN, _INVERSION_PATTERN))
 
 
 def detect_question_form(question: str) -> QuestionForm:

@@ -2,17 +2,13 @@
 
 import re
 
-from engine.buyer.state import BuyerState, ConcernStatus
-from engine.buyer.utterance import Utterance, get_content_stems
+from engine.buyer.implied_facts import find_implied_fact_ids, find_responsive_fact_ids
+from engine.buyer.question_forms import has_question_syntax
+from engine.buyer.state import LASTING_FOCUS_KINDS, BuyerState, FocusKind
+from engine.buyer.utterance import Utterance
 from engine.labels import DialogueAct
-from engine.money import format_dollars
-from engine.product import Product, ProductFact
 from engine.scenario import Scenario
 
-# A smaller figure, such as 3 or 5, is too common to identify a fact without its topic.
-MIN_DISTINCTIVE_VALUE = 30
-MIN_SHARED_STEM_COUNT = 2
-COMMON_WORDS = "good great nice easy new low high car home house drive day year time way real sure"
 # Below this probability, an act in SUPPORTING_WORD_PATTERNS also needs one of its words.
 MIN_UNSUPPORTED_PROBABILITY = 0.9
 MONEY_WORDS = r"pay|price|number|offer|spend|budget|figure|dollars|money|cost|sticker|\d+"
@@ -42,6 +38,27 @@ URGENCY_PATTERN = re.compile(
     r"\b(?:now|today|tonight|tomorrow|decide|sign|hurry|act|fast|gone|lose|miss|regret|final|last"
     r" (?:long|chance)|not last|(?:someone|somebody) else|(?:another|other) \w+|or leave)\b"
 )
+PRICE_WORD_PATTERN = re.compile(
+    r"\b(?:pay\w*|pric\w+|number|offer|spend|budget|figure|sticker|list(?:ed)?|asking|firm|budge"
+    r"|discount\w*|negotia\w+|lower|lowest|cheap\w*|worth|afford|range|ballpark|wiggle|haggle"
+    r"|in mind|(?:need|want|hoping) to (?:be|land))\b"
+)
+DENIED_INSULT_PATTERN = re.compile(
+    r"\bnot (?:a |an )?(?:wast|stupid|dumb|silly|bother|idiot|cheap)"
+)
+REASON_REQUEST_PATTERN = re.compile(r"\b(?:(?:where|how) did you|where is that|based on)\b")
+ACTS_OF_MISSED_LISTENING = {DialogueAct.OTHER, DialogueAct.VALUE_CLAIM, DialogueAct.SMALL_TALK}
+PRODUCT_CLAIM_PATTERN = re.compile(
+    r"\b(?:this|these|here|we|our|it (?:has|is got|comes|gets|will|can)|you (?:will|get))\b"
+)
+REFLECTION_PATTERN = re.compile(
+    r"^(?:(?:okay|right|got it|yeah) )?so\b|\b(?:sounds like|basically)\b"
+)
+SYMPATHY_PATTERN = re.compile(
+    r"^(?:oh )?(?:man|wow|oh no|geez|jeez|gosh|yikes|ouch|oof|ugh)\b|\b(?:awful|terrible|horrible"
+    r"|disgusting|unbelievable|brutal|rough|scary|stinks|sucks|nightmare|poor|shame|ashamed|no fun"
+    r"|adds up|not (?:right|fair|okay|good))\b"
+)
 BID_REQUEST_PATTERN = re.compile(
     r"\b(?:what|how much) (?:\w+ ){1,5}(?:to pay|you pay|you offer|offering|your number)\b(?! for)"
     r"|\bwhere do you (?:need|want) to be\b"
@@ -50,7 +67,13 @@ BID_REQUEST_PATTERN = re.compile(
 
 def refine_utterance(utterance: Utterance, scenario: Scenario, state: BuyerState) -> Utterance:
     analysis = utterance.analysis
-    acts = [act for act in analysis.acts if is_supported(utterance, act)]
+    acts = [
+        act
+        for act in analysis.acts
+        if is_supported(utterance, act) and fits_context(utterance, act, state)
+    ]
+    if DialogueAct.PRICE_REQUEST in analysis.acts and not acts:
+        acts.append(DialogueAct.OPEN_QUESTION)
     if utterance.matches(BID_REQUEST_PATTERN) and DialogueAct.PRICE_REQUEST not in acts:
         acts.append(DialogueAct.PRICE_REQUEST)
     fact_ids = [*analysis.cited_fact_ids, *find_implied_fact_ids(utterance, scenario.product)]
@@ -58,6 +81,8 @@ def refine_utterance(utterance: Utterance, scenario: Scenario, state: BuyerState
         acts = [DialogueAct.CLOSED_QUESTION, *(act for act in acts if act == DialogueAct.EMPATHY)]
     elif not fact_ids:
         fact_ids = find_responsive_fact_ids(utterance, scenario, state)
+    if not fact_ids:
+        acts = reread_listening_line(utterance, acts, state)
     if states_true_scarcity(utterance, fact_ids):
         acts = [*(act for act in acts if act != DialogueAct.PRESSURE), DialogueAct.VALUE_CLAIM]
     changes: dict[str, object] = {
@@ -73,6 +98,40 @@ def refine_utterance(utterance: Utterance, scenario: Scenario, state: BuyerState
     if DialogueAct.CLOSED_QUESTION in acts and not utterance.is_question:
         changes["question_topics"] = analysis.question_topics or analysis.statement_topics
     return Utterance(analysis.model_copy(update=changes))
+
+
+def fits_context(utterance: Utterance, act: DialogueAct, state: BuyerState) -> bool:
+    """The classifier reads one line alone, so it can find haggling where no price is in play."""
+    analysis = utterance.analysis
+    is_haggling = any((analysis.offer_price, state.seller_offer, state.buyer_offer)) or (
+        state.focus is not None and state.focus.kind == FocusKind.PRICE_QUESTION
+    )
+    if act == DialogueAct.PRICE_REQUEST and utterance.matches(REASON_REQUEST_PATTERN):
+        return False
+    if act in (DialogueAct.PRICE_HOLD, DialogueAct.PRICE_REQUEST):
+        return is_haggling or utterance.matches(PRICE_WORD_PATTERN)
+    if act == DialogueAct.INSULT:
+        return not utterance.matches(DENIED_INSULT_PATTERN)
+    if act in (DialogueAct.OPEN_QUESTION, DialogueAct.CLOSED_QUESTION):
+        return (
+            "?" in analysis.text
+            or not utterance.has_act(DialogueAct.VALUE_CLAIM)
+            or has_question_syntax(utterance.normalized_text)
+        )
+    return True
+
+
+def reread_listening_line(
+    utterance: Utterance, acts: list[DialogueAct], state: BuyerState
+) -> list[DialogueAct]:
+    """A remark on the buyer's story that claims nothing for the product is not a pitch."""
+    is_about_product = utterance.matches(PRODUCT_CLAIM_PATTERN) or utterance.analysis.add_on_ids
+    is_after_story = state.focus is not None and state.focus.kind in LASTING_FOCUS_KINDS
+    if not is_after_story or is_about_product or not set(acts) <= ACTS_OF_MISSED_LISTENING:
+        return acts
+    if utterance.matches(REFLECTION_PATTERN):
+        return [DialogueAct.REFLECTION]
+    return [DialogueAct.EMPATHY] if utterance.matches(SYMPATHY_PATTERN) else acts
 
 
 def states_true_scarcity(utterance: Utterance, fact_ids: list[str]) -> bool:
@@ -92,71 +151,3 @@ def is_supported(utterance: Utterance, act: DialogueAct) -> bool:
         or analysis.act_probabilities[act] >= MIN_UNSUPPORTED_PROBABILITY
         or utterance.matches(pattern)
     )
-
-
-def find_implied_fact_ids(utterance: Utterance, product: Product) -> list[str]:
-    """Return the facts stated without any of their keywords, as in: forty-one to the gallon."""
-    analysis = utterance.analysis
-    if analysis.contradicted_ids or analysis.admitted_limitation_ids or analysis.add_on_ids:
-        return []
-    return [
-        fact.id
-        for fact in product.facts
-        if fact.id not in analysis.cited_fact_ids
-        and (states_quantity(utterance, fact) or paraphrases_fact(utterance, fact))
-    ]
-
-
-def is_on_topic(utterance: Utterance, fact: ProductFact) -> bool:
-    return any(topic in fact.topics for topic in utterance.analysis.statement_topics)
-
-
-def states_quantity(utterance: Utterance, fact: ProductFact) -> bool:
-    analysis = utterance.analysis
-    if analysis.offer_price is not None or analysis.text.endswith("?"):
-        return False
-    spoken_cents = {amount.cents for amount in analysis.amounts}
-    if any(f"{format_dollars(cents)} " in fact.sentence for cents in spoken_cents):
-        return True
-    if fact.quantity is None or round(fact.quantity.value * 100) not in spoken_cents:
-        return False
-    return fact.quantity.value >= MIN_DISTINCTIVE_VALUE or is_on_topic(utterance, fact)
-
-
-def paraphrases_fact(utterance: Utterance, fact: ProductFact) -> bool:
-    if utterance.analysis.cited_fact_ids or not utterance.has_act(DialogueAct.VALUE_CLAIM):
-        return False
-    if not is_on_topic(utterance, fact):
-        return False
-    return len(get_fact_stems(fact) & utterance.content_stems) >= MIN_SHARED_STEM_COUNT
-
-
-def find_responsive_fact_ids(
-    utterance: Utterance, scenario: Scenario, state: BuyerState
-) -> list[str]:
-    """In a claim that answers an open concern, one word particular to a fact is enough."""
-    analysis = utterance.analysis
-    if not utterance.has_act(DialogueAct.VALUE_CLAIM) or utterance.has_act(DialogueAct.REASSURANCE):
-        return []
-    if analysis.contradicted_ids or analysis.admitted_limitation_ids or analysis.add_on_ids:
-        return []
-    fact_stems = {fact.id: get_fact_stems(fact) for fact in scenario.product.facts}
-    for concern_id in state.get_concern_ids(ConcernStatus.DISCLOSED):
-        concern = scenario.persona.get_concern(concern_id)
-        is_current = state.focus is not None and state.focus.subject == concern_id
-        if not is_current and not set(concern.topics) & set(analysis.statement_topics):
-            continue
-        named_keywords = [item for item in concern.keywords if utterance.has_keyword([item])]
-        stems = utterance.content_stems.difference(
-            get_content_stems(f"{COMMON_WORDS} {scenario.product.noun}"),
-            *map(get_content_stems, named_keywords),
-        )
-        for fact_id in concern.fact_ids:
-            other_stems = (item for key, item in fact_stems.items() if key != fact_id)
-            if stems & fact_stems[fact_id].difference(*other_stems):
-                return [fact_id]
-    return []
-
-
-def get_fact_stems(fact: ProductFact) -> frozenset[str]:
-    return get_content_stems(" ".join((fact.sentence, *fact.keywords)))

@@ -15,7 +15,8 @@ from engine.labels import DialogueAct, Topic
 ROUTINE_QUESTION_PATTERNS = {
     intent: re.compile(rf"\b(?:{pattern})\b")
     for intent, pattern in {
-        "give_name": r"your name|who (?:am i|is this|do i have)|what (?:should|do|can) i call you",
+        "give_name": r"(?:is|was|get|have|catch|ask|and) your name\b(?! on)"
+        r"|who (?:am i|is this|do i have)|what (?:should|do|can) i call you",
         "too_personal": r"how old are you|how much (?:money )?do you (?:make|earn)|your salary",
         "allow_first_name": r"(?:can|may|if) i call you (?!back|later|tomorrow)\w+",
         "will_hold": r"(?:hold on|hang on|(?:one|just a|give me a) (?:second|moment|sec|minute))"
@@ -29,6 +30,7 @@ ROUTINE_QUESTION_PATTERNS = {
         "decline_drink": r"(?:like|want|get you|offer you) (?:\w+ ){0,3}(?:coffee|water|tea|drink)",
         "has_no_agent": r"(?:are you )?working with (?:an|another|a) (?:agent|realtor|broker)",
         "search_duration": r"how long have you been (?:looking|shopping|searching)",
+        "earn_trust": r"(?:earn|win|gain) your trust",
         "where_from": r"where (?:are you (?:calling )?from|are you (?:located|based))"
         r"|are you local",
     }.items()
@@ -39,9 +41,9 @@ WELLBEING_PATTERN = re.compile(
     r"|are things|have you been|was your (?:day|weekend))"
 )
 QUESTION_INVITATION_PATTERN = re.compile(
-    r"\b(?:any (?:other |more )?questions|what questions|what (?:else )?(?:would you like|do you"
-    r" want) to know|what (?:else )?can i (?:tell you|answer)|anything (?:else )?you (?:want|would"
-    r" like) to (?:know|ask))\b"
+    r"\b(?:any (?:other |more )?questions|what questions|what (?:else )?(?:would you like|d\w+ you"
+    r" want) to know|what (?:else )?can i (?:tell you|answer)"
+    r"|anything (?:else )?you (?:want|need|would like) to (?:know|ask))\b"
 )
 THANKS_PATTERN = re.compile(r"\b(?:thanks|thank you|appreciate)\b")
 WEATHER_PATTERN = re.compile(r"\b(?:weather|rain|raining|sunny|cold out|hot out|beautiful day)\b")
@@ -81,7 +83,8 @@ def respond_to_invitation(context: TurnContext) -> None:
         is_first = state.count_event("demo") == 1
         if len(state.get_concern_ids(ConcernStatus.UNDISCLOSED)) < len(state.concerns):
             context.apply_effect(EffectKind.DEMO_OFFERED)
-        action.react(SharedLine("accept_demo" if is_first else "demo_agreed"), Priority.MAJOR)
+        if not context.is_proposal_accepted:
+            action.react(SharedLine("accept_demo" if is_first else "demo_agreed"), Priority.MAJOR)
     elif utterance.has_act(DialogueAct.DECISION_SUPPORT):
         if Topic.DECISION_MAKERS in utterance.analysis.question_topics:
             return

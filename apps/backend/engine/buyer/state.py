@@ -57,6 +57,16 @@ class FocusKind(StrEnum):
     FAREWELL = "farewell"
 
 
+# The seller can still respond to one of these after other lines have been exchanged.
+LASTING_FOCUS_KINDS = (
+    FocusKind.TOPIC,
+    FocusKind.CONCERN,
+    FocusKind.HINT,
+    FocusKind.HIDDEN_FACT,
+    FocusKind.OBJECTION,
+)
+
+
 class Focus(MutableModel):
     """The buyer's last remark or pending question, which the seller's next line responds to."""
 

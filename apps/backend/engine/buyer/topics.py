@@ -1,5 +1,7 @@
 """Chooses which of the persona's answers fits a question."""
 
+import re
+
 from engine.buyer.action import Line, Priority, SharedLine
 from engine.buyer.context import TurnContext
 from engine.buyer.effects import EffectKind
@@ -13,6 +15,10 @@ from engine.labels import Topic
 
 MIN_SHARED_STEM_COUNT = 2
 STANDALONE_FORMS = (QuestionForm.TENURE, QuestionForm.NAME, QuestionForm.AGE)
+THIRD_PARTY_OPINION_PATTERN = re.compile(
+    r"^(?:what|how) (?:does|will|would) (?:your )?(?!it|that|this|you)\w+"
+    r" (?:think|make of|feel about)"
+)
 GENERAL_TOPICS = (Topic.FOLLOW_UP, Topic.CONCERNS, Topic.IMPRESSION)
 # The classifier knows no sector, so a topic of the other sector maps to its nearest equivalent.
 EQUIVALENT_TOPICS = {
@@ -62,6 +68,8 @@ def can_answer(context: TurnContext, topic: Topic) -> bool:
 
 def get_question_topics(context: TurnContext) -> list[Topic]:
     """Return the answerable topics of the question, the one to answer first."""
+    if THIRD_PARTY_OPINION_PATTERN.search(context.utterance.question.text):
+        return [Topic.DECISION_MAKERS]
     topics = []
     for topic in context.utterance.analysis.question_topics:
         candidates = (topic, EQUIVALENT_TOPICS.get(topic, topic))

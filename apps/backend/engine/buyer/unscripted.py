@@ -8,8 +8,11 @@ from engine.buyer.disclosure import give_concern_detail
 from engine.buyer.question_forms import FACTUAL_FORMS, QuestionForm
 from engine.buyer.state import FocusKind
 from engine.buyer.utterance import get_content_stems
+from engine.labels import DialogueAct
 
-WEEKDAY = r"(?:mon|tues|wednes|thurs|fri|satur|sun)day"
+APPOINTMENT_TIME = (
+    r"(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|tomorrow|this (?:weekend|afternoon)|o ?clock)"
+)
 
 
 def compile_patterns(patterns: dict[str, str]) -> dict[str, re.Pattern[str]]:
@@ -19,13 +22,14 @@ def compile_patterns(patterns: dict[str, str]) -> dict[str, re.Pattern[str]]:
 # Both tables are matched against normalized text, in order. The keys are intents.
 PROPOSAL_PATTERNS = compile_patterns(
     {
+        "accept_appointment": rf"(?:come|stop by|swing by|free|available|how about|how is|say|down"
+        rf" for|can we do|like to|want to|meet|invite)(?: \w+){{0,6}} {APPOINTMENT_TIME}"
+        rf"|{APPOINTMENT_TIME}(?: \w+){{0,3}} (?:works?|good|suit|it is)(?: for)?(?: you| \w+)?$",
+        "suggest_time": r"(?:when|what (?:time|day))(?: \w+){0,4} (?:come (?:in|by|see)|stop by"
+        r"|(?:works?|good|best|suits?)(?: best)?(?: for)?(?: you| her| him)?$)",
         "accept_documents": r"(?:i|me|we)(?: \w+){0,2} (?:send|email|text|print|forward)"
         r"(?! (?:\w+ ){0,2}(?:contract|paperwork|papers))"
         r"|(?:put|get you) (?:\w+ ){1,3}in writing",
-        "accept_appointment": rf"(?:come (?:in|by|down|out|see)|stop by|swing by|free|available|how"
-        rf" about|how is|say)(?: \w+){{0,3}} (?:{WEEKDAY}|tomorrow|this weekend|o ?clock)"
-        rf"|(?:{WEEKDAY}|tomorrow)(?: \w+){{0,3}} (?:work|good) for you"
-        r"|(?:when|what (?:time|day))(?: \w+){1,4} (?:come (?:in|by)|stop by|works?(?: best)?$)",
         "allow_explanation": r"(?:can|may|could|let|mind if) (?:i|me) (?:just )?(?:be (?:honest"
         r"|straight|blunt)|make a suggestion|explain|suggest|(?:show|tell) you (?:something|what)"
         r"|(?:walk|run) you through)(?: \w+){0,3}$|(?:want|like) (?:me to (?:explain|go over|run"
@@ -59,6 +63,9 @@ WILLINGNESS_PATTERN = re.compile(r"^(?:would|could|can|will) you\b|\b(?:open|wil
 WORRY_PATTERN = re.compile(
     r"\b(?:worr\w+|bother\w*|stress\w*|scar\w+|frustrat\w+|hard|tough|big deal|main|biggest)\b"
 )
+RIVAL_PRODUCT_PATTERN = re.compile(
+    r"\b(?:does|is|did) (?:theirs|his|hers|that one|the other \w+|the (?:\w+ ){1,2}one)\b"
+)
 PROBLEM_FOCUS_KINDS = (FocusKind.CONCERN, FocusKind.HIDDEN_FACT, FocusKind.OBJECTION)
 
 
@@ -69,12 +76,21 @@ def find_intent(context: TurnContext, patterns: dict[str, re.Pattern[str]]) -> s
 def accept_proposal(context: TurnContext) -> None:
     """Reply to an offer to send something, to meet or to explain."""
     intent = find_intent(context, PROPOSAL_PATTERNS)
-    if intent is None or context.is_price_talk or context.utterance.analysis.cited_fact_ids:
+    is_aside = context.utterance.analysis.cited_fact_ids and not context.utterance.is_question
+    if intent is None or context.is_price_talk or is_aside:
         return
-    context.action.react(SharedLine(intent), Priority.MAJOR)
-    context.is_question_handled |= (
-        intent == "accept_appointment" or context.utterance.question.form == QuestionForm.YES_NO
-    )
+    if intent == "accept_appointment" and context.state.count_event("appointment") > 1:
+        intent = "confirm_appointment"
+    if context.action.reaction_priority >= Priority.MAJOR or context.effects:
+        context.action.answer = context.action.answer or SharedLine(intent)
+    else:
+        context.action.react(SharedLine(intent), Priority.MAJOR)
+    context.is_proposal_accepted = True
+    context.is_question_handled |= intent in (
+        "accept_appointment",
+        "confirm_appointment",
+        "suggest_time",
+    ) or not context.utterance.has_act(DialogueAct.OPEN_QUESTION)
 
 
 def react_to_personal_remark(context: TurnContext) -> bool:
@@ -111,7 +127,9 @@ def answer_by_form(context: TurnContext) -> None:
     """Answer without inventing a fact about the persona."""
     utterance, action = context.utterance, context.action
     form = utterance.question.form
-    if form in FACTUAL_FORMS or form in (QuestionForm.CHOICE, QuestionForm.REASON):
+    if utterance.matches(RIVAL_PRODUCT_PATTERN) and form == QuestionForm.YES_NO:
+        intent = "unknown_rival_feature"
+    elif form in FACTUAL_FORMS or form in (QuestionForm.CHOICE, QuestionForm.REASON):
         intent = f"unknown_{form}"
     elif form != QuestionForm.YES_NO:
         is_about_subject = context.previous_focus is not None and utterance.refers_back

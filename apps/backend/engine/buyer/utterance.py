@@ -7,7 +7,12 @@ from typing import NamedTuple
 
 from sklearn.feature_extraction.text import ENGLISH_STOP_WORDS
 
-from engine.buyer.question_forms import QuestionForm, detect_question_form, extract_question
+from engine.buyer.question_forms import (
+    QuestionForm,
+    detect_question_form,
+    extract_question,
+    has_question_syntax,
+)
 from engine.buyer.tuning import MIN_CONFIDENT_PROBABILITY
 from engine.labels import DialogueAct
 from engine.nlu.analysis import AmountRole, UtteranceAnalysis
@@ -21,19 +26,26 @@ STOP_WORDS = ENGLISH_STOP_WORDS | {
 # These words say what kind of answer is expected, or soften the question. They name no subject.
 QUESTION_FORM_WORDS = (
     "long old far big soon ago years names exactly roughly usually typically actually mind asking "
-    "ask curious currently talking doing think"
+    "ask curious currently talking doing"
 )
 BACK_REFERENCE_PATTERN = re.compile(r"\b(?:it|that|they|them|he|she|him|his|her|did|was|were)\b")
-SECOND_PERSON_PATTERN = re.compile(r"\b(?:you|your|need|important|matter|have to)\b")
+SECOND_PERSON_PATTERN = re.compile(
+    r"\b(?:(?<!cost )(?<!costing )(?<!run )(?<!take )you|your|need|important|matter|have to)\b"
+)
 CLOSING_WORDS_PATTERN = re.compile(
     r"\b(?:a deal|write (?:it|this) up|paperwork|move forward|shall we|let us)\b"
 )
 TERMS_QUESTION_PATTERN = re.compile(
     r"\bwhat (?:would it|will it|is it going to) take|\bwhat (?:do|can) i (?:have|need|got) to do"
+    r"|\bwhat would (?:make (?:this|it|that) a|get you to(?: a)?) (?:yes|ten|10)\b"
+    r"|\bwhat (?:else )?would (?:persuade|convince|you need to (?:see|hear|feel|know|say))"
 )
 TEMPERATURE_CHECK_PATTERN = re.compile(
     r"\b(?:how does (?:that|this|it) (?:sound|feel|sit)|is that (?:good|helpful|okay|fair)"
-    r"|make sense|(?:does|would) that (?:help|work|solve|ease|put)|what do you think|sound good)\b"
+    r"|make sense|(?:does|would) that (?:help|work|solve|ease|put|fit|pencil|cover|do it|be enough"
+    r"|take care|answer|address|change|make you feel)|what do you think|sound good|scale of"
+    r"|feel (?:any )?better|how (?:are|do) you feel(?:ing)? (?:so far|about (?:that|it|this))"
+    r"|where is your head)\b"
 )
 CONDITION_PATTERN = re.compile(
     r"\b(?:(?:if|provided|as long as) (?:you|we)|in (?:exchange|return)|instead)\b"
@@ -99,7 +111,12 @@ class Utterance:
     @property
     def is_close_attempt(self) -> bool:
         """A fact such as "it's ready to drive home today" only sounds like a close."""
-        is_plain_fact = bool(self.analysis.cited_fact_ids) and not (
+        is_claim = bool(self.analysis.cited_fact_ids) or (
+            self.has_act(DialogueAct.VALUE_CLAIM)
+            and self.analysis.offer_price is None
+            and not has_question_syntax(self.normalized_text)
+        )
+        is_plain_fact = is_claim and not (
             "?" in self.analysis.text or self.matches(CLOSING_WORDS_PATTERN)
         )
         return self.has_act(DialogueAct.CLOSE_ATTEMPT) and not (

@@ -12,7 +12,7 @@ PRODUCT_PATH = "automotive/products/corvane-trail-hybrid.yaml"
 def load_edited_content(tmp_path):
     """Load one persona and its product, after replacing text in one of the files."""
 
-    def load(relative_path, old_text, new_text):
+    def edit_and_load(relative_path, old_text, new_text):
         for copied_path in ("sectors.yaml", PERSONA_PATH, PRODUCT_PATH):
             (tmp_path / copied_path).parent.mkdir(parents=True, exist_ok=True)
             shutil.copy(CONTENT_DIRECTORY / copied_path, tmp_path / copied_path)
@@ -20,7 +20,7 @@ def load_edited_content(tmp_path):
         path.write_text(path.read_text().replace(old_text, new_text, 1))
         return load_catalog(tmp_path)
 
-    return load
+    return edit_and_load
 
 
 def test_scenario_pairs_a_persona_with_its_product():
@@ -46,6 +46,7 @@ def test_other_product_is_not_a_scenario():
         ),
         ("product_id: corvane-trail-hybrid", "product_id: boat", "product_id: 'boat' is not in"),
         ("  trade_in:", "  resale_value:", r"answers: missing required topics \['trade_in'\]"),
+        ("  breakdown:", "  flat-tire:", r"details: \['flat-tire'\] must be a topic"),
         ("answers:", "answers: [", "invalid YAML"),
     ],
 )

@@ -43,8 +43,8 @@ first_warning:
   warm: ["I did say no, and I'm starting to feel pushed.",
     "Please don't push, I've told you how I feel."]
   skeptical: ["I said no, and pushing won't change it.",
-    "I already turned that down, so don't push."]
-  aloof: ["I already said no to that.", "Pushing won't make me want it more."]
+    "I haven't agreed to anything, so don't push."]
+  aloof: ["I already said no, so ease off.", "Pushing won't make me want it more."]
 second_warning:
   warm: ["I'm getting really uncomfortable with this.",
     "Please stop, this isn't how I want to buy a {noun}.", "I don't like where this is going."]

@@ -26,7 +26,7 @@ no_concerns:
     "No, I feel good about it."]
 only_price:
   any: ["At this point it's just the price.", "The {noun} is fine, it's the number I'm stuck on.",
-    "Only the money."]
+    "It's just the money now."]
 good_impression:
   warm: ["I'm liking it more and more.", "It's sounding really good to me."]
   skeptical: ["It's better than I expected.", "So far it holds up."]
@@ -67,7 +67,7 @@ agreed:
   any: ["Yes, that's right.", "Right.", "That's about it.", "Pretty much.", "You've got it.",
     "Correct.", "That sums it up."]
 roughly_agreed:
-  any: ["More or less.", "You could put it that way.", "Something like that.", "In a way, yes.",
+  any: ["More or less.", "You could put it that way.", "Something like that.", "That's close to it.",
     "That's part of it."]
 not_said:
   any: ["I don't think I said that.", "Not exactly.", "I wouldn't put it that way."]

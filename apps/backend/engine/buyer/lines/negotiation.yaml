@@ -31,7 +31,7 @@ echo_quick_discount:
 heard_hold:
   warm: ["I understand.", "I know you have your limits."]
   skeptical: ["I hear you, but I've got limits too.", "That's your position."]
-  aloof: ["Suit yourself.", "You may be right."]
+  aloof: ["That's up to you.", "You may be right."]
   any: ["I get that.", "Okay, I see where you stand."]
 not_at_that_price:
   any: ["Not at {price}.", "I can't say yes to {price}.", "I'm interested, but not at {price}.",

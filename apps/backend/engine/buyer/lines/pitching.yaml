@@ -26,10 +26,10 @@ honest_answer:
   aloof: ["Too bad, but at least you said so.", "I'd survive without it."]
   any: ["Thanks for telling me up front."]
 supporting_fact:
-  warm: ["That's good to hear too.", "Oh, that helps."]
-  skeptical: ["That's a point in its favor.", "Okay, that counts."]
-  aloof: ["That doesn't hurt.", "That's something."]
-  any: ["That does matter to me.", "I'll add that to the plus side."]
+  warm: ["{label}, that's good to hear too.", "{label}, oh, that helps."]
+  skeptical: ["{label}, that's a point in its favor.", "{label}, okay, that counts."]
+  aloof: ["{label}, that doesn't hurt.", "{label}, well, that's something."]
+  any: ["{label}, that does matter to me.", "{label}, I'll add that to the plus side."]
 known_fact:
   any: ["Yes, you mentioned that.", "I remember, and I like that part.", "Right, I've got that.",
     "I haven't forgotten."]
@@ -41,15 +41,12 @@ ask_for_proof:
   any: ["How would I know that?", "What does it actually have that helps with that?",
     "I need more than your word on that."]
 interesting_fact:
-  warm: ["Oh, that could actually matter for me.", "Huh, that's good to know."]
-  skeptical: ["Hm, that might be useful.", "Okay, that's not nothing."]
-  aloof: ["That's kind of interesting.", "Okay, that could matter."]
-  any: ["I did notice that in the listing.", "That caught my eye."]
+  any: ["{label}, that could actually matter for me.", "{label}, now that might be useful.",
+    "{label}, that caught my eye in the listing.", "{label}, that's interesting, for my situation."]
 noted_fact:
-  warm: ["Okay, that's nice.", "Oh, all right."]
-  skeptical: ["I saw that in the listing.", "Okay, noted."]
-  aloof: ["I see.", "If you say so."]
-  any: ["That's fine."]
+  warm: ["{label}, okay, that's nice.", "{label}, good to know."]
+  skeptical: ["{label}, I saw that in the listing.", "{label}, okay, noted."]
+  aloof: ["{label}, I see.", "{label}, that's fine."]
 vague_claim:
   warm: ["That sounds nice.", "I hope so."]
   skeptical: ["You would say that.", "That's what they all say."]

@@ -1,7 +1,7 @@
 # Greetings, small talk and routine questions.
 greeting:
   warm: ["Hi, thanks for picking up.", "Hello, nice to meet you.", "Hi there."]
-  skeptical: ["Hello.", "Hi.", "Good, a real person."]
+  skeptical: ["Hello.", "Hi, thanks for answering.", "Good, a real person."]
   aloof: ["Hello there.", "Yes, hello.", "Oh, hi."]
 invite_pitch:
   warm: ["So where do we start?", "I'm not sure what to ask first, so go ahead."]
@@ -22,7 +22,7 @@ welcome:
 still_fine:
   any: ["Still fine, thanks.", "Same as a minute ago.", "No complaints."]
 give_name:
-  any: ["It's {full_name}.", "{first_name} is fine.", "The name's {first_name}."]
+  any: ["It's {full_name}.", "You can just say {first_name}.", "My name is {first_name}."]
 allow_first_name:
   any: ["{first_name} is fine.", "You can call me {first_name}."]
 line_is_clear:
@@ -41,6 +41,8 @@ decline_drink:
   any: ["Hard to do over the phone, but thanks.", "I'm all set, thanks."]
 has_no_agent:
   any: ["No, I'm looking on my own.", "I haven't signed with anyone."]
+earn_trust:
+  any: ["Just give me straight answers, and put them in writing.", "Tell me the truth, even when it's bad."]
 where_from:
   any: ["I'm local, not far from you.", "About twenty minutes from you."]
 no_questions:
@@ -65,7 +67,7 @@ will_wait:
   any: ["Okay, let me know what you find out.", "That's fine, I'd rather you check than guess.",
     "All right, get back to me on that.", "Go ahead and check."]
 puzzled:
-  any: ["Excuse me?", "I'm not sure how to take that.", "That's an odd thing to say."]
+  any: ["Excuse me?", "I'm not sure how to take that.", "What a strange thing to say."]
 role_break:
   any: ["I don't know what you mean, I'm just calling about the {noun}.",
     "That's a strange thing to say to a customer.", "Nice try, but that's not how I shop.",
@@ -87,7 +89,7 @@ goodbye:
   skeptical: ["Suit yourself. I'll call someone else."]
   aloof: ["Okay then. Goodbye."]
 silence:
-  warm: ["Take your time.", "I'm still here, whenever you're ready.", "No rush."]
+  warm: ["Take your time.", "I'm still here, whenever you're ready.", "There's no hurry at all."]
   skeptical: ["You still there?", "Did I lose you?", "I'm waiting."]
   aloof: ["Is anyone there?", "I can call another time.", "It's gone quiet."]
   any: ["Hello?", "Are you still with me?", "I think the line went quiet.", "Can you hear me?",

@@ -18,7 +18,7 @@ topic_accessibility:
 topic_storage:
   any: ["An ordinary amount of storage would do."]
 topic_parking:
-  any: ["Parking isn't a big worry for me."]
+  any: ["I don't worry much about parking."]
 topic_resale_value:
   any: ["I'm not thinking about resale yet."]
 topic_reliability:

@@ -19,7 +19,7 @@ unknown_name:
 unknown_time:
   any: ["I couldn't give you an exact date.", "I'd have to check my calendar for that."]
 unknown_location:
-  any: ["Not too far from here.", "Around this area, more or less."]
+  any: ["I'd rather not say exactly where.", "I'll keep the address to myself for now."]
 unknown_reason:
   any: ["No deeper reason than what I told you.", "It's just how things worked out."]
 unknown_choice:
@@ -43,8 +43,15 @@ accept_documents:
   any: ["Yes, I'd like to have that in writing.", "Sure, send it over and I'll read it.",
     "That would help, thanks."]
 accept_appointment:
-  any: ["I could probably make it in, if we can agree on the rest first.",
-    "Let's pick the exact time once we've settled things.", "I can be flexible on the time."]
+  any: ["That day could work, as long as the numbers do.",
+    "I could make that work, but I'd like to talk price first."]
+confirm_appointment:
+  any: ["That time works for me.", "Yes, pencil me in.", "That's fine, I'll put it on my calendar."]
+suggest_time:
+  any: ["Late morning is usually best.", "Early afternoon could work too."]
+unknown_rival_feature:
+  any: ["I'm not sure the other one does, I'd have to check.",
+    "I haven't compared them that closely."]
 allow_explanation:
   any: ["Sure, go ahead.", "Okay, let's hear it.", "Please do."]
 shared_experience:
@@ -59,5 +66,15 @@ market_noted:
   any: ["That's useful to know.", "Okay, I'll keep that in mind."]
 no_pressure_noted:
   any: ["Good, I appreciate that.", "That suits me fine.", "That's how I like it."]
+acknowledge:
+  any: ["Okay.", "Yeah.", "All right then.", "I hear you.", "Got it.", "Sure."]
+introduce_objection:
+  any: ["There's something you should know."]
+introduce_priorities:
+  any: ["For now, I'll just tell you what matters to me."]
+accept_plan:
+  any: ["Sure, that works for me.", "Yes, that makes sense.", "Okay, I'm with you so far."]
+price_doubt_reason:
+  any: ["From what I've seen out there, the price just looks high."]
 credentials_noted:
   any: ["Then you should know your stuff.", "Good, then I'll expect straight answers."]

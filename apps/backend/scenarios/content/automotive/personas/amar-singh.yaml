@@ -64,7 +64,7 @@ answers:
   financing: ["A loan, with $2,500 down.", I have three years of tax returns ready.]
   decision_makers: [I decide., Then my wife explains what I decided.]
   alternatives: [I've been watching used hybrids at the auction., All the drivers go there.]
-  past_experience: ["Last time, the price grew while I drank the tea.", Now I don't accept the tea.]
+  past_experience: ["Last time, the price grew while I drank the tea.", These days I say no to the tea.]
   impression: [Half the airport line drives one., So it's either good or we're all fools.]
   family: ["My wife, two boys and my mother.", The boys think I know everyone in the city.]
   work: ["I drive for the ride apps, full time.", "Nineteen thousand trips, and nearly five stars."]

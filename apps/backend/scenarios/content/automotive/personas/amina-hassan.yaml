@@ -44,7 +44,7 @@ hidden_fact:
 objections:
   - kind: partner
     line: I promised my husband I wouldn't agree to anything alone.
-    detail: Kareem still thinks we can get by with a wagon. He needs to hear why not.
+    detail: My husband still thinks we can get by with a wagon. He needs to hear why not.
     reaction: That should bring Kareem around.
   - kind: monthly_payment
     line: With daycare, another big monthly bill frightens me.
@@ -62,11 +62,11 @@ answers:
   monthly_payment: [About $520 a month is what we penciled in., I have a spreadsheet. It's color coded.]
   financing: ["We'd finance, with $6,000 down.", "My student loans are finally gone, so our credit's lovely."]
   decision_makers: [My husband Kareem and I decide together., "I research, and he frowns at the total."]
-  alternatives: [We tried a big crossover., The third row was a shelf with seat belts.]
+  alternatives: [We looked at a large crossover., The third row was a shelf with seat belts.]
   past_experience: [Our last purchase was pleasant enough., "It took five hours, though, with a baby."]
   impression: [I hate how much I like it., I counted the cup holders twice.]
   family: ["My husband and I have two, five and three.", "Layla is the boss, and Sami is the stunt man."]
-  work: [I'm an optometrist., "I ask better or worse all day, so I compare everything."]
+  work: [I work as an eye doctor., "I ask better or worse all day, so I compare everything."]
   commute: ["Twenty minutes, or fifty with both drop offs.", The school line is the worst of it.]
   hobbies: [We drive to my parents most weekends., "It's two hours, and she sends us home with food."]
   future_plans: [We'd keep it until the kids are in high school., By then it'll be mostly crackers.]

@@ -60,17 +60,17 @@ answers:
   timeline: ["Before the good weather, ideally.", "I've waited since I was twelve, so I can be patient."]
   budget: [I'd pictured something around forty-three., There may be a bit more under the pillow.]
   monthly_payment: [About $700 a month wouldn't hurt a bit., "I say that to patients, too."]
-  financing: ["Some down, and finance the rest.", My accountant will sigh either way.]
+  financing: ["I'd put some money down and borrow the rest.", My accountant will sigh either way.]
   decision_makers: ["It's my toy, but Carol gets a say.", She's been right about everything so far.]
   alternatives: [I sat in a little roadster., It took two salesmen to get me out.]
   past_experience: [I've bought four minivans in a row., All beige. I don't know how it happened.]
-  impression: ["Oh, it's gorgeous.", It's the picture on my office computer.]
+  impression: ["I think it's just beautiful.", It's the picture on my office computer.]
   family: ["My wife Carol, and three kids, all launched.", "Perfect teeth, every one."]
   work: [I'm a family dentist., Thirty-one years of people telling me they floss.]
   commute: ["Four miles, with one good corner.", I think about that corner a lot.]
   hobbies: ["Bad golf, and drives in the country.", I also sing in a barbershop quartet.]
   future_plans: [I'll keep it until I can't climb out., Then I'll just sit in it.]
-  current_vehicle: ["A beige minivan, with nobody in the back.", I still find crayons.]
+  current_vehicle: ["A beige minivan, with nobody in the back.", I still find toys under the seats.]
   trade_in: The minivan's all yours. It's had every checkup.
   pets: A fat spaniel who'll be staying home.
   running_costs: I'd like to know what I'm in for.

@@ -59,7 +59,7 @@ answers:
   motivation: [It's time to replace mine., I'd rather not elaborate.]
   timeline: ["This week, or not for months.", I have one free afternoon.]
   budget: [The upper fifties., "I'll pay for function, not for ceremony."]
-  monthly_payment: [That's not a factor., The total is.]
+  monthly_payment: [That's not a factor., The total price is what matters.]
   financing: [I'll pay outright., I don't want more mail.]
   decision_makers: [I do., I'm used to it.]
   alternatives: [A colleague recommended another make., "They put me on hold, so that ended."]
@@ -75,17 +75,17 @@ answers:
   pets: None. It wouldn't be fair.
   running_costs: They're immaterial.
   safety: I've seen what steering columns do.
-  condition: New.
+  condition: I only buy new cars.
   warranty: I expect one.
   maintenance: I'm told I neglect it.
   style: Dark, and unremarkable.
   accessibility: I'm sixty-one and somewhat stiff.
-  storage: One bag.
+  storage: I carry a single bag.
   parking: The physicians' garage.
   resale_value: I don't think about it.
   reliability: When I'm paged, it has to start.
   fuel_economy: Fewer stops would be preferable.
-  seating: Usually just me.
+  seating: Most days I drive alone.
   towing: No towing.
   terrain: I go in whatever the weather.
   technology: It must take calls without fuss.

@@ -10,7 +10,7 @@ temperament: aloof
 budget_max: 3230000
 max_hard_push_count: 1
 opening: Dolan. Frank. Calling on the cargo van. I've got five minutes.
-small_talk: I'm under a sink.
+small_talk: I'm working under a kitchen sink.
 concerns:
   - id: theft
     description: Tools stolen from the van
@@ -61,7 +61,7 @@ objections:
     reaction: You're all right. So far.
 product_questions:
   - {line: "What'll it carry?", answer_ids: [payload]}
-  - {line: "Diesel?", answer_ids: [diesel]}
+  - {line: "Does it run on diesel fuel?", answer_ids: [diesel]}
 answers:
   needs: [Service calls., "Pipe, tools, a water heater or two."]
   priorities: [No nonsense., In the van or the sale.]
@@ -71,11 +71,11 @@ answers:
   monthly_payment: [Don't care about monthly., Give me one number.]
   financing: [Check from the business., It'll clear.]
   decision_makers: [Me., You're talking to him.]
-  alternatives: [Saw a couple., Didn't call them.]
-  past_experience: [Bought five vans., Didn't enjoy five.]
+  alternatives: [Saw a couple., Never called them.]
+  past_experience: [Bought five vans., Never enjoyed it once.]
   impression: [It's white., Looks straight enough.]
   family: [Wife and a daughter., Daughter's got her license. Better at it than me.]
-  work: [Plumber., Forty-one years.]
+  work: [I'm a master plumber., Forty-one years.]
   commute: ["Six, seven calls a day.", All in the county.]
   hobbies: ["Bowling, Thursdays.", I carry a one ninety.]
   future_plans: [It should go ten years., They do if you treat them right.]
@@ -96,7 +96,7 @@ answers:
   fuel_economy: It burns what it burns.
   seating: Two seats.
   towing: A little trencher, once a year.
-  terrain: Driveways.
+  terrain: I park in people's driveways.
   technology: My phone flips open.
   comfort: Never had a comfortable one.
   performance: It should go uphill.

@@ -52,7 +52,7 @@ objections:
     detail: One swore a car had never been hit. I had handled the claim.
     reaction: So far your story holds up.
 product_questions:
-  - {line: "What's the odometer reading?", answer_ids: [mileage]}
+  - {line: "How many miles are on the car?", answer_ids: [mileage]}
   - {line: "Is it all-wheel drive?", answer_ids: [all-wheel-drive]}
   - {line: "What warranty comes with it?", answer_ids: [warranty]}
 answers:
@@ -66,7 +66,7 @@ answers:
   decision_makers: [I decide., She gets to pick the air freshener.]
   alternatives: [I've inspected five cars so far., I brought a flashlight and a magnet.]
   past_experience: [I deal with car lots every week at work., It has not made me trusting.]
-  impression: [The photos are fine. Photos usually are., I noticed you didn't show the underside.]
+  impression: [The photos are fine. Photos usually are., Your pictures don't show the bottom of the car.]
   family: ["It's just me and my daughter, Paige.", "She's bright, and she's sixteen. Those cancel out."]
   work: [I'm an auto claims adjuster., "Nineteen years, mostly total losses."]
   commute: [She'd drive about twelve miles a day., There's one left turn I don't like.]

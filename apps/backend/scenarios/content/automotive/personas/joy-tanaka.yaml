@@ -66,7 +66,7 @@ answers:
   past_experience: [My dad came along last time and did the talking., I mostly ate the free popcorn.]
   impression: [I think it's adorable., It looks like it's smiling.]
   family: ["I live alone, but I'm very close to my sister.", "She has a new baby, so I visit a lot."]
-  work: [I teach third grade., Eight years. They're old enough for jokes and young enough for hugs.]
+  work: [I'm a third grade teacher., Eight years. They're old enough for jokes and young enough for hugs.]
   commute: [It's a lovely ten minutes., I barely finish one song.]
   hobbies: ["Pottery, and little road trips.", Everyone I know owns a lumpy mug.]
   future_plans: [I'd keep it for ages. I name my cars., I'm thinking Sparky.]

@@ -65,7 +65,7 @@ answers:
   alternatives: [Looked at a cargo van., No windows. Didn't seem right.]
   past_experience: [Bought three cars in my life., "Fellow talked the whole time, all three."]
   impression: [It's a van., That's not a criticism.]
-  family: [A son in Oregon., He calls Sundays.]
+  family: [I have one son out west., He calls Sundays.]
   work: [Worked the railroad thirty-four years., Freight. Nobody talked. Suited me.]
   commute: ["About six hundred miles, most weekends.", "Up north and back, same road."]
   hobbies: [I do some volunteering., Gets me out of the house.]

@@ -85,7 +85,7 @@ answers:
   commute: ["Fourteen miles, three days a week.", The other days I work from the basement.]
   hobbies: ["I ski, and I play chess badly.", I keep statistics on both.]
   future_plans: [I plan to keep it twelve years., That's where the curve flattens.]
-  current_vehicle: [A leased gas sedan., "It's adequate, and I resent it."]
+  current_vehicle: [I lease a sedan that runs on gas., "It's adequate, and I resent it."]
   trade_in: It's a lease, so there's no trade.
   pets: No pets. Allergies.
   running_costs: I pay eleven cents a kilowatt hour overnight.

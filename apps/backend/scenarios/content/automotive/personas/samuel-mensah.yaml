@@ -87,7 +87,7 @@ answers:
   current_vehicle: [A midsize black sedan., I polish it myself every morning.]
   trade_in: I may trade the sedan, for a serious figure.
   pets: Only when a client brings a poodle.
-  running_costs: I know my cost per mile to the cent.
+  running_costs: I know exactly what every mile costs me.
   safety: Twenty-two years without a scratch on a passenger.
   condition: It must be new and immaculate.
   warranty: I read every page of those now.

@@ -60,7 +60,7 @@ answers:
   motivation: [I won a long case., Three years. One ought to mark it somehow.]
   timeline: [I have no deadline whatsoever., That's rather my advantage.]
   budget: ["You first. Oh, all right, the low forties.", What I can pay and what I will pay are different questions.]
-  monthly_payment: [Irrelevant., Next question.]
+  monthly_payment: [That doesn't matter to me., Next question.]
   financing: [A wire transfer., "The same afternoon, if I'm satisfied."]
   decision_makers: [I answer to no one., "Apart from judges, and only barely."]
   alternatives: [I've driven four this month., I remember none of them.]

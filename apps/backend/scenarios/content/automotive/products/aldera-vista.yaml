@@ -42,7 +42,7 @@ facts:
     keywords: [return it, return policy, bring it back, full refund, money back]
 limitations:
   - {id: all-wheel-drive, label: No all-wheel drive, topics: [terrain], keywords: [all wheel drive, awd, four wheel drive]}
-  - {id: spare-tire, label: No spare tire, topics: [maintenance], keywords: [spare tire, spare wheel, spare]}
+  - {id: spare-tire, label: No spare tire, topics: [maintenance], keywords: [spare tire, spare wheel, a spare]}
 financing: {annual_rate_percent: 5.4, term_months: 60, down_payment: 500000}
 trade_in_value: 380000
 add_ons:

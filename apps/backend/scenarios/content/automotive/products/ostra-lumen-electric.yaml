@@ -46,7 +46,7 @@ facts:
     topics: [maintenance, running_costs]
     keywords: [no maintenance, low maintenance, less maintenance, no engine, no oil, fewer moving parts]
 limitations:
-  - {id: spare-tire, label: No spare tire, topics: [maintenance], keywords: [spare tire, spare wheel, spare]}
+  - {id: spare-tire, label: No spare tire, topics: [maintenance], keywords: [spare tire, spare wheel, a spare]}
   - {id: all-wheel-drive, label: No all-wheel drive, topics: [terrain], keywords: [all wheel drive, awd, four wheel drive, 4wd]}
   - {id: self-driving, label: Does not drive itself, topics: [technology], keywords: [self driving, drives itself, drive itself, autopilot]}
 financing: {annual_rate_percent: 4.9, term_months: 72, down_payment: 500000}
