@@ -6,6 +6,7 @@ from rest_framework.test import APIClient
 
 from accounts.models import User
 from accounts.sessions import create_session
+from config.settings.connections import build_redis_caches
 
 pytest_plugins = ["calls.tests.fixtures"]
 
@@ -58,8 +59,13 @@ def anonymous_client(db):
 
 
 @pytest.fixture
-def closed_port():
-    """A loopback port that is reserved for the test and refuses connections."""
+def unreachable_redis_url():
+    """Names a loopback port that is reserved for the test and refuses connections."""
     with socket.socket() as reserved_socket:
         reserved_socket.bind(("127.0.0.1", 0))
-        yield reserved_socket.getsockname()[1]
+        yield f"redis://127.0.0.1:{reserved_socket.getsockname()[1]}/0"
+
+
+@pytest.fixture
+def unreachable_cache(settings, unreachable_redis_url):
+    settings.CACHES = build_redis_caches(unreachable_redis_url)

@@ -3,17 +3,16 @@ from typing import Any
 from drf_spectacular.extensions import OpenApiAuthenticationExtension
 from rest_framework.authentication import TokenAuthentication
 
-from accounts.models import User
+from accounts.models import Session, User
+from accounts.sessions import authenticate_access_token
 
 
 class BearerTokenAuthentication(TokenAuthentication):
     keyword = "Bearer"
 
-    def authenticate_credentials(self, key: str) -> tuple[User, str]:
-        # DRF imports this class while loading the views module that accounts.sessions needs.
-        from accounts.sessions import authenticate_access_token
-
-        return authenticate_access_token(key), key
+    def authenticate_credentials(self, key: str) -> tuple[User, Session]:
+        session = authenticate_access_token(key)
+        return session.user, session
 
 
 class BearerTokenScheme(OpenApiAuthenticationExtension):  # type: ignore[no-untyped-call]

@@ -6,7 +6,6 @@ from django.conf import settings
 from django.core import signing
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
-from django.views.decorators.cache import never_cache
 from django.views.decorators.csrf import csrf_exempt
 from django.views.decorators.http import require_http_methods, require_POST
 
@@ -18,7 +17,6 @@ RELAYED_FIELDS = ("id_token", "state", "error")
 
 
 @csrf_exempt
-@never_cache
 @require_POST
 def relay_provider_response(request: HttpRequest) -> HttpResponse:
     """Forward a provider's form_post to the app: neither provider redirects to an app scheme."""

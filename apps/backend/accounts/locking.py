@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from accounts.models import User
-from config.errors import MESSAGES_BY_STATUS_CODE, ApiError
+from config.errors import UNAUTHENTICATED_MESSAGE, ApiError
 
 
 def lock_user(user_id: UUID) -> User:
@@ -12,5 +12,5 @@ def lock_user(user_id: UUID) -> User:
     """
     user = User.objects.select_for_update(no_key=True).filter(id=user_id).first()
     if user is None:
-        raise ApiError("account_deleted", MESSAGES_BY_STATUS_CODE[401], 401)
+        raise ApiError("account_deleted", UNAUTHENTICATED_MESSAGE, 401)
     return user

@@ -36,7 +36,7 @@ class Session(models.Model):
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="sessions")
-    # The `jti` claim of the one refresh token that is still valid.
+    # The `jti` claim of the newest refresh token.
     refresh_token_id = models.CharField(max_length=64)
     expires_at = models.DateTimeField(db_index=True)
 

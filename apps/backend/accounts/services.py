@@ -4,7 +4,7 @@ from django.utils import timezone
 from accounts.identity import Identity
 from accounts.models import User
 from accounts.tasks import send_deletion_receipt
-from calls.services import end_live_calls
+from calls.services import end_live_call
 from config.celery import enqueue_on_commit
 from config.errors import ApiError
 
@@ -28,7 +28,7 @@ def set_weekly_summary(user: User, *, is_enabled: bool) -> None:
 @transaction.atomic
 def delete_account(user: User) -> None:
     """Delete `user` and, by cascade, every row, session and file of theirs."""
-    end_live_calls(user)
+    end_live_call(user)
     if user.email:
         enqueue_on_commit(send_deletion_receipt, user.email, timezone.now().isoformat())
     user.delete()

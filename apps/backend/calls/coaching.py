@@ -1,5 +1,3 @@
-import traceback
-
 import structlog
 from django.db import transaction
 
@@ -20,14 +18,8 @@ def create_coaching(call: Call, conversation: Conversation, outcome: Outcome) ->
             report = evaluate_call(conversation.scenario, conversation.exchanges, outcome)
             if report:
                 store_coaching(call, report)
-    except Exception as error:
-        # The exception's message is left out because it can quote the transcript.
-        logger.error(
-            "coaching_failed",
-            call_id=str(call.id),
-            error_type=type(error).__name__,
-            frames="".join(traceback.format_tb(error.__traceback__)),
-        )
+    except Exception:
+        logger.exception("coaching_failed", call_id=str(call.id))
 
 
 def store_coaching(call: Call, report: CoachingReport) -> None:

@@ -49,7 +49,7 @@ def claim_call(user: User, call_id: UUID, connection_id: UUID) -> ClaimedCall:
     """Make `connection_id` the call's only writer, and start or resume the clock."""
     get_call(user, call_id)
     try:
-        with _lock_live_call(call_id) as call:
+        with _lock_call_if_live(call_id) as call:
             conversation = load_conversation(call)
             call.connection_id = connection_id
             _start_clock(call)
@@ -70,14 +70,15 @@ def record_exchange(
     turn_index: int,
     exchange: Exchange,
     buyer_t_offset_sec: float,
-) -> None:
-    """Store an exchange whose first turn has `turn_index`. A repeated index is ignored."""
+) -> list[Turn]:
+    """Store an exchange that starts at `turn_index`, unless it is stored. Return its turns."""
     with _lock_connected_call(call_id, connection_id) as call:
         turn_count = call.turns.count()
         if turn_index > turn_count:
             raise ValueError(f"turn_index {turn_index} leaves a gap after {turn_count} turns")
         if turn_index == turn_count:
-            store_exchange(call, turn_index, exchange, buyer_t_offset_sec)
+            return store_exchange(call, turn_index, exchange, buyer_t_offset_sec)
+        return list(call.turns.filter(index__gte=turn_index))
 
 
 def record_heartbeat(call_id: UUID, connection_id: UUID) -> float:
@@ -88,19 +89,11 @@ def record_heartbeat(call_id: UUID, connection_id: UUID) -> float:
     return call.get_elapsed_sec(call.last_seen_at)
 
 
-def pause_call(call_id: UUID, connection_id: UUID) -> float:
-    """Stop the clock for up to `MAX_PAUSE_DURATION_SEC`. Return the call time in seconds."""
+def pause_call(call_id: UUID, connection_id: UUID) -> None:
+    """Stop the clock for up to `MAX_PAUSE_DURATION_SEC`. `claim_call` restarts it."""
     with _lock_connected_call(call_id, connection_id) as call:
         if not call.is_paused:
             _pause_clock(call)
-    return call.accumulated_sec
-
-
-def resume_call(call_id: UUID, connection_id: UUID) -> float:
-    """Restart the clock. Return the call time in seconds."""
-    with _lock_connected_call(call_id, connection_id) as call:
-        _start_clock(call)
-    return call.get_elapsed_sec(call.last_seen_at)
 
 
 def _start_clock(call: Call) -> None:
@@ -127,14 +120,14 @@ def _pause_clock(call: Call) -> None:
 
 @contextmanager
 def _lock_connected_call(call_id: UUID, connection_id: UUID) -> Iterator[Call]:
-    with _lock_live_call(call_id) as call:
+    with _lock_call_if_live(call_id) as call:
         if call.connection_id != connection_id:
             raise ConnectionSupersededError
         yield call
 
 
 @contextmanager
-def _lock_live_call(call_id: UUID) -> Iterator[Call]:
+def _lock_call_if_live(call_id: UUID) -> Iterator[Call]:
     with transaction.atomic():
         call = lock_call(call_id)
         if call.outcome is not None:

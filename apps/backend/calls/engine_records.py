@@ -28,7 +28,7 @@ def store_scenario(scenario: Scenario) -> ScenarioSnapshot:
 
 def store_exchange(
     call: Call, turn_index: int, exchange: Exchange, buyer_t_offset_sec: float
-) -> None:
+) -> list[Turn]:
     turns = []
     if exchange.user_turn:
         turns.append(
@@ -50,7 +50,7 @@ def store_exchange(
             exchange=exchange.model_dump(mode="json"),
         )
     )
-    Turn.objects.bulk_create(turns)
+    return Turn.objects.bulk_create(turns)
 
 
 def load_conversation(call: Call) -> Conversation:

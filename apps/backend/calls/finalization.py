@@ -15,7 +15,7 @@ from calls.engine_records import Conversation, load_conversation
 from calls.errors import CallNotFoundError, ConnectionSupersededError, EngineFormatError
 from calls.limits import MAX_CALL_DURATION_SEC, MIN_COUNTED_USER_TURNS
 from calls.models import BuyerEncounter, Call, CallKind, Speaker
-from calls.selectors import get_live_call, lock_call
+from calls.selectors import get_live_call, lock_call, lock_live_call
 from commissions.models import LedgerReason
 from commissions.services import calculate_commission, post_ledger_entry
 from daily_paths.services import settle_path_call, settle_retry
@@ -34,10 +34,15 @@ def get_overdue_outcome(call: Call, now: datetime) -> Outcome | None:
 
 
 def close_overdue_call(user: User) -> None:
-    """End the user's live call if it is overdue, without waiting for the periodic task."""
+    """End the user's live call if it is overdue."""
     call = get_live_call(user)
-    if call and (outcome := get_overdue_outcome(call, timezone.now())):
-        finalize_call(call.id, outcome)
+    if call is None or get_overdue_outcome(call, timezone.now()) is None:
+        return
+    with transaction.atomic():
+        # A reconnection or a deletion can commit after the read above, which takes no lock.
+        call = lock_live_call(lock_user(user.id))
+        if call and (outcome := get_overdue_outcome(call, timezone.now())):
+            finalize_call(call.id, outcome)
 
 
 @transaction.atomic

@@ -54,6 +54,10 @@ def get_live_call(user: User) -> Call | None:
     return Call.objects.filter(user=user, outcome=None).first()
 
 
+def lock_live_call(user: User) -> Call | None:
+    return Call.objects.select_for_update(no_key=True).filter(user=user, outcome=None).first()
+
+
 def has_ended_call(user: User) -> bool:
     """Deleted calls count too."""
     return CallChange.objects.filter(user=user).exists()

@@ -15,7 +15,13 @@ from calls.finalization import close_overdue_call, finalize_call
 from calls.limits import CONNECT_TIMEOUT_SEC
 from calls.live.notifications import notify_call_changed
 from calls.models import ENGINE_FORMAT_VERSION, Call, CallChange, CallKind, Turn
-from calls.selectors import get_call, get_live_call, get_next_persona, get_retry_turn_index
+from calls.selectors import (
+    get_call,
+    get_live_call,
+    get_next_persona,
+    get_retry_turn_index,
+    lock_live_call,
+)
 from config.errors import ApiError
 from daily_paths.models import CallAvailability, DailyPath, PathStatus
 from daily_paths.selectors import get_call_availability, get_retryable_call_id
@@ -76,7 +82,7 @@ def end_call(user: User, call_id: UUID, outcome: Outcome) -> None:
 
 
 @transaction.atomic
-def end_live_calls(user: User) -> None:
+def end_live_call(user: User) -> None:
     if call := get_live_call(lock_user(user.id)):
         _end_and_notify(call, Outcome.USER_ENDED)
 
@@ -169,7 +175,7 @@ def _save_live_call(call: Call, path_date: date) -> Call:
 
     The latter makes a double tap, or a repeat after a lost response, start a single call.
     """
-    live_call = get_live_call(call.user)
+    live_call = lock_live_call(call.user)
     if live_call and live_call.connection_id is not None:
         raise ApiError(
             "call_in_progress", "You're already on a call. Try again in a few seconds.", 409
@@ -177,14 +183,14 @@ def _save_live_call(call: Call, path_date: date) -> Call:
     now = timezone.now()
     expires_at = now + timedelta(seconds=CONNECT_TIMEOUT_SEC)
     if live_call:
-        unconnected = Call.objects.filter(id=live_call.id, connection_id=None)
         is_equal = (live_call.snapshot_id, live_call.kind, live_call.retry_of) == (
             call.snapshot_id,
             call.kind,
             call.retry_of,
         )
         if is_equal:
-            unconnected.update(expires_at=expires_at)
+            live_call.expires_at = expires_at
+            live_call.save(update_fields=["expires_at"])
             return live_call
         finalize_call(live_call.id, Outcome.ERROR)
     call.path_date = path_date

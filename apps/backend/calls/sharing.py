@@ -1,8 +1,11 @@
 """Storage of a deal's share image. It is served only through the API, to the call's owner."""
 
+from functools import partial
 from uuid import UUID
 
+import structlog
 from django.core.files.base import ContentFile
+from django.core.files.storage import default_storage
 from django.db import transaction
 
 from accounts.locking import lock_user
@@ -10,8 +13,12 @@ from accounts.models import User
 from calls.models import ShareImage
 from calls.selectors import get_call
 from calls.share_image import render_share_image
+from calls.tasks import delete_stored_file
+from config.celery import enqueue_on_commit
 from config.errors import ApiError
 from engine.labels import Outcome
+
+logger = structlog.get_logger(__name__)
 
 
 def create_share_image(user: User, call_id: UUID) -> None:
@@ -40,4 +47,12 @@ def read_share_image(user: User, call_id: UUID) -> bytes:
 
 def delete_share_image_file(instance: ShareImage, **_: object) -> None:
     """Receives `post_delete`, the one hook that a cascade from a call or an account also runs."""
-    transaction.on_commit(lambda: instance.file.delete(save=False), robust=True)
+    transaction.on_commit(partial(_delete_file_or_enqueue_retry, str(instance.file.name)))
+
+
+def _delete_file_or_enqueue_retry(file_name: str) -> None:
+    try:
+        default_storage.delete(file_name)
+    except Exception:
+        logger.exception("share_image_deletion_failed")
+        enqueue_on_commit(delete_stored_file, file_name)

@@ -92,11 +92,8 @@ class ShareImageView(APIView):
         operation_id="getShareImage", responses={(200, "image/png"): OpenApiTypes.BINARY}
     )
     def get(self, request: Request, call_id: UUID) -> HttpResponse:
-        return HttpResponse(
-            read_share_image(get_request_user(request), call_id),
-            content_type="image/png",
-            headers={"Cache-Control": "no-store"},
-        )
+        png = read_share_image(get_request_user(request), call_id)
+        return HttpResponse(png, content_type="image/png")
 
     def perform_content_negotiation(
         self, request: Request, force: bool = False

@@ -10,6 +10,8 @@ logger = structlog.get_logger(__name__)
 celery_app = Celery("full_ask")
 celery_app.config_from_object("django.conf:settings", namespace="CELERY")
 celery_app.autodiscover_tasks()
+# The current app is thread-local. Without a default, request threads get an unconfigured one.
+celery_app.set_default()
 
 
 def enqueue_on_commit(task: "Task[Any, Any]", *arguments: str) -> None:

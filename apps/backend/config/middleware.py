@@ -4,6 +4,7 @@ from collections.abc import Callable
 
 import structlog
 from django.http import HttpRequest, HttpResponse
+from django.utils.cache import patch_cache_control
 
 logger = structlog.get_logger(__name__)
 
@@ -31,3 +32,15 @@ class RequestLogMiddleware:
 
     def process_exception(self, request: HttpRequest, exception: Exception) -> None:
         logger.error("request_failed", exc_info=exception)
+
+
+class NoStoreMiddleware:
+    """Keeps responses out of the phone's disk cache, which outlives sign-out and deletion."""
+
+    def __init__(self, get_response: Callable[[HttpRequest], HttpResponse]) -> None:
+        self.get_response = get_response
+
+    def __call__(self, request: HttpRequest) -> HttpResponse:
+        response = self.get_response(request)
+        patch_cache_control(response, no_store=True)
+        return response

@@ -9,6 +9,6 @@ urlpatterns = [
     path("", include("daily_paths.urls")),
 ]
 
-handler400 = "config.errors.render_bad_request"
-handler404 = "config.errors.render_not_found"
-handler500 = "config.errors.render_server_error"
+handler400 = "config.error_handlers.render_bad_request"
+handler404 = "config.error_handlers.render_not_found"
+handler500 = "config.error_handlers.render_server_error"

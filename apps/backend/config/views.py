@@ -6,7 +6,7 @@ from rest_framework.request import Request
 from rest_framework.serializers import Serializer
 from rest_framework.views import APIView
 
-from accounts.models import User
+from accounts.models import Session, User
 
 
 class PublicView(APIView):
@@ -19,6 +19,10 @@ class PublicView(APIView):
 def get_request_user(request: Request) -> User:
     """The default permission class guarantees a signed-in user."""
     return cast(User, request.user)
+
+
+def get_request_session(request: Request) -> Session:
+    return cast(Session, request.auth)
 
 
 def validate_input(serializer_class: type[Serializer[Any]], data: object) -> dict[str, Any]:

@@ -23,31 +23,33 @@ class SelectedDrill:
     reason: DrillReason | None
 
 
-def select_drills(path: DailyPath, kept: Sequence[PathDrill]) -> list[SelectedDrill]:
-    """Return the drills that fill `path` beside `kept`, in the order of a sales call."""
+def select_drills(path: DailyPath, kept_drills: Sequence[PathDrill]) -> list[SelectedDrill]:
+    """Return the drills that fill `path` beside `kept_drills`, in the order of a sales call."""
     last_done_dates = _get_last_done_dates(path)
-    candidates = _list_candidates(path, kept, last_done_dates)
-    required_count = DRILLS_PER_PATH - len(kept)
+    candidates = _list_candidates(path, kept_drills, last_done_dates)
+    required_count = DRILLS_PER_PATH - len(kept_drills)
     if len(candidates) < required_count:
         raise ApiError("content_unavailable", "No drills are available right now.", 503)
 
     recent_since = path.date - timedelta(days=RECENT_DRILL_DAYS)
     recent_ids = {drill_id for drill_id, day in last_done_dates.items() if day >= recent_since}
+    kept_reasons = {path_drill.reason for path_drill in kept_drills}
     selected: list[SelectedDrill] = []
     for reason, is_match in _get_targets(path).items():
-        if len(selected) == required_count or any(step.reason == reason for step in kept):
+        if len(selected) == required_count or reason in kept_reasons:
             continue
         matches = (drill for drill in candidates if drill.id not in recent_ids and is_match(drill))
         if match := next(matches, None):
             selected.append(SelectedDrill(match, reason))
             candidates.remove(match)
 
+    kept_skills = {path_drill.drill.skill for path_drill in kept_drills}
     while len(selected) < required_count:
-        skills = {step.drill.skill for step in kept} | {step.drill.skill for step in selected}
+        skills = kept_skills | {item.drill.skill for item in selected}
         drill = min(candidates, key=lambda drill: (drill.id in recent_ids, drill.skill in skills))
         selected.append(SelectedDrill(drill, None))
         candidates.remove(drill)
-    return sorted(selected, key=lambda step: list(Skill).index(Skill(step.drill.skill)))
+    return sorted(selected, key=lambda item: list(Skill).index(Skill(item.drill.skill)))
 
 
 def _get_targets(path: DailyPath) -> dict[DrillReason, Callable[[Drill], bool]]:
@@ -60,21 +62,21 @@ def _get_targets(path: DailyPath) -> dict[DrillReason, Callable[[Drill], bool]]:
 
 
 def _get_last_done_dates(path: DailyPath) -> dict[str, date]:
-    done_steps = PathDrill.objects.filter(
+    done_drills = PathDrill.objects.filter(
         path__user=path.user,
         path__date__gte=path.date - timedelta(days=DRILL_HISTORY_DAYS),
         is_done=True,
     )
-    return dict(done_steps.order_by("path__date").values_list("drill_id", "path__date"))
+    return dict(done_drills.order_by("path__date").values_list("drill_id", "path__date"))
 
 
 def _list_candidates(
-    path: DailyPath, kept: Sequence[PathDrill], last_done_dates: dict[str, date]
+    path: DailyPath, kept_drills: Sequence[PathDrill], last_done_dates: dict[str, date]
 ) -> list[Drill]:
     """Return the current sector's drills, least recently done first, with ties shuffled."""
     drills = list(
         Drill.objects.filter(sector_id=path.user.current_sector_id, is_active=True)
-        .exclude(id__in=[step.drill_id for step in kept])
+        .exclude(id__in=[path_drill.drill_id for path_drill in kept_drills])
         .only("skill", "situation")
         .order_by("id")
     )

@@ -30,18 +30,18 @@ def get_latest_path(user: User) -> DailyPath | None:
     return user.daily_paths.order_by("-date").first()
 
 
-def get_path_step(user: User, drill_id: str) -> PathDrill:
+def get_path_drill(user: User, drill_id: str) -> PathDrill:
     """Look on the latest path, not today's, so that an answer begun before midnight counts."""
     latest_path_id = Subquery(user.daily_paths.order_by("-date").values("id")[:1])
-    steps = PathDrill.objects.filter(path_id=latest_path_id, drill_id=drill_id)
-    step = steps.select_related("path", "drill").first()
-    if step is None:
+    path_drills = PathDrill.objects.filter(path_id=latest_path_id, drill_id=drill_id)
+    path_drill = path_drills.select_related("path", "drill").first()
+    if path_drill is None:
         raise ApiError("drill_not_found", "That drill isn't on today's path.", 404)
-    return step
+    return path_drill
 
 
-def get_path_drill(user: User, drill_id: str) -> Drill:
-    return Drill.model_validate(get_path_step(user, drill_id).drill.definition)
+def get_drill_definition(user: User, drill_id: str) -> Drill:
+    return Drill.model_validate(get_path_drill(user, drill_id).drill.definition)
 
 
 def get_call_availability(user: User, path: DailyPath) -> CallAvailability:

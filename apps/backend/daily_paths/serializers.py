@@ -24,7 +24,7 @@ class DailyPathQuerySerializer(serializers.Serializer[object]):
 
 class DrillAnswerSerializer(serializers.Serializer[object]):
     drill_id = serializers.CharField(max_length=CONTENT_ID_MAX_LENGTH)
-    # submit_drill_answer checks the text, because spoken answers do not pass through here.
+    # submit_drill_answer checks the text, and refuses it with a message for the user.
     text = serializers.CharField(
         allow_blank=True, help_text=f"Up to {MAX_ANSWER_LENGTH} characters."
     )

@@ -17,8 +17,8 @@ from daily_paths.models import (
     PathDrill,
     PathStatus,
 )
-from daily_paths.selectors import get_latest_path, get_path_drill, get_path_step
-from engine.drills.drill import DrillGrade
+from daily_paths.selectors import get_drill_definition, get_latest_path, get_path_drill
+from engine.drills.drill import DrillFeedback, DrillGrade
 from engine.drills.grading import grade_answer
 
 MAX_ANSWER_LENGTH = 2000
@@ -54,22 +54,27 @@ def open_daily_path(user: User, time_zone: str | None = None) -> DailyPath:
 
 
 def submit_drill_answer(user: User, drill_id: str, text: str) -> DrillResult:
-    """Grade an answer and mark its drill done. A later answer replaces it and counts no further."""
+    """Validate, grade and store a typed answer."""
     text = text.strip()
     if not any(character.isalnum() for character in text):
         raise ApiError("empty_answer", "We didn't catch that. Try again.", 400)
     if len(text) > MAX_ANSWER_LENGTH:
         raise ApiError("answer_too_long", "That answer is too long. Try a shorter one.", 400)
-    feedback = dict(grade_answer(get_path_drill(user, drill_id), text))
+    feedback = grade_answer(get_drill_definition(user, drill_id), text)
+    return record_drill_attempt(user, drill_id, text, feedback)
 
-    with transaction.atomic():
-        step = get_path_step(lock_user(user.id), drill_id)
-        DrillAttempt.objects.update_or_create(
-            path_drill=step, defaults={"transcript": text, **feedback}
-        )
-        if not step.is_done:
-            _complete_drill(step)
-    return DrillResult(transcript=text, drills_done=step.path.drills_done, **feedback)
+
+@transaction.atomic
+def record_drill_attempt(
+    user: User, drill_id: str, text: str, feedback: DrillFeedback
+) -> DrillResult:
+    """Store a graded answer and mark its drill done. A later answer replaces it."""
+    path_drill = get_path_drill(lock_user(user.id), drill_id)
+    fields = {"transcript": text, **dict(feedback)}
+    DrillAttempt.objects.update_or_create(path_drill=path_drill, defaults=fields)
+    if not path_drill.is_done:
+        _complete_drill(path_drill)
+    return DrillResult(drills_done=path_drill.path.drills_done, **fields)
 
 
 def settle_path_call(locked_user: User, call: Call, *, is_refundable: bool) -> None:
@@ -111,27 +116,29 @@ def _is_next_day(previous_path: DailyPath, today: date) -> bool:
 
 def _fill_drills(path: DailyPath) -> None:
     """Fill a new path, and replace unfinished drills after a sector switch or content release."""
-    kept = [
-        step
-        for step in path.drills.select_related("drill")
-        if step.is_done
-        or (step.drill.is_active and step.drill.sector_id == path.user.current_sector_id)
+    kept_drills = [
+        path_drill
+        for path_drill in path.drills.select_related("drill")
+        if path_drill.is_done
+        or (
+            path_drill.drill.is_active and path_drill.drill.sector_id == path.user.current_sector_id
+        )
     ]
-    if len(kept) == DRILLS_PER_PATH:
+    if len(kept_drills) == DRILLS_PER_PATH:
         return
-    kept_indexes = {step.index for step in kept}
+    kept_indexes = {path_drill.index for path_drill in kept_drills}
     path.drills.exclude(index__in=kept_indexes).delete()
     free_indexes = [index for index in range(DRILLS_PER_PATH) if index not in kept_indexes]
     PathDrill.objects.bulk_create(
         PathDrill(path=path, index=index, drill=selected.drill, reason=selected.reason)
-        for index, selected in zip(free_indexes, select_drills(path, kept), strict=True)
+        for index, selected in zip(free_indexes, select_drills(path, kept_drills), strict=True)
     )
 
 
-def _complete_drill(step: PathDrill) -> None:
-    step.is_done = True
-    step.save(update_fields=["is_done"])
-    path = step.path
+def _complete_drill(path_drill: PathDrill) -> None:
+    path_drill.is_done = True
+    path_drill.save(update_fields=["is_done"])
+    path = path_drill.path
     path.drills_done += 1
     if path.drills_done == DRILLS_PER_PATH:
         path.status = PathStatus.DRILLS_DONE

@@ -31,7 +31,7 @@ class TextCall:
 
     @property
     def outcome(self) -> Outcome:
-        """The outcome if the user hangs up now."""
+        """The outcome if the user ends the call now."""
         return self.last_turn.outcome or (Outcome.TIMEOUT if self.is_over else Outcome.USER_ENDED)
 
     def say_line(self, text: str) -> BuyerTurn:

@@ -12,6 +12,7 @@ from accounts.identity import IdentityProvider, build_auth_subject
 from accounts.models import User
 from config.views import PublicView, validate_input
 from dev.billing import PERIODS, build_purchase, sign_purchase
+from dev.demo_data import populate_account
 from dev.identity import build_id_token_claims, sign_id_token
 from memberships.models import Plan, Status
 
@@ -32,8 +33,6 @@ class StorePurchaseInputSerializer(serializers.Serializer[Any]):
 @extend_schema(exclude=True)
 class IdTokenView(PublicView):
     def post(self, request: Request) -> Response:
-        from dev.demo_data import populate_account
-
         data = validate_input(IdTokenInputSerializer, request.data)
         subject = data.get("subject", data["login"])
         with transaction.atomic():

@@ -1,4 +1,4 @@
-"""The seam to a store. A verifier returns what a proof attests, or raises ApiError."""
+"""The interface to a store. A verifier returns what a proof attests, or raises ApiError."""
 
 from collections.abc import Callable
 

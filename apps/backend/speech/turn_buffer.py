@@ -94,6 +94,9 @@ class TurnBuffer:
         return Segment(np.concatenate([join_windows(self._segment_windows), padding]))
 
     def set_segment_text(self, segment: Segment, text: str) -> None:
+        # A sound that is transcribed as punctuation alone is not a turn.
+        if not any(character.isalnum() for character in text):
+            text = ""
         if segment.split_window_count is None:
             self._segment_text = text
             self._has_unrecognized_speech = False

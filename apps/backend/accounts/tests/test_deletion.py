@@ -8,11 +8,11 @@ from accounts.tasks import send_deletion_receipt
 from calls.tests.helpers import (
     complete_drills,
     connect_call,
-    grant_membership,
     play_call,
     start_next_call,
 )
 from commissions.models import SectorUnlock
+from dev.demo_data import grant_membership
 from engine.labels import Outcome
 
 # Deletion runs its file and mail steps on commit.

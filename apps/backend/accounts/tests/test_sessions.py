@@ -29,8 +29,22 @@ def test_refresh_issues_a_working_access_token(anonymous_client, tokens, time_ma
     assert get_me(anonymous_client, access_token).status_code == 200
 
 
-def test_refresh_token_works_once(anonymous_client, tokens):
+def test_refresh_can_be_repeated_after_a_lost_response(anonymous_client, tokens):
     post_refresh(anonymous_client, tokens.refresh_token)
+
+    assert post_refresh(anonymous_client, tokens.refresh_token).status_code == 200
+
+
+def test_repeated_refresh_keeps_the_first_successor_valid(anonymous_client, tokens):
+    successor = post_refresh(anonymous_client, tokens.refresh_token).json()["refreshToken"]
+    post_refresh(anonymous_client, tokens.refresh_token)
+
+    assert post_refresh(anonymous_client, successor).status_code == 200
+
+
+def test_refresh_token_is_refused_once_its_successor_is_used(anonymous_client, tokens):
+    successor = post_refresh(anonymous_client, tokens.refresh_token).json()["refreshToken"]
+    post_refresh(anonymous_client, successor)
 
     assert post_refresh(anonymous_client, tokens.refresh_token).status_code == 401
 

@@ -19,11 +19,11 @@ def build_claims(provider="google", nonce=NONCE, **overrides):
 
 @pytest.fixture
 def post_id_token(anonymous_client):
-    def post(id_token, provider="google", nonce=NONCE):
+    def post_credentials(id_token, provider="google", nonce=NONCE):
         body = {"provider": provider, "idToken": id_token, "nonce": nonce}
         return anonymous_client.post("/auth/session", body)
 
-    return post
+    return post_credentials
 
 
 @pytest.mark.parametrize("provider", ["google", "apple"])

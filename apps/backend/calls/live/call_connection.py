@@ -12,6 +12,7 @@ from calls.finalization import finalize_call
 from calls.limits import HEARTBEAT_INTERVAL_SEC, MAX_CALL_DURATION_SEC
 from calls.live.concurrency import run_transaction, run_until_first_completes
 from calls.live.notifications import receive_call_notifications, send_call_notification
+from calls.models import Turn
 from engine.coaching.exchange import Exchange
 from engine.labels import Outcome
 
@@ -43,8 +44,8 @@ class CallConnection:
 
     async def record_exchange(
         self, turn_index: int, exchange: Exchange, buyer_t_offset_sec: float
-    ) -> None:
-        await run_transaction(
+    ) -> list[Turn]:
+        return await run_transaction(
             connections.record_exchange,
             self._call_id,
             self._connection_id,

@@ -3,7 +3,7 @@
 import asyncio
 from uuid import UUID
 
-from accounts.models import User
+from accounts.models import Session
 from calls.errors import CallEndedError, ConnectionSupersededError
 from calls.live.call_connection import CallConnection
 from calls.live.concurrency import run_until_first_completes
@@ -26,13 +26,13 @@ from engine.labels import Outcome
 class CallSession:
     dialogue_class = Dialogue
 
-    def __init__(self, socket: Socket, user: User, call_id: UUID) -> None:
+    def __init__(self, socket: Socket, auth_session: Session, call_id: UUID) -> None:
         self._socket = socket
-        self._user = user
+        self._auth_session = auth_session
         self._call_id = call_id
         self._is_muted = False
 
-    async def run(self) -> None:
+    async def run_call(self) -> None:
         """Cancellation leaves the call live, so that the app can resume it on any worker."""
         try:
             while True:
@@ -45,9 +45,9 @@ class CallSession:
     async def _run_until_resume(self) -> None:
         # A new claim after each pause also rejects a write that the pause interrupted.
         connection = CallConnection(self._call_id)
-        call = await connection.claim_call(self._user)
-        buyer = await asyncio.to_thread(get_services().get_buyer, self._user.id)
-        dialogue = self.dialogue_class(self._socket, connection, call, buyer)
+        call = await connection.claim_call(self._auth_session.user)
+        buyer = await asyncio.to_thread(get_services().get_buyer, self._auth_session.user_id)
+        dialogue = self.dialogue_class(self._socket, connection, call, buyer, self._auth_session.id)
         await dialogue.send_snapshot()
         await run_until_first_completes(
             self._run_dialogue_and_pause(connection, dialogue), connection.maintain_claim()

@@ -2,13 +2,14 @@
 
 import asyncio
 from collections.abc import Sequence
+from uuid import UUID
 
 from calls.connections import ClaimedCall
 from calls.limits import MAX_CALL_DURATION_SEC
 from calls.live.buyer import Buyer
 from calls.live.call_connection import CallConnection
 from calls.live.concurrency import run_inference
-from calls.live.event_builders import build_negotiation, build_turns
+from calls.live.event_builders import build_live_turns, build_negotiation
 from calls.live.events import (
     LiveTurn,
     NegotiationEvent,
@@ -31,14 +32,20 @@ class Dialogue:
     listener_class = TurnListener
 
     def __init__(
-        self, socket: Socket, connection: CallConnection, call: ClaimedCall, buyer: Buyer
+        self,
+        socket: Socket,
+        connection: CallConnection,
+        call: ClaimedCall,
+        buyer: Buyer,
+        auth_session_id: UUID,
     ) -> None:
         self._socket = socket
         self._connection = connection
         self._call = call
         self._buyer = buyer
+        self._auth_session_id = auth_session_id
         self._voice = get_voice_settings(call.scenario.persona.voice)
-        self._turns = [LiveTurn.model_validate(turn, from_attributes=True) for turn in call.turns]
+        self._turns = build_live_turns(call.turns)
         self._buyer_turn: BuyerTurn
         # None while the buyer has the turn, so that its own voice is never recognized.
         self._listener: TurnListener | None = None
@@ -135,8 +142,8 @@ class Dialogue:
     async def _store_exchange(self, exchange: Exchange) -> list[LiveTurn]:
         turn_index = len(self._turns)
         t_offset_sec = round(self._connection.elapsed_sec, 1)
-        await self._connection.record_exchange(turn_index, exchange, t_offset_sec)
-        new_turns = build_turns(turn_index, exchange, t_offset_sec)
+        stored_turns = await self._connection.record_exchange(turn_index, exchange, t_offset_sec)
+        new_turns = build_live_turns(stored_turns)
         self._turns += new_turns
         self._buyer_turn = exchange.buyer_turn
         self._listener = None
@@ -151,7 +158,7 @@ class Dialogue:
                     turn_index=self._turns[-1].index,
                     sentence_index=sentence_index,
                     sentence_count=len(texts),
-                    url=await asyncio.to_thread(publish_clip, clip),
+                    url=await asyncio.to_thread(publish_clip, clip, self._auth_session_id),
                     duration_sec=clip.duration_sec,
                 )
             )

@@ -3,7 +3,7 @@
 import asyncio
 
 from accounts.models import User
-from calls.live.concurrency import run_transaction, run_until_first_completes
+from calls.live.concurrency import run_inference, run_transaction, run_until_first_completes
 from calls.live.errors import SocketError
 from calls.live.events import (
     DrillFeedbackEvent,
@@ -14,12 +14,10 @@ from calls.live.events import (
 from calls.live.limits import DRILL_ANSWER_TIMEOUT_MS, MAX_DRILL_DURATION_SEC
 from calls.live.session_consumer import Socket
 from calls.live.turn_listener import TurnListener
-from daily_paths.selectors import get_path_drill
-from daily_paths.services import submit_drill_answer
-
-
-async def prepare_no_reply(text: str) -> None:
-    """Grading takes milliseconds and stores the attempt, so it waits for the end of the turn."""
+from daily_paths.selectors import get_drill_definition
+from daily_paths.services import record_drill_attempt
+from engine.drills.drill import Drill, DrillFeedback
+from engine.drills.grading import grade_answer
 
 
 class DrillSession:
@@ -29,14 +27,14 @@ class DrillSession:
         self._drill_id = drill_id
         self._listener = TurnListener(socket.send_event)
 
-    async def run(self) -> None:
-        await run_transaction(get_path_drill, self._user, self._drill_id)
+    async def run_drill(self) -> None:
+        drill = await run_transaction(get_drill_definition, self._user, self._drill_id)
         await self._socket.send_event(ReadyEvent())
         timer = asyncio.get_running_loop().call_later(
             MAX_DRILL_DURATION_SEC, self._listener.end_audio
         )
         try:
-            await run_until_first_completes(self._dispatch_frames(), self._grade_answer())
+            await run_until_first_completes(self._dispatch_frames(), self._send_feedback(drill))
         finally:
             timer.cancel()
 
@@ -48,11 +46,16 @@ class DrillSession:
                 case FinishAnswerEvent():
                     self._listener.end_audio()
 
-    async def _grade_answer(self) -> None:
-        turn = await self._listener.wait_for_turn(prepare_no_reply, DRILL_ANSWER_TIMEOUT_MS)
+    async def _send_feedback(self, drill: Drill) -> None:
+        async def prepare_feedback(text: str) -> DrillFeedback:
+            return await run_inference(grade_answer, drill, text)
+
+        turn = await self._listener.wait_for_turn(prepare_feedback, DRILL_ANSWER_TIMEOUT_MS)
         if turn is None:
             raise SocketError(SocketErrorCode.NO_SPEECH)
-        result = await run_transaction(submit_drill_answer, self._user, self._drill_id, turn.text)
+        result = await run_transaction(
+            record_drill_attempt, self._user, drill.id, turn.text, turn.reply
+        )
         await self._socket.send_event(
             DrillFeedbackEvent.model_validate(result, from_attributes=True)
         )

@@ -1,12 +1,11 @@
 from calls.live.events import SocketErrorCode, SocketErrorEvent
-from config.errors import ApiError
+from config.errors import UNAUTHENTICATED_MESSAGE, UNAVAILABLE_MESSAGE, ApiError
 
 MESSAGES_BY_CODE = {
-    SocketErrorCode.UNAUTHENTICATED: "Please sign in again.",
-    SocketErrorCode.REFUSED: "We couldn't find that.",
+    SocketErrorCode.UNAUTHENTICATED: UNAUTHENTICATED_MESSAGE,
     SocketErrorCode.SUPERSEDED: "This call continued somewhere else.",
     SocketErrorCode.SERVER_BUSY: "All our buyers are on other calls. Try again in a moment.",
-    SocketErrorCode.UNAVAILABLE: "We're having trouble. Try again in a moment.",
+    SocketErrorCode.UNAVAILABLE: UNAVAILABLE_MESSAGE,
     SocketErrorCode.CONNECTION_TIMEOUT: "The connection was lost.",
     SocketErrorCode.INVALID_FRAME: "The app sent something we couldn't read. Try updating it.",
     SocketErrorCode.RATE_LIMITED: "The app sent too much at once. Try again.",

@@ -1,31 +1,13 @@
 """Selects what the app may see of a call. A `BuyerTurn` and a `Call` also hold secrets."""
 
 from calls.live.events import LiveTurn, Negotiation, OutcomeEvent, PriceBounds
-from calls.models import Call
+from calls.models import Call, Turn
 from engine.buyer.turn import BuyerTurn
-from engine.coaching.exchange import Exchange
 from engine.labels import Outcome
 
 
-def build_turns(turn_index: int, exchange: Exchange, buyer_t_offset_sec: float) -> list[LiveTurn]:
-    """Returns the turns of `exchange`, the first of which has `turn_index`."""
-    turns = []
-    if user_turn := exchange.user_turn:
-        turns.append(
-            LiveTurn(
-                index=turn_index,
-                speaker="user",
-                text=user_turn.text,
-                t_offset_sec=user_turn.t_offset_sec,
-            )
-        )
-    buyer_turn = LiveTurn(
-        index=turn_index + len(turns),
-        speaker="buyer",
-        text=exchange.buyer_turn.text,
-        t_offset_sec=buyer_t_offset_sec,
-    )
-    return [*turns, buyer_turn]
+def build_live_turns(turns: list[Turn]) -> list[LiveTurn]:
+    return [LiveTurn.model_validate(turn, from_attributes=True) for turn in turns]
 
 
 def build_negotiation(buyer_turn: BuyerTurn) -> Negotiation:

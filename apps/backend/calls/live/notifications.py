@@ -1,7 +1,7 @@
 """Tells a call's socket, on any worker, that the stored call changed.
 
 A notification only brings the socket's next heartbeat forward, so one lost in a Redis outage delays
-the news by at most `HEARTBEAT_INTERVAL_SEC`.
+the socket's reaction by at most `HEARTBEAT_INTERVAL_SEC`.
 """
 
 import asyncio

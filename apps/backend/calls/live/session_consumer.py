@@ -10,7 +10,7 @@ from channels.consumer import get_handler_name
 from channels.generic.websocket import AsyncWebsocketConsumer
 from pydantic import RootModel, ValidationError
 
-from accounts.models import User
+from accounts.models import Session
 from accounts.sessions import authenticate_access_token
 from calls.live.admission import reserve_worker_slot
 from calls.live.concurrency import run_transaction, run_until_first_completes
@@ -42,7 +42,7 @@ class SessionConsumer(AsyncWebsocketConsumer, ABC):
     channel_layer_alias = "none"
 
     @abstractmethod
-    async def run_session(self, user: User) -> None:
+    async def run_session(self, auth_session: Session) -> None:
         """The socket closes when this returns or raises."""
 
     async def receive_frame(self) -> Frame:
@@ -122,9 +122,9 @@ class SessionConsumer(AsyncWebsocketConsumer, ABC):
                 first_frame = await self.receive_frame()
         if not isinstance(first_frame, AuthenticateEvent):
             raise SocketError(SocketErrorCode.UNAUTHENTICATED)
-        user = await run_transaction(authenticate_access_token, first_frame.access_token)
-        with reserve_worker_slot(user.id):
-            await self.run_session(user)
+        auth_session = await run_transaction(authenticate_access_token, first_frame.access_token)
+        with reserve_worker_slot(auth_session.user_id):
+            await self.run_session(auth_session)
 
     async def _watch_frames(self) -> None:
         """Raises when a frame is refused or when none arrives."""

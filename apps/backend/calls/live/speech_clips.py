@@ -2,6 +2,7 @@
 
 import hashlib
 from dataclasses import dataclass
+from uuid import UUID
 
 import structlog
 from django.core import signing
@@ -10,6 +11,7 @@ from django.core.cache.backends.locmem import LocMemCache
 from django.urls import reverse
 from redis.exceptions import RedisError
 
+from accounts.sessions import is_session_active
 from calls.live.speech_models import get_synthesizer
 from speech.audio import SAMPLE_RATE_HZ, encode_wav
 from speech.synthesis import VoiceSettings
@@ -42,19 +44,22 @@ def synthesize_clip(text: str, voice: VoiceSettings) -> SpeechClip:
     return clip
 
 
-def publish_clip(clip: SpeechClip) -> str:
-    """Makes `clip` available on every worker and returns its URL path."""
+def publish_clip(clip: SpeechClip, auth_session_id: UUID) -> str:
+    """Makes `clip` available on every worker. Returns a URL path that ends with the session."""
     try:
         shared_cache.set(clip.cache_key, clip.wav, SPEECH_URL_LIFETIME_SEC)
     except RedisError:
         logger.warning("speech_cache_unavailable")
-    return reverse("speech", args=[create_signer().sign(clip.cache_key)])
+    return reverse("speech", args=[create_signer().sign(f"{clip.cache_key}.{auth_session_id}")])
 
 
 def get_published_wav(token: str) -> bytes | None:
-    """Returns None if `token` is forged or expired, or the clip is unavailable."""
+    """Returns None if `token` is forged, expired or revoked, or the clip is unavailable."""
     try:
-        cache_key = create_signer().unsign(token, max_age=SPEECH_URL_LIFETIME_SEC)
+        payload = create_signer().unsign(token, max_age=SPEECH_URL_LIFETIME_SEC)
+        cache_key, _, auth_session_id = payload.partition(".")
+        if not is_session_active(auth_session_id):
+            return None
         clip: SpeechClip | None = local_cache.get(cache_key)
         return clip.wav if clip else shared_cache.get(cache_key)
     except (signing.BadSignature, RedisError):

@@ -2,7 +2,6 @@ import re
 from typing import Any
 
 from django.http import Http404, HttpRequest, HttpResponse
-from django.views.decorators.cache import cache_control
 from django.views.decorators.http import require_safe
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
@@ -13,8 +12,8 @@ from rest_framework.views import APIView
 from calls.live.concurrency import inference_pool
 from calls.live.speech_clips import get_published_wav, publish_clip, synthesize_clip
 from calls.live.speech_models import get_seller_voice_settings, get_voice_settings
-from config.views import get_request_user, validate_input
-from daily_paths.selectors import get_path_drill
+from config.views import get_request_session, get_request_user, validate_input
+from daily_paths.selectors import get_drill_definition
 from scenarios.selectors import get_persona
 
 BYTE_RANGE_PATTERN = re.compile(r"bytes=(?:(\d{1,15})-(\d{0,15})|-(\d{1,15}))")
@@ -38,14 +37,15 @@ class DrillSpeechView(APIView):
     )
     def get(self, request: Request, drill_id: str) -> Response:
         query = validate_input(DrillSpeechQuerySerializer, request.query_params)
-        drill = get_path_drill(get_request_user(request), drill_id)
+        drill = get_drill_definition(get_request_user(request), drill_id)
         buyer_voice = get_persona(drill.persona_id).voice
         if query["line"] == "buyer":
             text, voice = drill.buyer_line, get_voice_settings(buyer_voice)
         else:
             text, voice = drill.model_line, get_seller_voice_settings(buyer_voice)
         clip = inference_pool.submit(synthesize_clip, text, voice).result()
-        return Response(DrillSpeechSerializer({"url": publish_clip(clip)}).data)
+        url = publish_clip(clip, get_request_session(request).id)
+        return Response(DrillSpeechSerializer({"url": url}).data)
 
 
 def parse_byte_range(header: str, byte_count: int) -> range | None:
@@ -60,7 +60,6 @@ def parse_byte_range(header: str, byte_count: int) -> range | None:
 
 
 @require_safe
-@cache_control(no_store=True)
 def serve_speech(request: HttpRequest, token: str) -> HttpResponse:
     """The signature is the only credential: the phone's players cannot be relied on to send
     headers. iOS plays a URL only if it supports range requests.

@@ -6,10 +6,10 @@ from functools import cache
 import pytest
 import time_machine
 
-from calls.tests.helpers import complete_drills, connect_call, start_next_call
+from calls.tests.helpers import complete_drills, connect_call, finish_call, start_next_call
 from dev.demo_data import grant_membership
 from engine.drills.drill import Drill, Move, Rubric
-from engine.labels import Situation, Skill
+from engine.labels import Outcome, Situation, Skill
 from scenarios.catalog import Catalog, load_catalog
 from scenarios.services import load_content
 
@@ -84,3 +84,9 @@ def live_call(content, user):
 @pytest.fixture
 def connected_call(live_call):
     return connect_call(live_call)
+
+
+@pytest.fixture
+def deal(live_call):
+    """The user's daily call, ended as a deal at $24,000."""
+    return finish_call(live_call, Outcome.DEAL, 2_400_000)

@@ -115,6 +115,11 @@ def build_report(worst_turn_index=None, worst_situation=None, **ratings):
     )
 
 
+def get_balance(user):
+    user.refresh_from_db()
+    return user.commission_balance
+
+
 def get_error_code(function, *arguments):
     """Return the code of the ApiError that `function` raises, or None if it succeeds."""
     try:

@@ -7,16 +7,17 @@ from django.db import IntegrityError
 from calls.errors import ConnectionSupersededError
 from calls.finalization import finalize_call
 from calls.models import Call, Coaching
-from calls.tests.helpers import add_exchange, build_report, finish_call, run_concurrently
+from calls.tests.helpers import (
+    add_exchange,
+    build_report,
+    finish_call,
+    get_balance,
+    run_concurrently,
+)
 from engine.coaching.report import SkillRating
 from engine.labels import Outcome, Skill
 
 pytestmark = pytest.mark.usefixtures("clock")
-
-
-def get_balance(user):
-    user.refresh_from_db()
-    return user.commission_balance
 
 
 def test_deal_credits_commission(user, live_call):

@@ -1,6 +1,8 @@
 from io import BytesIO
+from unittest.mock import DEFAULT, Mock
 
 import pytest
+from django.core.files.storage import default_storage
 from PIL import Image
 
 from accounts.services import delete_account
@@ -10,11 +12,6 @@ from calls.tests.helpers import finish_call, get_error_code
 from engine.labels import Outcome
 
 pytestmark = pytest.mark.usefixtures("clock")
-
-
-@pytest.fixture
-def deal(live_call):
-    return finish_call(live_call, Outcome.DEAL, 2_400_000)
 
 
 def count_stored_files(settings):
@@ -61,5 +58,20 @@ def test_file_is_deleted_with_account(user, deal, settings, django_capture_on_co
 
     with django_capture_on_commit_callbacks(execute=True):
         delete_account(user)
+
+    assert count_stored_files(settings) == 0
+
+
+def test_file_is_deleted_after_storage_outage(
+    user, deal, settings, monkeypatch, django_capture_on_commit_callbacks
+):
+    create_share_image(user, deal.id)
+    results = [ConnectionError, ConnectionError, DEFAULT]
+    monkeypatch.setattr(
+        default_storage, "delete", Mock(wraps=default_storage.delete, side_effect=results)
+    )
+
+    with django_capture_on_commit_callbacks(execute=True):
+        delete_call(user, deal.id)
 
     assert count_stored_files(settings) == 0

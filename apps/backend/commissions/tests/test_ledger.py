@@ -6,13 +6,9 @@ from django.db import IntegrityError
 from django.db.models import Sum
 
 from accounts.models import User
-from calls.tests.helpers import get_error_code, run_concurrently
+from calls.tests.helpers import get_balance, get_error_code, run_concurrently
 from commissions.models import LedgerReason
 from commissions.services import calculate_commission, post_ledger_entry, unlock_sector
-
-
-def get_balance(user):
-    return User.objects.get(id=user.id).commission_balance
 
 
 def sum_ledger(user):

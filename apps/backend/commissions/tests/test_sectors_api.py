@@ -8,7 +8,7 @@ from engine.labels import Outcome
 pytestmark = pytest.mark.usefixtures("clock", "content")
 
 
-def deposit(user, amount):
+def credit_balance(user, amount):
     post_ledger_entry(user.id, amount, LedgerReason.ADJUSTMENT, "opening")
 
 
@@ -25,7 +25,7 @@ def test_new_user_has_only_automotive(api_client):
 
 
 def test_unlock_at_exact_cost_empties_balance(user, api_client):
-    deposit(user, 5_000_000)
+    credit_balance(user, 5_000_000)
 
     response = api_client.post("/sectors/real_estate/unlock")
 
@@ -34,7 +34,7 @@ def test_unlock_at_exact_cost_empties_balance(user, api_client):
 
 
 def test_unlock_below_cost_is_refused(user, api_client):
-    deposit(user, 4_999_999)
+    credit_balance(user, 4_999_999)
 
     response = api_client.post("/sectors/real_estate/unlock")
 
@@ -43,14 +43,14 @@ def test_unlock_below_cost_is_refused(user, api_client):
 
 
 def test_repeated_unlock_succeeds_without_funds(user, api_client):
-    deposit(user, 5_000_000)
+    credit_balance(user, 5_000_000)
     api_client.post("/sectors/real_estate/unlock")
 
     assert api_client.post("/sectors/real_estate/unlock").status_code == 200
 
 
 def test_unlock_applies_to_one_user_only(user, other_api_client):
-    deposit(user, 5_000_000)
+    credit_balance(user, 5_000_000)
     unlock_sector(user, "real_estate")
 
     assert list_sector_states(other_api_client)[1] == ("real_estate", False, False)
@@ -63,7 +63,7 @@ def test_locked_sector_cannot_be_selected(api_client):
 
 
 def test_select_changes_current_sector(user, api_client):
-    deposit(user, 5_000_000)
+    credit_balance(user, 5_000_000)
     unlock_sector(user, "real_estate")
 
     api_client.post("/sectors/real_estate/select")
@@ -80,7 +80,7 @@ def test_unknown_sector_is_not_found(api_client, action):
 
 
 def test_real_estate_pays_two_percent_without_membership(user):
-    deposit(user, 5_000_000)
+    credit_balance(user, 5_000_000)
     unlock_sector(user, "real_estate")
     select_sector(user, "real_estate")
     complete_drills(user)

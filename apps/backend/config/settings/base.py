@@ -29,6 +29,7 @@ INSTALLED_APPS = [
 
 MIDDLEWARE = [
     "config.middleware.RequestLogMiddleware",
+    "config.middleware.NoStoreMiddleware",
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
@@ -77,7 +78,7 @@ REST_FRAMEWORK = {
         "drill_speech": "60/minute",
         "share_image": "20/minute",
     },
-    "EXCEPTION_HANDLER": "config.errors.handle_api_exception",
+    "EXCEPTION_HANDLER": "config.error_handlers.handle_api_exception",
     # uvicorn resolves the client address from trusted proxies; other headers are not trusted.
     "NUM_PROXIES": 0,
     "URL_FORMAT_OVERRIDE": None,
@@ -106,7 +107,6 @@ SPECTACULAR_SETTINGS = {
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.hooks.postprocess_schema_enums",
         "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields",
-        "config.openapi.remove_int64_formats",
         "calls.live.openapi.add_socket_event_schemas",
     ],
 }

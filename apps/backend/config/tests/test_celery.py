@@ -1,3 +1,5 @@
+import subprocess
+import sys
 from datetime import timedelta
 from threading import Event
 
@@ -51,3 +53,16 @@ def test_failed_task_is_logged_without_its_recipient(monkeypatch, caplog, except
 
     assert "raised unexpected" in caplog.messages[-1]
     assert "trainee@fullask.example" not in "".join(caplog.messages)
+
+
+def test_request_thread_gets_the_configured_app(monkeypatch):
+    """The server imports `config` before it names its settings, which disables Celery's fixup."""
+    monkeypatch.delenv("DJANGO_SETTINGS_MODULE")
+    script = (
+        "import celery, config, threading;"
+        "threading.Thread(target=lambda: print(celery.current_app.main)).start()"
+    )
+
+    output = subprocess.check_output([sys.executable, "-c", script], cwd=settings.BASE_DIR)
+
+    assert output == b"full_ask\n"

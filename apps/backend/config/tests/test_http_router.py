@@ -16,21 +16,15 @@ async def get_status_code(path, headers=()):
     return (await communicator.get_response(RESPONSE_TIMEOUT_SEC))["status"]
 
 
-@pytest.fixture
-def stop_redis(settings, closed_port):
-    location = f"redis://127.0.0.1:{closed_port}"
-    settings.CACHES = {"default": {**settings.CACHES["default"], "LOCATION": location}}
-
-
 async def test_worker_is_ready_when_its_dependencies_answer():
     assert await get_status_code("/ready") == 200
 
 
-async def test_worker_is_not_ready_while_redis_is_down(stop_redis):
+async def test_worker_is_not_ready_while_redis_is_down(unreachable_cache):
     assert await get_status_code("/ready") == 503
 
 
-async def test_worker_is_healthy_while_redis_is_down(stop_redis):
+async def test_worker_is_healthy_while_redis_is_down(unreachable_cache):
     assert await get_status_code("/health") == 200
 
 

@@ -13,10 +13,6 @@ from schemathesis.specs.openapi.checks import (
     status_code_conformance,
 )
 
-from accounts.sessions import create_session
-from calls.tests.helpers import complete_drills, play_call
-from engine.labels import Outcome
-
 CHECKS = [
     not_a_server_error,
     status_code_conformance,
@@ -29,14 +25,8 @@ schema.app = get_wsgi_application()
 
 
 @pytest.fixture
-def finished_deal(content, user):
-    complete_drills(user)
-    return play_call(user, Outcome.DEAL, 2_400_000)
-
-
-@pytest.fixture
-def headers(user):
-    return {"Authorization": f"Bearer {create_session(user).access_token}"}
+def headers(access_token):
+    return {"Authorization": f"Bearer {access_token}"}
 
 
 # A WSGI request closes the database connection, which a test transaction would not survive.
@@ -45,8 +35,8 @@ def headers(user):
 @hypothesis_settings(
     max_examples=25, derandomize=True, deadline=None, suppress_health_check=list(HealthCheck)
 )
-def test_response_conforms_to_the_openapi_file(case, finished_deal, headers):
+def test_response_conforms_to_the_openapi_file(case, deal, headers):
     case.call_and_validate(headers=headers, checks=CHECKS)
     if case.method == "GET" and "callId" in case.path_parameters:
-        case.path_parameters["callId"] = str(finished_deal.id)
+        case.path_parameters["callId"] = str(deal.id)
         case.call_and_validate(headers=headers, checks=CHECKS)

@@ -12,7 +12,7 @@ ANSWER = "What matters most to you in your next car?"
 
 
 def list_drill_ids(user):
-    return [step.drill_id for step in open_daily_path(user).drills.all()]
+    return [path_drill.drill_id for path_drill in open_daily_path(user).drills.all()]
 
 
 def post_answer(client, drill_id, text=ANSWER):

@@ -16,11 +16,14 @@ ONE_DAY = timedelta(days=1)
 
 
 def list_drills(user):
-    return [step.drill for step in open_daily_path(user).drills.all()]
+    return [path_drill.drill for path_drill in open_daily_path(user).drills.all()]
 
 
 def get_drills_by_reason(user):
-    return {step.reason: step.drill for step in open_daily_path(user).drills.exclude(reason=None)}
+    return {
+        path_drill.reason: path_drill.drill
+        for path_drill in open_daily_path(user).drills.exclude(reason=None)
+    }
 
 
 def test_first_path_covers_three_skills(user):

@@ -13,14 +13,14 @@ from speech.synthesis import FliteSynthesizer, VoiceSettings
 
 @pytest.fixture
 def transcribe_speech(tmp_path, capsys):
-    def transcribe(text, voice_name="rms"):
+    def run_command(text, voice_name="rms"):
         samples = FliteSynthesizer().synthesize_text(text, VoiceSettings(voice_name))
         path = tmp_path / "speech.flac"
         soundfile.write(path, np.concatenate([create_silence(400), samples]), 16_000)
         call_command("transcribe_audio", str(path))
         return json.loads(capsys.readouterr().out)
 
-    return transcribe
+    return run_command
 
 
 def test_command_prints_path_and_text(transcribe_speech, tmp_path):

@@ -91,3 +91,10 @@ def test_possible_onset_holds_silence_at_zero():
     add_windows(turn, 1, 0.6)
 
     assert turn.silence_ms == 0
+
+
+def test_punctuation_alone_is_no_text():
+    turn = TurnBuffer()
+    add_phrase(turn, 20, "...")
+
+    assert turn.text == ""

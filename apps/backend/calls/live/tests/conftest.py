@@ -1,5 +1,3 @@
-import socket
-
 import pytest
 
 from calls.live.tests.socket_client import SocketClient
@@ -61,11 +59,3 @@ def open_scripted_call(open_socket, call_path, user):
         return open_socket(call_path)
 
     return open_call
-
-
-@pytest.fixture
-def unreachable_redis_url():
-    """A loopback port that is reserved and refuses connections."""
-    with socket.socket() as reserved_socket:
-        reserved_socket.bind(("127.0.0.1", 0))
-        yield f"redis://127.0.0.1:{reserved_socket.getsockname()[1]}/0"

@@ -2,31 +2,14 @@
 
 import asyncio
 import json
-from functools import cache
 
-import numpy as np
 from channels.routing import URLRouter
 
 from calls.live.routing import websocket_urlpatterns
-from speech.audio import count_samples, create_silence, encode_pcm16
-from speech.synthesis import FliteSynthesizer, VoiceSettings, trim_leading_silence
+from calls.live.tests.audio import FRAME_MS, split_frames, synthesize_speech
+from speech.audio import create_silence
 
-FRAME_MS = 100
 LONGEST_SILENCE_TIMEOUT_MS = 2_000
-
-
-@cache
-def synthesize_speech(text):
-    """Has no silence at either end."""
-    samples = FliteSynthesizer().synthesize_text(text, VoiceSettings("rms"))
-    return trim_leading_silence(samples[::-1])[::-1]
-
-
-def split_frames(samples):
-    frame_length = count_samples(FRAME_MS)
-    return [
-        encode_pcm16(frame) for frame in np.split(samples, range(0, len(samples), frame_length))[1:]
-    ]
 
 
 class SocketClient:

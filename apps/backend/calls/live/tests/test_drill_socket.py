@@ -1,5 +1,6 @@
 import pytest
 
+from calls.live.tests.audio import create_noise_burst
 from daily_paths.models import DrillAttempt
 
 ANSWER = "What are you looking for?"
@@ -37,6 +38,23 @@ def test_answer_without_speech_stores_no_attempt(drill_socket):
 
     assert drill_socket.get_error_code() == "noSpeech"
     assert not DrillAttempt.objects.exists()
+
+
+def test_noise_stores_no_attempt(drill_socket):
+    drill_socket.stream_audio(create_noise_burst(400, 8))
+    drill_socket.stream_silence(2_000)
+    drill_socket.send_event("finishAnswer")
+
+    assert (drill_socket.get_error_code(), DrillAttempt.objects.count()) == ("noSpeech", 0)
+
+
+def test_prepared_feedback_is_discarded_when_speech_resumes(drill_socket):
+    drill_socket.stream_speech("This car has a long warranty.")
+    drill_socket.stream_silence(450)
+    drill_socket.stream_speech(ANSWER)
+    drill_socket.stream_silence(2_000)
+
+    assert DrillAttempt.objects.get().transcript.lower().endswith("what are you looking for?")
 
 
 def test_drill_without_audio_is_closed_after_three_minutes(drill_socket):

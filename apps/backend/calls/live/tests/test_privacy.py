@@ -13,7 +13,7 @@ from django.apps import apps
 from django.core import serializers
 from django.db import connection
 
-from calls.live.tests.socket_client import synthesize_speech
+from calls.live.tests.audio import synthesize_speech
 from speech.audio import decode_pcm16, encode_pcm16
 
 QUESTION = "What are you looking for?"
@@ -21,7 +21,7 @@ QUESTION = "What are you looking for?"
 
 @pytest.fixture
 def speak_in_call_and_drill(open_socket, call_path, drill_path):
-    def speak():
+    def speak_question():
         call_socket = open_socket(call_path)
         call_socket.speak_turn(QUESTION)
         call_socket.send_event("end")
@@ -30,7 +30,7 @@ def speak_in_call_and_drill(open_socket, call_path, drill_path):
         drill_socket.send_event("finishAnswer")
         assert call_socket.get_texts("user") == [drill_socket.events[-1]["transcript"]]
 
-    return speak
+    return speak_question
 
 
 def contains_user_audio(data):

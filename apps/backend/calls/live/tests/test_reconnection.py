@@ -6,7 +6,7 @@ from django.db import OperationalError
 from calls import connections
 from calls.live import call_connection
 from calls.models import Coaching
-from config.settings.connections import build_redis_caches, build_redis_channel_layers
+from config.settings.connections import build_redis_channel_layers
 
 QUESTION = "What are you looking for?"
 
@@ -141,9 +141,10 @@ def test_turn_is_not_doubled_when_commit_reply_is_lost(call_socket, live_call, m
     pending_errors = [OperationalError()]
 
     def fail_once_after_commit(*args):
-        record_exchange(*args)
+        turns = record_exchange(*args)
         if pending_errors:
             raise pending_errors.pop()
+        return turns
 
     monkeypatch.setattr(connections, "record_exchange", fail_once_after_commit)
     call_socket.speak_turn(QUESTION)
@@ -175,9 +176,8 @@ def test_stored_deal_survives_failure_before_finalization(open_scripted_call, mo
 
 
 def test_call_is_audible_without_redis(
-    open_socket, call_path, settings, unreachable_redis_url, anonymous_client
+    open_socket, call_path, settings, unreachable_redis_url, unreachable_cache, anonymous_client
 ):
-    settings.CACHES = build_redis_caches(unreachable_redis_url)
     settings.CHANNEL_LAYERS = build_redis_channel_layers(unreachable_redis_url)
     client = open_socket(call_path)
     client.speak_turn(QUESTION)

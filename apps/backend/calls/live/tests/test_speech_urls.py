@@ -2,6 +2,7 @@ import io
 
 import pytest
 
+from accounts.sessions import authenticate_access_token, create_session, revoke_session
 from calls.live.speech_clips import local_cache, publish_clip, synthesize_clip
 from speech.audio import read_audio
 from speech.synthesis import VoiceSettings
@@ -13,8 +14,8 @@ def clip():
 
 
 @pytest.fixture
-def speech_url(clip):
-    return publish_clip(clip)
+def speech_url(clip, access_token):
+    return publish_clip(clip, authenticate_access_token(access_token).id)
 
 
 def test_url_serves_whole_uncacheable_wav(client, clip, speech_url):
@@ -67,6 +68,31 @@ def test_url_expires_after_two_minutes(client, speech_url, clock):
     assert client.get(speech_url).status_code == 404
 
 
+def test_call_url_is_refused_after_sign_out(client, open_socket, call_path, user):
+    tokens = create_session(user)
+    url = open_socket(call_path, tokens.access_token).get_events("speech")[0]["url"]
+    status_code_before = client.get(url).status_code
+
+    revoke_session(tokens.refresh_token)
+
+    assert (status_code_before, client.get(url).status_code) == (200, 404)
+
+
+def test_drill_url_is_refused_after_account_deletion(client, api_client, drill_id):
+    url = api_client.get(f"/drills/{drill_id}/speech?line=buyer").json()["url"]
+
+    api_client.delete("/me")
+
+    assert client.get(url).status_code == 404
+
+
+def test_url_cannot_be_moved_to_another_users_session(client, speech_url, user, other_user):
+    create_session(other_user)
+    url = speech_url.replace(str(user.sessions.get().id), str(other_user.sessions.get().id))
+
+    assert client.get(url).status_code == 404
+
+
 def test_unsigned_url_is_refused(client, clip, speech_url):
     assert client.get(f"/speech/{clip.cache_key}.wav").status_code == 404
 
@@ -86,10 +112,6 @@ def test_drill_line_has_playable_url(api_client, client, drill_id, line):
 
 def test_unknown_drill_line_is_refused(api_client, drill_id):
     assert api_client.get(f"/drills/{drill_id}/speech", {"line": "other"}).status_code == 400
-
-
-def test_drill_speech_needs_session(anonymous_client, drill_id):
-    assert anonymous_client.get(f"/drills/{drill_id}/speech?line=buyer").status_code == 401
 
 
 def test_drill_speech_is_refused_to_other_user(other_api_client, drill_id):

@@ -1,3 +1,4 @@
+import json
 import threading
 
 import numpy as np
@@ -5,8 +6,9 @@ import pytest
 
 from calls.live import turn_listener
 from calls.live.speech_models import load_recognizer
-from calls.live.tests.socket_client import split_frames, synthesize_speech
-from speech.audio import count_samples, create_silence
+from calls.live.tests.audio import create_noise, create_noise_burst, split_frames, synthesize_speech
+from calls.live.tests.socket_client import SocketClient
+from speech.audio import create_silence
 
 QUESTION = "What are you looking for?"
 
@@ -16,17 +18,6 @@ def listening_socket(call_socket):
     call_socket.start_listening()
     call_socket.stream_silence(300)
     return call_socket
-
-
-def create_noise(duration_ms, amplitude):
-    noise = np.random.default_rng(0).normal(0, amplitude, count_samples(duration_ms))
-    return noise.astype(np.float32)
-
-
-def create_noise_burst(duration_ms, smoothing_sample_count):
-    """More smoothing makes a lower sound."""
-    burst = np.convolve(create_noise(duration_ms, 1), np.hanning(smoothing_sample_count), "same")
-    return (0.7 * burst / np.abs(burst).max() * np.geomspace(1, 0.01, len(burst))).astype("f4")
 
 
 def test_question_is_answered_after_short_silence(listening_socket):
@@ -179,6 +170,20 @@ def test_audio_during_playback_is_ignored(call_socket):
     call_socket.speak_turn(QUESTION)
 
     assert call_socket.get_texts("user") == [QUESTION]
+
+
+def test_interruption_before_last_sentence_opens_microphone(loop, call_path, access_token):
+    client = SocketClient(loop, call_path)
+    for event in [
+        {"type": "authenticate", "accessToken": access_token},
+        {"type": "listen", "turnIndex": 0},
+    ]:
+        client.send_frame(json.dumps(event), wait_for_threads=False)
+
+    client.stream_speech(QUESTION)
+    client.stream_silence(2_000)
+
+    assert client.get_texts("user") == [QUESTION]
 
 
 def test_listen_for_earlier_turn_is_ignored(call_socket):
