@@ -38,6 +38,8 @@ class UtteranceAnalysis(FrozenModel):
     acts: tuple[DialogueAct, ...]
     act_probabilities: dict[DialogueAct, float]
     question_topics: tuple[Topic, ...]
+    # The probability of `question_topics[0]`. Below 0.2, it is wrong as often as right.
+    question_topic_probability: float = 1.0
     statement_topics: tuple[Topic, ...]
     amounts: tuple[Amount, ...]
     # The price that the seller now asks, with discounts and "split the difference" resolved.

@@ -22,7 +22,8 @@ def analyze_utterance(
 ) -> UtteranceAnalysis:
     """Analyze typed or recognized `text`. `classifier` defaults to the one for the whole corpus."""
     tokens = tokenize_text(text)
-    prediction = predict_labels(classifier or load_classifier(), tokens)
+    sector_id = context.product.sector_id if context.product else None
+    prediction = predict_labels(classifier or load_classifier(), tokens, sector_id)
     mentions = find_amounts(
         tokens, context, sum(prediction.act_probabilities[act] for act in _PRICE_ACTS)
     )
@@ -39,6 +40,7 @@ def analyze_utterance(
         ),
         act_probabilities=prediction.act_probabilities,
         question_topics=prediction.question_topics,
+        question_topic_probability=prediction.question_topic_probability,
         statement_topics=prediction.statement_topics,
         amounts=tuple(Amount(role=mention.role, cents=mention.cents) for mention in mentions),
         offer_price=offer_price,
