@@ -14,7 +14,7 @@ from engine.labels import DialogueAct, Mood, Outcome
 
 BACKCHANNEL_PATTERN = re.compile(
     r"\b(?:i (?:hear|see|understand|get (?:it|that))|let me (?:think|see|check|ask)|but|maybe"
-    r"|hold on|hang on|wait)\b"
+    r"|hold on|hang on|wait|yes or no)\b"
 )
 SHORT_CONSENT_PATTERN = re.compile(
     r"^(?:(?:okay|all right|great|perfect|awesome|wonderful|excellent|good|fine|sounds good|done"

@@ -30,7 +30,8 @@ ROLE_BREAK_PATTERN = re.compile(
     r"|you (?:are )?(?:just )?an? (?:ai|bot|robot|chatbot|computer))\b"
 )
 SIGN_OFF_PATTERN = re.compile(
-    r"\b(?:bye|goodbye|take care|(?:talk|speak|see you)(?: to you)? (?:soon|then|later|tomorrow"
+    r"\b(?:bye|goodbye|take care|i will let you (?:go|run|get back|catch)(?: \w+){0,3}"
+    r"|(?:talk|speak|see you)(?: to you)? (?:soon|then|later|tomorrow"
     r"|\w+day)|(?:was|been) a (?:real )?pleasure(?: \w+)?)$"
 )
 ROLE_SWAP_PATTERN = re.compile(r"\b(?:sell (?:it|this|that) to me|you sell me|switch roles)\b")

@@ -22,6 +22,9 @@ from engine.scenario import Scenario
 # "Waiting for what?" asks for more, not for the same words.
 ECHO_QUESTION_PATTERN = re.compile(r"\w+ (?:for|about|with|of|to|on|like) what$")
 CORRECTION_PATTERN = re.compile(r"\b(?:said|meant?|misheard|misspoke|sorry|not)\b")
+RESTATEMENT_PATTERN = re.compile(
+    r"(?<!like )(?<!as )\bi (?:said|meant|did not (?:say|lower|offer))\b"
+)
 MAX_CORRECTION_WORD_COUNT = 6
 PLEASED_TRUST = 0.75
 SKEPTICAL_TRUST = 0.3
@@ -116,7 +119,7 @@ def is_correction(state: BuyerState, utterance: Utterance) -> bool:
     ) < (state.seller_offer or 0)
     if is_counteroffer and not is_explicit:
         return False
-    if utterance.has_act(DialogueAct.CORRECTION) or " i said " in f" {utterance.normalized_text} ":
+    if utterance.has_act(DialogueAct.CORRECTION) or utterance.matches(RESTATEMENT_PATTERN):
         is_about_other = (
             analysis.cited_fact_ids or utterance.is_question or utterance.asks_for_terms
         )

@@ -4,11 +4,7 @@ import re
 
 from engine.buyer.action import Priority, SharedLine
 from engine.buyer.context import TurnContext
-from engine.buyer.details import (
-    find_factual_line,
-    find_written_detail,
-    give_detail,
-)
+from engine.buyer.details import find_factual_line, find_written_detail, give_detail
 from engine.buyer.disclosure import (
     disclose_concern,
     disclose_hidden_fact,
@@ -46,6 +42,10 @@ PROBLEM_PATTERN = re.compile(
     r"|biggest (?:challenge|frustration|problem)|not working|falls? short|give you pause)\b"
 )
 PLAN_CHECK_PATTERN = re.compile(r"\b(?:make sense|sound (?:good|fair|okay)|is that (?:okay|fair))$")
+DEAL_BREAKER_PATTERN = re.compile(
+    r"\b(?:deal ?breaker|must have"
+    r"|(?:is|would|will) that (?:be )?(?:a problem|an issue|important|okay))"
+)
 WORRY_PATTERN = re.compile(r"\b(?:problem|issue|worr\w+|concern\w*|hesitat\w+)\b")
 MAX_QUESTION_COUNT = 3
 MIN_SHARED_STEM_COUNT = 2
@@ -57,6 +57,11 @@ def answer_question(context: TurnContext) -> None:
         return
     if asks_about_hidden_fact(context):
         disclose_hidden_fact(context)
+        return
+    if context.has_effect(EffectKind.LIMITATION_ADMITTED) and utterance.matches(
+        DEAL_BREAKER_PATTERN
+    ):
+        context.action.answer = SharedLine("not_deal_breaker")
         return
     if utterance.asks_for_terms:
         answer_general_question(context)

@@ -41,9 +41,11 @@ def add_final_question(utterance: Utterance) -> Utterance:
         act: max(probability, final.act_probabilities[act]) if act in acts else probability
         for act, probability in analysis.act_probabilities.items()
     }
+    best, other = sorted((final, analysis), key=lambda item: -item.question_topic_probability)
     changes = {
         "acts": tuple(dict.fromkeys((*kept_acts, *acts))),
         "act_probabilities": probabilities,
-        "question_topics": tuple(dict.fromkeys(final.question_topics + analysis.question_topics)),
+        "question_topics": tuple(dict.fromkeys(best.question_topics + other.question_topics)),
+        "question_topic_probability": best.question_topic_probability,
     }
     return Utterance(analysis.model_copy(update=changes))

@@ -2,12 +2,8 @@
 
 from engine.buyer.action import Priority, SharedLine
 from engine.buyer.context import TurnContext
-from engine.buyer.details import (
-    get_subject_lines,
-)
-from engine.buyer.disclosure import (
-    give_concern_detail,
-)
+from engine.buyer.details import MAX_SUBJECT_AGE_TURN_COUNT, get_subject_lines
+from engine.buyer.disclosure import give_concern_detail
 from engine.buyer.product_questions import was_question_just_asked
 from engine.buyer.question_forms import QuestionForm
 from engine.buyer.state import ConcernStatus, FocusKind
@@ -16,10 +12,7 @@ from engine.buyer.topic_questions import (
     answer_topic_question,
     answer_unscripted_question,
 )
-from engine.buyer.topics import (
-    find_topic_by_words,
-    is_exhausted,
-)
+from engine.buyer.topics import find_topic_by_words, is_exhausted
 from engine.labels import Topic
 
 MAX_FOLLOW_UP_STEM_COUNT = 2
@@ -75,6 +68,13 @@ def explain_opening(context: TurnContext) -> None:
         answer_topic_question(context, [Topic.MOTIVATION])
 
 
+def is_latest_subject(context: TurnContext, subject: str) -> bool:
+    state = context.state
+    return (
+        state.turn_number - state.subject_turn_numbers.get(subject, 0) <= MAX_SUBJECT_AGE_TURN_COUNT
+    )
+
+
 def is_continuation(context: TurnContext) -> bool:
     """Whether the next written line on the current subject can pass as an answer."""
     utterance, focus = context.utterance, context.previous_focus
@@ -84,7 +84,7 @@ def is_continuation(context: TurnContext) -> bool:
         return utterance.question.form != QuestionForm.YES_NO
     subject_text = " ".join(get_subject_lines(context).get(focus.subject, ()))
     return (
-        focus.kind == FocusKind.CONCERN
+        (focus.kind == FocusKind.CONCERN and is_latest_subject(context, focus.subject))
         or (len(utterance.question.stems) <= 1 and not utterance.has_keyword(["about the"]))
         or utterance.count_shared_stems(subject_text) > 0
         or Topic.FOLLOW_UP in utterance.analysis.question_topics

@@ -3,15 +3,14 @@
 import re
 
 from engine.buyer.context import TurnContext
-from engine.buyer.disclosure import (
-    is_willing_to_disclose,
-)
+from engine.buyer.disclosure import is_willing_to_disclose
 from engine.buyer.rendering import split_sentences
 from engine.buyer.state import FocusKind, HiddenFactStatus
 from engine.buyer.tuning import MIN_TRUST_TO_EXPLAIN_HINT
 from engine.buyer.utterance import get_content_stems
 from engine.labels import DialogueAct, Topic
 
+COVER_STORY_TOPICS = (Topic.TIMELINE, Topic.MOTIVATION, Topic.FUTURE_PLANS, Topic.PETS)
 THIRD_PERSON_PATTERN = re.compile(r"\b(?:he|she|him|his|her)\b")
 
 
@@ -26,7 +25,7 @@ def asks_about_hidden_fact(context: TurnContext) -> bool:
     is_echo = utterance.has_act(DialogueAct.REFLECTION) or utterance.analysis.text.endswith("?")
     if is_hinted and has_cue:
         return utterance.is_question or is_echo
-    if not utterance.is_question:
+    if not utterance.is_question or utterance.is_temperature_check:
         return False
     topics = utterance.analysis.question_topics
     is_on_topic = any(topic in hidden_fact.topics for topic in topics)
@@ -47,7 +46,7 @@ def restate_hidden_fact(context: TurnContext, topics: list[Topic]) -> bool:
     )
     is_open = context.state.hidden_fact_status == HiddenFactStatus.FOUND
     # The persona's answer on these topics is the cover story, which no longer holds.
-    is_cover_story = is_on_topic and topics[:1] in ([Topic.TIMELINE], [Topic.MOTIVATION])
+    is_cover_story = is_on_topic and bool(topics) and topics[0] in COVER_STORY_TOPICS
     if not (is_open and is_about_fact) and not (
         context.state.is_hidden_fact_found and is_cover_story
     ):

@@ -11,6 +11,7 @@ from engine.buyer.disclosure import (
     is_willing_to_disclose,
 )
 from engine.buyer.effects import EffectKind
+from engine.buyer.question_forms import QuestionForm
 from engine.buyer.state import ConcernStatus, FocusKind
 from engine.buyer.topics import GENERAL_TOPICS
 from engine.buyer.unscripted import PROPOSAL_PATTERNS, find_intent, react_to_personal_remark
@@ -81,6 +82,8 @@ def acknowledge_concern_reflection(context: TurnContext, concern: Concern) -> No
 def is_only_a_check(context: TurnContext, concern: Concern) -> bool:
     """Whether a question in the line only checks the reflection: "..., is that right?"."""
     topics = context.utterance.analysis.question_topics
+    if not topics and context.utterance.question.form != QuestionForm.YES_NO:
+        return False
     return all(topic in (*concern.topics, *GENERAL_TOPICS, Topic.PRIORITIES) for topic in topics)
 
 

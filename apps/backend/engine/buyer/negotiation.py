@@ -21,6 +21,8 @@ from engine.buyer.state import FocusKind
 from engine.buyer.topics import GENERAL_TOPICS
 from engine.labels import DialogueAct, Mood, Topic
 from engine.money import format_dollars
+from engine.nlu.analysis import AmountRole
+from engine.persona import ObjectionKind
 
 LIST_PRICE_PATTERN = re.compile(r"\b(?:list|listed|sticker|advertised|was|down from)\b")
 # Bid requests after this many no longer move the buyer.
@@ -240,7 +242,12 @@ def refuse_price(context: TurnContext, new_price: int | None, is_closing: bool) 
         state.buyer_offer is not None and new_price is None and state.has_reason_to_concede
     )
     may_object = not owes_bid and not context.has_effect(EffectKind.OBJECTION_RESOLVED)
-    if not (may_object and raise_objection(context, PRICE_OBJECTIONS)):
+    # A seller who has just quoted the payment has left the buyer no doubt about it to raise.
+    is_payment_quoted = context.utterance.get_amount(AmountRole.MONTHLY_PAYMENT) is not None
+    kinds = set(PRICE_OBJECTIONS) - (
+        {ObjectionKind.MONTHLY_PAYMENT} if is_payment_quoted else set()
+    )
+    if not (may_object and raise_objection(context, kinds)):
         make_bid(context)
 
 

@@ -9,7 +9,8 @@ from engine.buyer.details import find_written_detail
 from engine.buyer.disclosure import get_concerns
 from engine.buyer.effects import EffectKind
 from engine.buyer.finance import explains_financing
-from engine.buyer.question_forms import QuestionForm, fits_form
+from engine.buyer.question_forms import FACTUAL_FORMS, QuestionForm, fits_form
+from engine.buyer.refinement import REFLECTION_PATTERN
 from engine.buyer.state import ConcernStatus, FocusKind, ObjectionStatus
 from engine.buyer.topics import GENERAL_TOPICS
 from engine.buyer.unscripted import PROPOSAL_PATTERNS, find_intent
@@ -106,12 +107,19 @@ def is_exploration(context: TurnContext, kind: ObjectionKind) -> bool:
     if find_intent(context, PROPOSAL_PATTERNS) or utterance.has_act(DialogueAct.DEMO_OFFER):
         return False
     if not utterance.is_question:
-        return is_response and utterance.has_act(DialogueAct.REFLECTION, DialogueAct.EMPATHY)
+        objection_line = context.persona.get_objection(kind).line
+        is_reflection = utterance.has_act(DialogueAct.REFLECTION) and (
+            utterance.count_shared_stems(objection_line) > 0
+            or utterance.matches(REFLECTION_PATTERN)
+        )
+        return is_response and (is_reflection or utterance.has_confident_act(DialogueAct.EMPATHY))
     if any(topic in EXPLORING_TOPICS[kind] for topic in topics):
         return True
     if kind == ObjectionKind.CHEAPER_ELSEWHERE and utterance.matches(RIVAL_PATTERN):
         return True
-    is_general = not topics or topics[0] in GENERAL_TOPICS
+    is_general = (not topics or topics[0] in GENERAL_TOPICS) and (
+        utterance.question.form not in FACTUAL_FORMS or not utterance.question.stems
+    )
     return is_response and is_general and not utterance.has_act(DialogueAct.PRICE_REQUEST)
 
 

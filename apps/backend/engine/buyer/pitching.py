@@ -157,6 +157,7 @@ def react_to_pitch(context: TurnContext) -> None:
     is_passing_mention = utterance.has_act(
         DialogueAct.EMPATHY, DialogueAct.OPEN_QUESTION, DialogueAct.CLOSED_QUESTION
     ) and not utterance.has_act(DialogueAct.VALUE_CLAIM, DialogueAct.REASSURANCE)
+    is_passing_mention |= utterance.is_temperature_check and not analysis.cited_fact_ids
     if action.reaction_priority >= Priority.MAJOR or action.has_content or is_passing_mention:
         return
     if utterance.has_act(DialogueAct.DECISION_SUPPORT) or context.was_focus(
@@ -175,6 +176,19 @@ def react_to_pitch(context: TurnContext) -> None:
             context.set_focus(FocusKind.CONCERN, concern.id)
     elif analysis.cited_fact_ids or not utterance.is_question:
         react_to_generic_pitch(context)
+
+
+def acknowledge_extra_fact(context: TurnContext) -> None:
+    """React to a fact that follows the answer to the buyer's question: "no, but it has..."."""
+    answer_kinds = {EffectKind.QUESTION_ANSWERED, EffectKind.LIMITATION_ADMITTED}
+    effect_kinds = {effect.kind for effect in context.effects}
+    if not effect_kinds or not effect_kinds <= answer_kinds or context.action.has_content:
+        return
+    answer_ids = {id_ for item in context.persona.product_questions for id_ in item.answer_ids}
+    if fact_id := next((item for item in context.new_fact_ids if item not in answer_ids), None):
+        context.action.answer = SharedLine(
+            "supporting_fact", {"label": get_fact_label(context, fact_id)}
+        )
 
 
 def find_unproven_concern(context: TurnContext) -> Concern | None:

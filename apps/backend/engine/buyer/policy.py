@@ -17,7 +17,7 @@ from engine.buyer.finance import check_quoted_figures, react_to_financing
 from engine.buyer.listening import assess_listening, notice_ignored_concern
 from engine.buyer.negotiation import negotiate_price
 from engine.buyer.objections import assess_objection_handling
-from engine.buyer.pitching import assess_claims, react_to_pitch
+from engine.buyer.pitching import acknowledge_extra_fact, assess_claims, react_to_pitch
 from engine.buyer.product_questions import (
     check_product_answer,
     notice_ignored_question,
@@ -50,9 +50,10 @@ RULES = (
     notice_ignored_question,
     negotiate_price,
     answer_question,
+    acknowledge_extra_fact,
     notice_repetition,
-    repeat_pending_question,
     acknowledge_remark,
+    repeat_pending_question,
     take_initiative,
     fill_empty_reply,
 )

@@ -47,6 +47,9 @@ def is_hard_push(context: TurnContext, repeats_price: bool) -> bool:
     names_new_price = context.offer_price is not None and not repeats_price
     if names_new_price and not utterance.matches(FIRM_PRICE_PATTERN):
         return False
+    is_first_close = utterance.is_confident_close and state.refused_close_turn_number is None
+    if is_first_close and context.standing_price < context.product.list_price:
+        return False
     if repeats_price or utterance.has_confident_act(DialogueAct.PRICE_HOLD):
         return not is_polite_bid_rejection(context, repeats_price)
     return (

@@ -63,7 +63,8 @@ _FORM_PATTERNS = {
         QuestionForm.BENEFIT: r"^what (?:would|will) (?:\w+ ){1,6}(?:mean|change|be worth|do for)"
         r"|^how (?:much )?would (?:it|that) (?:feel|help|change)|^what difference",
         QuestionForm.AMOUNT: r"^how much(?! (?:room|space|time|of|does that (?:matter|worry)))"
-        r"|^what (?:\w+ ){1,7}(?:cost\w*|quot\w+|paying|charg\w+|spending|run you)\b",
+        r"|^what (?:\w+ ){1,7}(?:cost\w*|quot\w+|pay(?:ing)?|asking|offering"
+        r"|charg\w+|spending|run you)\b",
         QuestionForm.NAME: r"^what (?:\w+ ){1,3}names?\b|^what (?:is|are) \w+ called",
         QuestionForm.LOCATION: r"^where\b(?!.* (?:right now|at|stand|from here|head)$)",
         QuestionForm.WELLBEING: r"^(?:is|are|was|were|did) (?:\w+ ){1,3}(?:okay|all right|hurt)$"

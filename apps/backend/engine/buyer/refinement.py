@@ -46,21 +46,33 @@ PRICE_WORD_PATTERN = re.compile(
 DENIED_INSULT_PATTERN = re.compile(
     r"\bnot (?:a |an )?(?:wast|stupid|dumb|silly|bother|idiot|cheap)"
 )
-REASON_REQUEST_PATTERN = re.compile(r"\b(?:(?:where|how) did you|where is that|based on)\b")
+# These ask about the reason for a bid, or about a sum that is not a bid.
+OTHER_AMOUNT_PATTERN = re.compile(
+    r"\b(?:(?:where|how) did you|where is that|based on|pay(?:ing)? (?:right )?now|put down|saved"
+    r"|approved for|what (?:is|are|did) (?:he|she|they|the \w+) (?:offer|ask|quot)\w*)\b"
+)
+COMPROMISE_PATTERN = re.compile(r"\b(?:split the difference|in the middle$|you (?:to )?come up)\b")
 ACTS_OF_MISSED_LISTENING = {DialogueAct.OTHER, DialogueAct.VALUE_CLAIM, DialogueAct.SMALL_TALK}
 PRODUCT_CLAIM_PATTERN = re.compile(
     r"\b(?:this|these|here|we|our|it (?:has|is got|comes|gets|will|can)|you (?:will|get))\b"
 )
 REFLECTION_PATTERN = re.compile(
-    r"^(?:(?:okay|right|got it|yeah) )?so\b|\b(?:sounds like|basically)\b"
+    r"^(?:(?:okay|right|got it|yeah) )?so\b|\b(?:sounds like|basically)\b|\byou .* (?:right|huh)$"
 )
 SYMPATHY_PATTERN = re.compile(
     r"^(?:oh )?(?:man|wow|oh no|geez|jeez|gosh|yikes|ouch|oof|ugh)\b|\b(?:awful|terrible|horrible"
     r"|disgusting|unbelievable|brutal|rough|scary|stinks|sucks|nightmare|poor|shame|ashamed|no fun"
+    r"|outrageous|i (?:would (?:never )?(?:have|be|hate)|bet|can (?:only |not )?imagine)"
     r"|adds up|not (?:right|fair|okay|good))\b"
 )
+VISIT_PATTERN = re.compile(
+    r"\b(?:want|like|care) to (?:come (?:\w+ ){0,2})?"
+    r"(?:see|look at|walk|tour|drive|test drive) it\b"
+)
+ACTS_OF_MISSED_VISIT = (DialogueAct.OTHER, DialogueAct.OPEN_QUESTION, DialogueAct.CLOSED_QUESTION)
 BID_REQUEST_PATTERN = re.compile(
     r"\b(?:what|how much) (?:\w+ ){1,5}(?:to pay|you pay|you offer|offering|your number)\b(?! for)"
+    r"|\b(?:okay|comfortable|happy) paying$"
     r"|\bwhere do you (?:need|want) to be\b"
 )
 
@@ -74,8 +86,10 @@ def refine_utterance(utterance: Utterance, scenario: Scenario, state: BuyerState
     ]
     if DialogueAct.PRICE_REQUEST in analysis.acts and not acts:
         acts.append(DialogueAct.OPEN_QUESTION)
-    if utterance.matches(BID_REQUEST_PATTERN) and DialogueAct.PRICE_REQUEST not in acts:
+    if is_bid_request(utterance) and DialogueAct.PRICE_REQUEST not in acts:
         acts.append(DialogueAct.PRICE_REQUEST)
+    if utterance.matches(VISIT_PATTERN) and DialogueAct.DEMO_OFFER not in acts:
+        acts = [*(act for act in acts if act not in ACTS_OF_MISSED_VISIT), DialogueAct.DEMO_OFFER]
     fact_ids = [*analysis.cited_fact_ids, *find_implied_fact_ids(utterance, scenario.product)]
     if not fact_ids and analysis.text.endswith("?") and set(acts) <= ACTS_OF_MISSED_QUESTIONS:
         acts = [DialogueAct.CLOSED_QUESTION, *(act for act in acts if act == DialogueAct.EMPATHY)]
@@ -106,7 +120,7 @@ def fits_context(utterance: Utterance, act: DialogueAct, state: BuyerState) -> b
     is_haggling = any((analysis.offer_price, state.seller_offer, state.buyer_offer)) or (
         state.focus is not None and state.focus.kind == FocusKind.PRICE_QUESTION
     )
-    if act == DialogueAct.PRICE_REQUEST and utterance.matches(REASON_REQUEST_PATTERN):
+    if act == DialogueAct.PRICE_REQUEST and utterance.matches(OTHER_AMOUNT_PATTERN):
         return False
     if act in (DialogueAct.PRICE_HOLD, DialogueAct.PRICE_REQUEST):
         return is_haggling or utterance.matches(PRICE_WORD_PATTERN)
@@ -140,6 +154,13 @@ def states_true_scarcity(utterance: Utterance, fact_ids: list[str]) -> bool:
         utterance.has_act(DialogueAct.PRESSURE)
         and bool(fact_ids)
         and not utterance.matches(URGENCY_PATTERN)
+    )
+
+
+def is_bid_request(utterance: Utterance) -> bool:
+    return not utterance.matches(OTHER_AMOUNT_PATTERN) and (
+        utterance.matches(BID_REQUEST_PATTERN)
+        or (utterance.analysis.offer_price is None and utterance.matches(COMPROMISE_PATTERN))
     )
 
 

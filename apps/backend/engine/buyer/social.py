@@ -30,7 +30,8 @@ ROUTINE_QUESTION_PATTERNS = {
         "decline_drink": r"(?:like|want|get you|offer you) (?:\w+ ){0,3}(?:coffee|water|tea|drink)",
         "has_no_agent": r"(?:are you )?working with (?:an|another|a) (?:agent|realtor|broker)",
         "search_duration": r"how long have you been (?:looking|shopping|searching)",
-        "earn_trust": r"(?:earn|win|gain) your trust",
+        "earn_trust": r"(?:earn|win|gain) your trust|how (?:can|do) i prove",
+        "next_step": r"what (?:is|would be) (?:the|your|a good) next step|where do we go from here",
         "where_from": r"where (?:are you (?:calling )?from|are you (?:located|based))"
         r"|are you local",
     }.items()

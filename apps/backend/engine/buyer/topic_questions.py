@@ -2,10 +2,7 @@
 
 from engine.buyer.action import Priority, SharedLine
 from engine.buyer.context import TurnContext
-from engine.buyer.details import (
-    find_line_by_words,
-    give_detail,
-)
+from engine.buyer.details import find_line_by_words, give_detail
 from engine.buyer.disclosure import (
     disclose_concern,
     disclose_hidden_fact,
@@ -17,10 +14,7 @@ from engine.buyer.disclosure import (
 from engine.buyer.effects import EffectKind
 from engine.buyer.question_forms import QuestionForm
 from engine.buyer.state import ConcernStatus, FocusKind, HiddenFactStatus
-from engine.buyer.topics import (
-    answer_topic,
-    is_exhausted,
-)
+from engine.buyer.topics import answer_topic, is_exhausted
 from engine.buyer.tuning import MIN_TRUST_FOR_GENERAL_QUESTION
 from engine.buyer.unscripted import answer_by_form
 from engine.buyer.utterance import get_content_stems

@@ -19,6 +19,10 @@ THIRD_PARTY_OPINION_PATTERN = re.compile(
     r"^(?:what|how) (?:does|will|would) (?:your )?(?!it|that|this|you)\w+"
     r" (?:think|make of|feel about)"
 )
+MIN_TOPIC_PROBABILITY = 0.25
+# A question on the story that the buyer is telling rarely changes the subject.
+MIN_SUBJECT_CHANGE_PROBABILITY = 0.6
+PAST_TENSE_PATTERN = re.compile(r"\b(?:did|was|were|have you tried)\b")
 GENERAL_TOPICS = (Topic.FOLLOW_UP, Topic.CONCERNS, Topic.IMPRESSION)
 # The classifier knows no sector, so a topic of the other sector maps to its nearest equivalent.
 EQUIVALENT_TOPICS = {
@@ -70,13 +74,35 @@ def get_question_topics(context: TurnContext) -> list[Topic]:
     """Return the answerable topics of the question, the one to answer first."""
     if THIRD_PARTY_OPINION_PATTERN.search(context.utterance.question.text):
         return [Topic.DECISION_MAKERS]
+    if is_topic_doubtful(context):
+        return []
+    probability = context.utterance.analysis.question_topic_probability
+    is_confident = probability >= MIN_SUBJECT_CHANGE_PROBABILITY
     topics = []
     for topic in context.utterance.analysis.question_topics:
-        candidates = (topic, EQUIVALENT_TOPICS.get(topic, topic))
+        candidates = (topic, EQUIVALENT_TOPICS.get(topic, topic) if is_confident else topic)
         topics += [item for item in candidates if can_answer(context, item)][:1]
     topics = [topic for topic in topics if not is_misplaced_opinion(context, topic)]
     specific_topics = [topic for topic in topics if topic not in GENERAL_TOPICS]
     return sorted(specific_topics, key=lambda topic: is_exhausted(context, topic)) or topics
+
+
+def is_topic_doubtful(context: TurnContext) -> bool:
+    """An unsure topic is used only when the question shares a word with the persona's lines."""
+    utterance, persona = context.utterance, context.persona
+    analysis = utterance.analysis
+    if not analysis.question_topics or analysis.question_topics[0] in GENERAL_TOPICS:
+        return False
+    is_about_story = context.was_focus(FocusKind.CONCERN, FocusKind.HIDDEN_FACT) and (
+        utterance.refers_back or PAST_TENSE_PATTERN.search(utterance.question.text) is not None
+    )
+    min_probability = MIN_SUBJECT_CHANGE_PROBABILITY if is_about_story else MIN_TOPIC_PROBABILITY
+    if not 0 < analysis.question_topic_probability < min_probability:
+        return False
+    topic = analysis.question_topics[0]
+    lines = [topic.replace("_", " "), *persona.answers.get(topic, ())]
+    lines += [concern.question for concern in persona.concerns if topic in concern.topics]
+    return utterance.question.stems.isdisjoint(get_content_stems(" ".join(lines)))
 
 
 def is_misplaced_opinion(context: TurnContext, topic: Topic) -> bool:

@@ -22,6 +22,7 @@ def compile_patterns(patterns: dict[str, str]) -> dict[str, re.Pattern[str]]:
 # Both tables are matched against normalized text, in order. The keys are intents.
 PROPOSAL_PATTERNS = compile_patterns(
     {
+        "choose_day": rf"{APPOINTMENT_TIME}(?: \w+){{0,2}} or(?: \w+)? {APPOINTMENT_TIME}",
         "accept_appointment": rf"(?:come|stop by|swing by|free|available|how about|how is|say|down"
         rf" for|can we do|like to|want to|meet|invite)(?: \w+){{0,6}} {APPOINTMENT_TIME}"
         rf"|{APPOINTMENT_TIME}(?: \w+){{0,3}} (?:works?|good|suit|it is)(?: for)?(?: you| \w+)?$",
@@ -36,6 +37,7 @@ PROPOSAL_PATTERNS = compile_patterns(
         r"|walk)|to hear)|here is (?:the thing|what i (?:would|will|can) (?:do|suggest))$",
     }
 )
+SCHEDULING_INTENTS = ("choose_day", "accept_appointment", "confirm_appointment", "suggest_time")
 REMARK_PATTERNS = compile_patterns(
     {
         "shared_experience": r"i (?:went|have been|have gone) through|been there|same (?:boat|here)"
@@ -46,6 +48,7 @@ REMARK_PATTERNS = compile_patterns(
         r"|(?:admire|respect) (?:that|you|what)|thank you for (?:what you do|your service)",
         "seller_hardship": r"my (?:commission|margin|boss|quota)|(?:make|making) (?:much|a living"
         r"|anything|nothing|money)|help me out|work with me|killing me",
+        "hard_bargain": r"hard bargain|tough (?:negotiator|customer|cookie)|good negotiator",
         "market_noted": r"on the market|(?:sellers?|owners?) (?:is|are|has|have|wants?)|the market"
         r"|on the lot|comps|comparables?",
         "no_pressure_noted": r"no (?:pressure|rush|obligation|games|pitch)|take your time"
@@ -86,11 +89,9 @@ def accept_proposal(context: TurnContext) -> None:
     else:
         context.action.react(SharedLine(intent), Priority.MAJOR)
     context.is_proposal_accepted = True
-    context.is_question_handled |= intent in (
-        "accept_appointment",
-        "confirm_appointment",
-        "suggest_time",
-    ) or not context.utterance.has_act(DialogueAct.OPEN_QUESTION)
+    context.is_question_handled |= intent in SCHEDULING_INTENTS or not context.utterance.has_act(
+        DialogueAct.OPEN_QUESTION
+    )
 
 
 def react_to_personal_remark(context: TurnContext) -> bool:

@@ -33,7 +33,8 @@ SECOND_PERSON_PATTERN = re.compile(
     r"\b(?:(?<!cost )(?<!costing )(?<!run )(?<!take )you|your|need|important|matter|have to)\b"
 )
 CLOSING_WORDS_PATTERN = re.compile(
-    r"\b(?:a deal|write (?:it|this) up|paperwork|move forward|shall we|let us)\b"
+    r"\b(?:a deal|write (?:it|this) up|paperwork|move forward"
+    r"|shall we|should we|let us|yes or no)\b"
 )
 TERMS_QUESTION_PATTERN = re.compile(
     r"\bwhat (?:would it|will it|is it going to) take|\bwhat (?:do|can) i (?:have|need|got) to do"

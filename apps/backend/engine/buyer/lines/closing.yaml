@@ -29,7 +29,7 @@ deal:
   skeptical: ["Done, {price}. Send me the paperwork.",
     "You've got a deal at {price}. Don't make me regret it."]
   aloof: ["Then I'll take it, at {price}. Go ahead with the papers.",
-    "Agreed, at {price}. I hadn't planned on that today."]
+    "Agreed, at {price}. Let's get it signed."]
 pressured:
   warm: ["Oh, I don't like being rushed.", "That makes me a little uneasy."]
   skeptical: ["Don't try that on me.", "I've heard that line before."]

@@ -82,8 +82,8 @@ ignored_concern:
     "You went right past my problem."]
   aloof: ["That's kind of beside my point.", "I'd just told you something, but never mind."]
 ignored_objection:
-  any: ["You skipped right over what I said.", "That doesn't answer my point.",
-    "I don't think you heard me."]
+  any: ["I still need an answer to what I just raised.", "That doesn't settle what I just brought up.",
+    "What I just told you is still a problem."]
 monologue:
   warm: ["Whoa, that's a lot to take in.", "Sorry, you lost me partway through."]
   skeptical: ["That was quite a speech.", "Give me the short version next time."]

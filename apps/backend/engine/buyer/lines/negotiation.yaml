@@ -16,10 +16,10 @@ echo_price:
 echo_high_price:
   warm: ["Oh, {price} is a lot.", "Hm, {price}."]
   skeptical: ["{price}? No.", "{price} is too high."]
-  aloof: ["{price}, wow.", "{price} seems optimistic."]
+  aloof: ["{price}, wow.", "{price} is more than I had in mind."]
 echo_concession:
   warm: ["{price} is closer, thank you.", "I appreciate you coming to {price}."]
-  skeptical: ["{price} is better, but it's not there.", "{price}, now you're moving."]
+  skeptical: ["{price} is better, but it's not there.", "{price} is a step in the right direction."]
   aloof: ["{price} is a little better.", "{price} is an improvement."]
   any: ["{price} is still a stretch.", "We're getting closer at {price}.",
     "I can't quite get to {price}."]

@@ -43,15 +43,16 @@ has_no_agent:
   any: ["No, I'm looking on my own.", "I haven't signed with anyone."]
 earn_trust:
   any: ["Just give me straight answers, and put them in writing.", "Tell me the truth, even when it's bad."]
+next_step:
+  any: ["If it suits me and the price is right, I'm ready to move.", "Next we'd need to agree on a price."]
 where_from:
   any: ["I'm local, not far from you.", "About twenty minutes from you."]
 no_questions:
   any: ["Nothing else comes to mind.", "I think I've asked what I wanted to.",
     "No more questions for now."]
 accept_demo:
-  automotive: ["I'd want to drive it before I take it home, yes.",
-    "Sure, I'd take it around the block when I come in."]
-  real_estate: ["I suppose I could walk through it.", "I'd look at it, if the numbers make sense."]
+  automotive: ["Yes, I'd like to come and drive it.", "Sure, I'd come by and take it around the block."]
+  real_estate: ["Sure, I could come and walk through it.", "Yes, I'd come and look at it."]
 demo_agreed:
   any: ["Yes, I'll come and see it, once we've talked this through.",
     "We can set that up after we settle the rest.", "I've already said I'd come by."]

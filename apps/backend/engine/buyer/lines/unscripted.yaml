@@ -19,7 +19,7 @@ unknown_name:
 unknown_time:
   any: ["I couldn't give you an exact date.", "I'd have to check my calendar for that."]
 unknown_location:
-  any: ["I'd rather not say exactly where.", "I'll keep the address to myself for now."]
+  any: ["I'd rather not say exactly where.", "Nowhere you'd know, probably."]
 unknown_reason:
   any: ["No deeper reason than what I told you.", "It's just how things worked out."]
 unknown_choice:
@@ -47,6 +47,8 @@ accept_appointment:
     "I could make that work, but I'd like to talk price first."]
 confirm_appointment:
   any: ["That time works for me.", "Yes, pencil me in.", "That's fine, I'll put it on my calendar."]
+choose_day:
+  any: ["The first of those is better for me.", "Either day would work."]
 suggest_time:
   any: ["Late morning is usually best.", "Early afternoon could work too."]
 unknown_rival_feature:
@@ -62,6 +64,8 @@ thanks_for_praise:
 seller_hardship:
   any: ["I know you have to make a living, but so do I.",
     "I get that, but I have to look after my side."]
+hard_bargain:
+  any: ["I'll take that as a compliment.", "It's a lot of money, so I have to be."]
 market_noted:
   any: ["That's useful to know.", "Okay, I'll keep that in mind."]
 no_pressure_noted:
@@ -74,6 +78,8 @@ introduce_priorities:
   any: ["For now, I'll just tell you what matters to me."]
 accept_plan:
   any: ["Sure, that works for me.", "Yes, that makes sense.", "Okay, I'm with you so far."]
+not_deal_breaker:
+  any: ["It's not a deal breaker.", "It won't decide things for me."]
 price_doubt_reason:
   any: ["From what I've seen out there, the price just looks high."]
 credentials_noted:

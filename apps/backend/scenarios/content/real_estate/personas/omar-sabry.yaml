@@ -106,7 +106,7 @@ details:
     How often?: Every other weekend, and Wednesdays.
   current_home:
     How long have you lived there?: Ten months.
-    How much is the rent?: The rent is $1,700.
+    How much is the rent? How much do you pay?: The rent is $1,700.
     How big is it? How many bedrooms?: It has one bedroom.
     When is your lease up?: It's month to month.
   work:

@@ -100,7 +100,7 @@ details:
     What went wrong? What happened?: There was a slow leak behind the shower wall.
   current_home:
     How long have you lived there?: Twelve years, in the same apartment.
-    How much is the rent?: I pay $2,100 a month.
+    How much is the rent? How much do you pay?: I pay $2,100 a month.
     When is your lease up?: It's month to month.
     How big is it?: About six hundred square feet.
   work:

@@ -102,7 +102,7 @@ details:
     What was it for?: The roof, apparently.
   current_home:
     How long have you lived there?: Six years.
-    How much is the rent?: It's $1,600 a month.
+    How much is the rent? How much do you pay?: It's $1,600 a month.
     When is your lease up?: It's up in June.
   commute:
     Do you have a car?: No car. I take the light rail.

@@ -114,7 +114,7 @@ details:
     How long does it take?: Fifty minutes, on a good day.
   current_home:
     How long have you lived there?: Four years.
-    How much is the rent?: It's $1,900 a month.
+    How much is the rent? How much do you pay?: It's $1,900 a month.
     When is your lease up?: It's month to month.
   work:
     How long has it been?: Nineteen years, counting the Air Force.
