@@ -12,6 +12,7 @@ OPEN_QUESTION = _compile_cues(
     r"|has|have|could|should|can) (?:you|your|it|that|the|they|their|he|she|this|we)",
     r"what (?:\w+ )?(?:happened|brings|brought|made|makes|matters|changed|worries|caught|went|got)",
     r"(?:tell|walk|talk|take) me (?:a \w+ )?(?:more|about|through|what|how|why)",
+    r"(?:what|which) (?:\w+ )?(?:is|was) (?:missing|wrong)|compared (?:to|with) what",
     r"help me understand|give me (?:a few|two|three|your top|an idea)|anything in particular",
     r"(?:can|may|mind if) i ask",
 )
@@ -127,7 +128,8 @@ DISMISSAL = _compile_cues(
     r"you (?:are|were) (?:just )?wrong|you get what you pay",
     r"(?:that|it|mileage|really) does not (?:really )?matter",
     r"(?:nobody|no one) (?:really )?(?:uses|needs|cares)|you do not (?:really )?need (?:a|that|it)",
-    r"that happens|these things happen|anyway (?:let|so|this|we)",
+    r"that happens(?! to (?:\w+ ){0,3}(?:people|folks|everyone|us))|these things happen",
+    r"anyway (?:let|so|this|we)",
     r"(?:not|never) like (?:that|them|those)",
     r"(?:will|going to) love|sorry (?:you feel|if|but)",
     r"i guarantee|i promise (?:you|it|i)|part of life",
@@ -144,6 +146,7 @@ PRESSURE = _compile_cues(
     r"(?:someone|somebody) else (?:will|is)|take it or leave it|now or never|today only",
     r"only good (?:for )?(?:today|until)|you will regret|last chance|going fast|better move fast",
     r"you (?:\w+ )?(?:need|have|got) to (?:decide|act|sign|move fast|make up|buy)",
+    r"not help you (?:unless|until|if)",
     r"what is there to think|you do not need (?:his|her|their|to ask|to think)",
 )
 RELEASE = _compile_cues(

@@ -50,7 +50,9 @@ class _Evidence(NamedTuple):
     foreign_word_share: float
 
 
-# Log-odds, rounded from a logistic regression on about 900 model-labelled answers.
+# Fixed scores that are maintained by hand; no code fits them. A positive score is evidence of a
+# sales answer. Its size is relative: one small-talk word outweighs one word shared with the drill,
+# but not two. After a change, run this package's tests and the `drills` benchmark.
 _WEIGHTS = _Evidence(
     sales_act=3.2,
     statement_act=1.2,

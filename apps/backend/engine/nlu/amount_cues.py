@@ -21,7 +21,14 @@ _FRAGMENTS = {
     "particles": r"(?: (?:to|down|it|this|you|for|at|go|as|low|all|the|way|that|off|with|car))*",
     "object": r"(?: (?:you|me|it|up|this|that|her|to|today|home|in|the|middle|car|house|place))*",
     "offerer": r"(?:can|could|will|would|to|us|we|you|might|may|i|they)",
+    "per_month": r"(?:(?:a|per|each|every) (?:month|mo)|monthly)",
     "same_clause": r"(?: \w+){0,7}",
+    "same_subject": r"(?: (?!(?:i|we|you|so|and|then|how|what|though|however)\b)\w+){0,6}(?! ,)",
+    "approval": (
+        r"(?:fair|fine|good|great|okay|doable|reasonable|acceptable|possible|works?|do|better|best"
+        r"|price|offer|deal|steal|bargain|yours|perfect|closer|get it|include|comfortable|enough"
+        r"|ideal|nice|as (?:low|far)|what i|where i|number)"
+    ),
     "rival_gap": r"(?: (?!(?:i|we|you|mine|ours|this|so)\b)\w+){0,7}",
     "verdict": (
         r"(?:off |flat |(?:a|per) month |[,?] )?(?:no , )?"
@@ -75,6 +82,7 @@ _DEFINITIONS = yaml.safe_load(CUES_PATH.read_text(encoding="utf-8"))
 
 MEASUREMENT = Cue(**_DEFINITIONS["measurement"])
 MONTHLY = Cue(**_DEFINITIONS["monthly_payment"])
+RECURRING_AMOUNT = Cue(**_DEFINITIONS["recurring_amount"])
 TRADE_IN = Cue(**_DEFINITIONS["trade_in"])
 DISCOUNT = Cue(**_DEFINITIONS["discount"])
 INCREMENT = Cue(**_DEFINITIONS["increment"])
@@ -88,4 +96,5 @@ MINIMUM = Cue(**_DEFINITIONS["minimum"])
 FORMER_PRICE = Cue(**_DEFINITIONS["former_price"])
 LIST_PRICE = Cue(**_DEFINITIONS["list_price"])
 OFFER = Cue(**_DEFINITIONS["offer"])
+REMARK = Cue(**_DEFINITIONS["remark"])
 WEAK_OFFER = Cue(**_DEFINITIONS["weak_offer"])

@@ -28,14 +28,23 @@ monthly_payment:
   before: |
     (?:payments?|monthly|mortgage)(?: (?:is|are|of|at|to|be|would|will|going|out|down))*
     (?:payments?|mortgage)(?: \w+)? (?:comes?|works?|lands?|drops?|stays?|runs?)(?: \w+){0,2}
+    over # months(?: ,)? (?:you are|it is|that is|you would be)(?: looking)?(?: at)?
   after: |
-    (?:(?:or so|ish|and change) )?(?:(?:a|per|each|every) (?:month|mo)|monthly)
+    (?:(?:or so|ish|and change) )?{per_month}
+
+# A monthly amount that is no loan payment.
+recurring_amount:
+  before: |
+    (?:dues|hoa|association|fees?|tax|taxes|utilities|insurance|heat|bills?|gas){same_clause}
+    (?:rents?|rented|leased|tenants?|upstairs|downstairs|unit|brings? in|sav(?:e|es|ing)){same_clause}
+  after: |
+    {per_month} (?:in|for|on|from) (?:the )?(?:\w+ )?(?:dues|hoa|association|fees|rent|tax\w*|gas)
 
 trade_in:
   before: |
     (?:trade|trade in|your (?:old|current) \w+)(?: (?:is|worth|at|value|valued|of|for|to|up|be))+
     (?:trade|trade in) (?:comes|came|appraised|appraises|gets|should|would)(?: \w+){0,2}
-    (?:for|on) (?:your|the) trade(?: in)?(?: ,)?(?: \w+){1,4}
+    (?<!# )(?:for|on) (?:your|the) trade(?: in)?(?: ,)?(?: \w+){1,4}
   after: |
     (?:more )?(?:for|on) (?:your|the|that) (?:trade|old|current)
     for yours|for your (?:car|truck|van|suv|sedan|vehicle)
@@ -55,7 +64,7 @@ discount:
     (?:(?:more|right|straight|a month|per month) )?off(?! (?:\w+ ){0,2}(?:deposit|fee|street))
     discount|rebate|reduction|price (?:cut|drop)
     (?:under|below) (?:the )?(?:list|asking|ask|sticker)
-    less(?! than)|cheaper|lower
+    less(?! (?:than|the|your|half|#))|cheaper|lower
 
 # A discount that applies to the standing offer, not to the list price.
 increment:
@@ -73,6 +82,8 @@ described_difference:
     you (?:want|wanted|asked for|need)
     (?:came|dropped|reduced|lowered)(?: (?!another)\w+){0,3}$
     (?:they are|costs?|(?:price|theirs|one|quote) is|not worth)(?: \w+)?
+    # is
+    # would be
 
 other_money:
   before: |
@@ -86,6 +97,9 @@ other_money:
     (?:throw|throwing|toss) in|put(?:ting)? down|financ(?:e|ing)
     (?:rents|rented)(?: it)?(?: out| now)? (?:for|at)|brings in
     between(?: # and)?
+    (?:i will|we will|i can|if you|and|plus) (?:pay|cover|waive|split) the
+    (?:deposit|fees?)(?: (?:will|would|be|to|down|at|is|stays|of))+
+    valued (?:it|this|her) at|books (?:for|at)
   after: |
     (?:(?:security|pet|cash|doc|closing|repair) )?(?:deposit|fee|credit|allowance|grant)
     down(?! from| to)|up front|value|worth|towards?|apart|more(?! or)|less than
@@ -94,6 +108,7 @@ other_money:
     (?:gift|gas) card
     (?:under|below|above|over) (?:the |my )?(?:\w+ )?(?:market|book|kbb|invoice|price|cost|what)
     into (?:it|the|this)|in (?:the |it )?(?:\w+ )?alone
+    (?:move in|title|application|cleaning|transfer|admin|registration|delivery) (?:fee|cost|charge)
 
 rival:
   before: |
@@ -103,6 +118,7 @@ rival:
     (?:other|another) (?:buyers?|offers?|dealer|couple|guy|person){rival_gap}
     (?:competitors?|comps?|comparables?|similar \w+|same (?:car|vehicle|model|house)){rival_gap}
     (?:blue ?book|kbb|kelley|zillow|anywhere else|others|someone|somebody){rival_gap}
+    (?:blue ?book|kbb|book value)(?: value| price)? (?:on|for) (?:this|it)(?: \w+){1,2}
     (?:a new one|new ones|brand new (?:it|these|they|this)){rival_gap}
     (?:turned down|have|had|got|gotten) (?:an? |\w+ )?offers? (?:of|for|at)
     offered me|been offered|turned down|(?:quoted|they offered|they told)(?: you)?
@@ -110,11 +126,17 @@ rival:
     (?:see|seen|saw|found|they have|they \w+ have) (?:it|them|these|one) (?:for|at)
     (?:average|typical|going) (?:rent|price|rate){rival_gap}
     their (?:price|quote)(?: \w+)?|market(?: value)? is
+    (?:dealer\w*|carmax|carvana)(?: \w+)? (?:give|gave|pay|offer|offered)(?: me)?
+    (?:have|had|got|gotten|getting) (?:\S+ ){0,2}offers(?: (?:of|for|at|above))?
+    (?:applicants?|people|buyers?)(?: \w+)? (?:willing|ready|offering)(?: to pay)?
+    (?:around here|in (?:this|the) area|nearby) (?:are|is|go for|run|start at)
+    (?:not|never|luck) (?:going to )?(?:find|finding)(?: \S+){0,4} (?:for|at)
   after: |
     (?:brand )?new$|when (?:it was )?new|quote
     elsewhere|(?:anywhere|somewhere) else|across town|down the (?:street|road)
     you (?:could|can) (?:get|find|rent|buy) an?|is what (?:the )?\w+ (?:offered|quoted)
     (?:at|from) (?:the other|another|other|them)
+    is what (?:\w+ ){1,3}(?:give|gave|pay) me|and up$
 
 buyer_bid:
   before: |
@@ -126,12 +148,14 @@ buyer_bid:
     so you (?:can not|will not|do not want to)(?: \w+){1,3}
     your (?:budget|offer|number|bid|limit|max|ceiling)(?: (?:is|of|was|at))?
     (?<!stretch your )budget(?: (?!i\b|we\b|how\b|what\b|,)\S+){0,4}
-    (?:approved|qualified)(?: \w+){0,2}|stay under
+    (?<!manager )(?<!owner )(?<!just )(?:approved|qualified)(?: \w+){0,2}|stay under
     (?:hoping|trying|planning|looking) to (?:spend|pay)
     where did(?: \w+){0,2}|how did you(?: \w+){1,3}|i hear you (?:on|at)
   after: |
     is (?:your|where you|what you)
     (?:is )?(?:the|a|your) (?:\w+ )?(?:ceiling|limit|budget)
+    (?:that )?you (?:offered|mentioned|suggested|proposed)
+    (?:really |honestly )?(?:the (?:most|best|highest) you|your (?:best|max|final|top|limit))
 
 rejected:
   before: |
@@ -144,6 +168,14 @@ rejected:
     not (?:think|sure|believe|know if)(?: that)?(?: \w+ (?:can|could|would|will) \w+{particles})?
     (?<!less )(?<!lower )than|better then|instead of
     you are asking(?: \w+){0,4}|(?:not|no deal) (?:at|for)
+    no can do(?: on| at| for)?|no (?:go|thanks) (?:on|at|to)|(?:say|said|saying) no to
+    not (?:\w+ )?(?:interested|know|sure|comfortable|happy) (?:in|about|at|with)
+    (?:have to|will|must) (?:pass on|decline|turn down|reject|refuse)
+    (?:los(?:e|ing) money|a loss|giving it away|under ?water|in the hole) (?:at|for|with)
+    why would (?:i|we|they) \w+{particles}
+    (?:kill|fire|shoot|forgive) me if i \w+{particles}
+    (?<!not )(?:hard|difficult|tough|crazy|nuts|foolish|silly|reluctant|hate)(?: time| for me)? (?:to|with){same_subject}
+    {negation} (?:really )?(?:want|like|plan|planning|looking|prepared|ready) (?:to|on){same_subject}
   after: |
     {verdict} (?:low|lower|below|under|less than|tough|rough|light|steep|stretch|far|short|half)
     {verdict} (?:insult\w*|ridiculous|impossible|lowball|joke|out of the question|non starter)
@@ -155,6 +187,13 @@ rejected:
     (?:[,?] )?(?:no way|no thanks|no$|nope)
     (?:[,?] )?i (?:just )?can not(?: do| go)?(?: that| it| there)?(?: low)?$
     puts me (?:under|below)|(?:, )?(?:i|we|they)(?: \w+){0,2} (?:lose|losing)
+    {verdict} (?:(?:long )?ways? (?:off|from)|no$|no from|no go|hard (?:no|pass))
+    {verdict} (?:(?:big|huge) )?(?:drop|cut|loss|hit)|hurts|stings
+    is (?:# |\w+ )?(?:under|below|less than|short of) (?:\w+ ){0,2}(?:asking|list|price)
+    (?:, )?(?:i|we|they) (?:would|will|am|are) (?:\w+ )?(?:rather|sooner|giving|under ?water)
+    (?:[,?] )?(?:lol|haha|ha|are you (?:serious|kidding|joking|crazy)|come on$|seriously)
+    (?:is|way)(?: \w+){0,2} to (?:low|little)
+    is (?:\w+ ){1,3}(?:, )?but (?:i|we) (?:\w+ ){0,3}(?:pass|decline|more|better)
 
 # The seller agrees to a number, even one that is also quoted or complained about.
 accepted:
@@ -164,12 +203,14 @@ accepted:
     works for (?:me|us)|is (?:fine|acceptable|okay)
     (?:[,?] |and )(?:okay , |yes , )?(?:i accept|i can do that|that works|deal$)
     (?:\w+ ){1,7}(?:, )?but (?:i will take it|i accept|okay|fine)
+    (?:\w+ ){1,7}(?:, )?(?:but )?i (?:can|will) (?:agree|accept|live with)(?: to)?(?: it| that)?$
 
 minimum:
   before: |
     (?<!you can )(?<!you will )(?:{negation}|nothing|no){same_clause} (?:lower|less|better) th[ae]n
     (?<!you can )(?<!you will )(?:{negation}|nothing|no){same_clause} (?:below|under|past)
-    (?:lowest|best|least|bottom|minimum|floor|final)(?: (?!but\b|not\b)\w+){0,7}
+    (?<!# is the )(?<!# is my )(?:lowest|best|least|bottom|minimum|floor|final)(?: (?!but\b|not\b)\w+){0,7}
+    (?:anything|offers?) (?:under|below|less than)
   after: |
     minimum|is (?:\w+ )?as low
     is (?:\w+ )?(?:the|my|our) (?:\w+ )?(?:lowest|best|least|bottom|floor|final)
@@ -180,6 +221,8 @@ former_price:
     (?:had it|originally|started|initially)(?: (?:listed|priced|up|at|for))*
     from|off(?: of)?(?: the)?
     msrp(?: \w+)?|retails?(?: \w+)?|(?:normally|usually)(?: \w+){0,2}
+  after: |
+    originally|initially|at first
 
 list_price:
   before: |
@@ -212,6 +255,17 @@ offer:
     (?:, )?(?:out the door|even$|flat|firm|final|cash|all in|deal|today|take it|if you)
     works?|get it done|sounds? (?:good|fair)
     is (?:\w+ ){0,2}(?:fair|fine|doable|my|price|bargain|steal|deal)
+
+# The sentence is about the number and does not ask it. Applies only without `offer` wording.
+remark:
+  before: |
+    (?<!why )(?<!if ){negation}{same_subject}
+    (?:you|they|he|she|who|tenants?|neighbors?)(?: only| all| just)? (?:have|has|pay|pays|got)
+    (?:ask|check with|talk to) (?:the|my) \w+ about
+  after: |
+    (?:is|was|would|will|might|seems|sounds|feels) (?!(?:(?!not )\w+ ){0,4}{approval}\b)\w+
+    (?:(?!and |if |with |i )\w+ ){1,3}(?:is|would be) (?:stealing|robbery|too|not|crazy|a joke)
+    (?:i|we|they) (?:\w+ )?not
 
 # Wording that fits an offer, but also an age, a count or a measurement.
 weak_offer:

@@ -141,7 +141,8 @@ def _find_side_amount_role(
         return None
     # A rent is a monthly amount of the size of the list price.
     if cues.MONTHLY.matches(words) and not is_literal_price:
-        return AmountRole.MONTHLY_PAYMENT
+        is_payment = cues.MONTHLY.matches_before(words) or not cues.RECURRING_AMOUNT.matches(words)
+        return AmountRole.MONTHLY_PAYMENT if is_payment else AmountRole.OTHER_MONEY
     matches_trade_in = cues.TRADE_IN.matches_after if is_literal_price else cues.TRADE_IN.matches
     if matches_trade_in(words):
         return AmountRole.TRADE_IN
@@ -151,7 +152,7 @@ def _find_side_amount_role(
 def _is_rent_reduction(phrase: NumberPhrase, role: AmountRole, reference: float | None) -> bool:
     """True for "$200 a month off", when that is a large share of the price itself."""
     is_large = reference is not None and phrase.value >= reference * _MIN_RENT_REDUCTION_RATIO
-    return role is AmountRole.MONTHLY_PAYMENT and is_large
+    return role is not AmountRole.TRADE_IN and is_large
 
 
 def _is_discount(phrase: NumberPhrase, words: NumberContext, price: PriceReading | None) -> bool:
@@ -200,6 +201,8 @@ def _get_offer_evidence(
         return OfferEvidence.LIST_PRICE
     if any(cue.matches(words) for cue in (cues.OFFER, cues.MINIMUM, cues.ACCEPTED)):
         return OfferEvidence.WORDING
+    if cues.REMARK.matches(words):
+        return OfferEvidence.NONE
     is_phrase_final = words.after.split(" ", 1)[0] in ("", ",", "?", "and", "but", "then", "with")
     stands_alone = is_phrase_final and phrase.value >= 10 and cues.WEAK_OFFER.matches(words)
     return OfferEvidence.MAGNITUDE if price.is_evident or stands_alone else OfferEvidence.NONE

@@ -10,6 +10,8 @@ _QUESTION_START_PATTERN = re.compile(
     r"|has|about|if|brings|brought|matters|made|makes)\b)"
     r"|(?:do|did|are|were|would|will|can|could|have|should|shall) (?:you|we)\b"
     r"|(?:is|does|would) (?:there|that|this|it|your|anyone|anybody)\b"
+    r"|(?:what|which) \w+ (?:do|did|are|were|would) you\b|who \w+s (?:after|the|it)\b"
+    r"|(?:does|did|would) (?:he|she)\b"
     r"|(?:tell|walk) me\b|(?:can|may) i\b"
 )
 _STATEMENT_START_PATTERN = re.compile(r"(?:i|we|it|this|that|they|there|you|the|let)\b")

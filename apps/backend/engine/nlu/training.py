@@ -21,7 +21,7 @@ ACT_SETTINGS = TrainingSettings(
     {"word": 1, "bigram": 1, "trigram": 0.6, "skip": 0.4, "concept": 2, "characters": 0.3}, 40
 )
 TOPIC_SETTINGS = TrainingSettings(
-    {"word": 1, "bigram": 0.6, "skip": 0.4, "concept": 2.2, "characters": 0.5}, 50
+    {"word": 1, "bigram": 0.6, "skip": 0.4, "concept": 1.7, "characters": 0.5}, 50
 )
 _CLAUSE_LABEL_THRESHOLD = 0.5
 

@@ -1,0 +1,51 @@
+import pytest
+
+from engine.nlu.tests.test_amounts import HOME, read_amounts, read_offer_dollars
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "no can do on 21000",
+        "not interested in 20k",
+        "at 21,000 I'd be giving it away",
+        "what about the 22000 you offered",
+        "is 22000 really the most you can do",
+        "23000 is what the dealer would give me",
+        "I think 21500 is unreasonable",
+        "I can't justify 21000",
+        "I would have a hard time with 21000",
+    ],
+)
+def test_refused_or_quoted_price_is_no_offer(text):
+    assert read_offer_dollars(text) is None
+
+
+def test_refusal_in_an_earlier_clause_does_not_reject_the_offer():
+    assert read_offer_dollars("I don't want to haggle all day, 24,000") == 24_000
+
+
+def test_price_before_a_deduction_is_not_a_discount():
+    assert read_offer_dollars("it's twenty four five less your deposit") == 24_500
+
+
+def test_fee_is_not_read_as_price_shorthand():
+    assert read_offer_dollars("24,800 if you pay the $250 title fee") == 24_800
+
+
+def test_price_after_a_trade_in_value_is_the_offer():
+    assert read_offer_dollars("with 3,500 for your trade the price is twenty four nine") == 24_900
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["dues are 900 a month", "the upstairs brings in 900 a month", "it's 900 a month in dues"],
+)
+def test_dues_and_rent_are_not_the_monthly_payment(text):
+    assert read_amounts(text, HOME) == [("other_money", 900)]
+
+
+def test_amount_after_a_loan_term_is_the_monthly_payment():
+    amounts = read_amounts("over seventy two months you're right around five eighty")
+
+    assert amounts[-1] == ("monthly_payment", 580)
