@@ -11,6 +11,10 @@ def create_application() -> ProtocolTypeRouter:
     from config.http_router import HttpRouter
 
     warm_up_models()
+    # The stubs of Django and Channels each describe ASGI applications with their own types.
     return ProtocolTypeRouter(
-        {"http": HttpRouter(django_application), "websocket": URLRouter(websocket_urlpatterns)}
+        {
+            "http": HttpRouter(django_application),  # type: ignore[arg-type]
+            "websocket": URLRouter(websocket_urlpatterns),  # type: ignore[arg-type]
+        }
     )

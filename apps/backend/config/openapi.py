@@ -13,7 +13,7 @@ class ErrorAwareSchema(AutoSchema):
 
     def _get_response_bodies(self, direction: Direction = "response") -> dict[str, Any]:
         error_response = OpenApiResponse(ApiErrorBodySerializer, description="Any error")
-        return {
-            **super()._get_response_bodies(direction),
-            "default": self._get_response_for_code(error_response, "default", ["application/json"]),
-        }
+        error_body = self._get_response_for_code(  # type: ignore[no-untyped-call]
+            error_response, "default", ["application/json"]
+        )
+        return {**super()._get_response_bodies(direction), "default": error_body}
