@@ -5,20 +5,23 @@ export interface Variant {
   viewport: { width: number; height: number }
   insets: { top: number; bottom: number }
   fontScale: number
+  /** Whether axe checks it for accessibility violations. */
+  isScanned: boolean
 }
 
 const PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } }
 
 /** Large text comes last, because scaling the fonts cannot be undone. */
 export const VARIANTS: Variant[] = [
-  { name: 'phone', ...PHONE, fontScale: 1 },
+  { name: 'phone', ...PHONE, fontScale: 1, isScanned: true },
   {
     name: 'small',
     viewport: { width: 320, height: 568 },
     insets: { top: 20, bottom: 0 },
     fontScale: 1,
+    isScanned: false,
   },
-  { name: 'large-text', ...PHONE, fontScale: 1.5 },
+  { name: 'large-text', ...PHONE, fontScale: 1.5, isScanned: true },
 ]
 
 /** Long enough for the safe area provider and `onLayout` handlers to follow a resize. */

@@ -22,6 +22,11 @@ function createRoutes(path: DailyPath, commissionBalance = 1_148_000): FakeRoute
   }
 }
 
+function buildFirstPath(): DailyPath {
+  const path = buildDailyPath(0, { hasHistory: false, streakDays: 0 })
+  return { ...path, drills: path.drills.map((drill) => ({ ...drill, reason: null })) }
+}
+
 function buildRealEstatePath(): DailyPath {
   const path = buildDailyPath(3, { streakDays: 365 })
   const { persona, product } = path.nextCall
@@ -37,7 +42,7 @@ export const states: GalleryState[] = [
   {
     name: 'home-first-run',
     url: '/',
-    routes: createRoutes(buildDailyPath(0, { hasHistory: false, streakDays: 0 }), 0),
+    routes: createRoutes(buildFirstPath(), 0),
     expectedText: 'Your first path is ready.',
   },
   {

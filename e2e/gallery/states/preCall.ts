@@ -66,6 +66,6 @@ export const states: GalleryState[] = [
     ...preCall,
     name: 'pre-call-error',
     routes: { 'GET /daily-path': respondWithError(500, 'Something went wrong on our side.') },
-    expectedText: 'We couldn’t load your next call.',
+    expectedText: 'Your next call didn’t load.',
   },
 ]

@@ -13,6 +13,15 @@ async function signIn(page: Page): Promise<void> {
   await pressButton(page, 'New user')
 }
 
+/** Runs in the page, and makes a screen that shows a store price throw while rendering. */
+function breakNumberFormatting(): void {
+  Object.defineProperty(Intl.NumberFormat.prototype, 'format', {
+    get() {
+      throw new RangeError('Simulated render error')
+    },
+  })
+}
+
 export const states: GalleryState[] = [
   { name: 'welcome', ...SIGNED_OUT, expectedText: 'Continue with Apple' },
   {
@@ -37,4 +46,10 @@ export const states: GalleryState[] = [
     expectedText: 'Your session has ended.',
   },
   { name: 'not-found', url: '/no-such-screen', expectedText: 'Wrong number.' },
+  {
+    name: 'crash',
+    url: '/membership',
+    prepare: (page) => page.addInitScript(breakNumberFormatting),
+    expectedText: 'That one’s on us.',
+  },
 ]

@@ -1,8 +1,6 @@
-import CloudAlert from 'lucide-react-native/icons/cloud-alert'
-import WifiOff from 'lucide-react-native/icons/wifi-off'
 import type { ReactNode } from 'react'
 
-import { SkeletonGroup, StateMessage } from '@/components/ui'
+import { LoadErrorState, OfflineState, SkeletonGroup } from '@/components/ui'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { getErrorMessage } from '@/lib/api/errors'
 
@@ -14,7 +12,7 @@ interface FallbackQuery {
 
 interface QueryFallbackProps {
   queries: FallbackQuery[]
-  /** What is being loaded, as the object of a sentence: `today’s path`. */
+  /** What is being loaded, in lowercase: `today’s path`. */
   subject: string
   /** The skeletons to show while loading. */
   children: ReactNode
@@ -27,21 +25,11 @@ export function QueryFallback({ queries, subject, children }: QueryFallbackProps
   const retry = () => failedQueries.forEach((query) => void query.refetch())
 
   if (!isOnline) {
-    const message = `We’ll load ${subject} as soon as you’re back online.`
-    return (
-      <StateMessage icon={WifiOff} tone="caution" title="Needs a connection." message={message} />
-    )
+    return <OfflineState message={`We’ll load ${subject} as soon as you’re back online.`} />
   }
   if (failedQueries[0]) {
-    return (
-      <StateMessage
-        icon={CloudAlert}
-        tone="negative"
-        title={`We couldn’t load ${subject}.`}
-        message={getErrorMessage(failedQueries[0].error)}
-        action={{ label: 'Try again', onPress: retry }}
-      />
-    )
+    const message = getErrorMessage(failedQueries[0].error)
+    return <LoadErrorState subject={subject} message={message} onRetry={retry} />
   }
   return <SkeletonGroup accessibilityLabel={`Loading ${subject}`}>{children}</SkeletonGroup>
 }

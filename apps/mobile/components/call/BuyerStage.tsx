@@ -9,6 +9,7 @@ import { spacing, type Tone } from '@/lib/theme'
 import type { CallState } from '@/stores/callStore'
 
 import { LevelMeter } from './LevelMeter'
+import { MoodLabel } from './MoodLabel'
 import { SpeakingRing } from './SpeakingRing'
 import { useIsCompact } from './useIsCompact'
 import { useSpeechPulse } from './useSpeechPulse'
@@ -75,9 +76,12 @@ export function BuyerStage({ session, persona, microphoneLevel }: BuyerStageProp
         columnGap: spacing.sm,
       }}
     >
-      <SpeakingRing size={portraitSize} isActive={isBuyerSpeaking}>
-        <Portrait portrait={persona.portrait} size={portraitSize} mood={mood} />
-      </SpeakingRing>
+      <YStack>
+        <SpeakingRing size={portraitSize} isActive={isBuyerSpeaking}>
+          <Portrait portrait={persona.portrait} size={portraitSize} mood={mood} />
+        </SpeakingRing>
+        <MoodLabel mood={mood} bottom={isCompact ? -spacing.sm : spacing.sm} />
+      </YStack>
       <YStack flexShrink={1} alignItems={isCompact ? 'flex-start' : 'center'}>
         <XStack gap={10} maxWidth="100%">
           <Text variant="title" tone={tone}>

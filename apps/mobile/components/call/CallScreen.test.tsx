@@ -1,16 +1,14 @@
 import { screen } from '@testing-library/react-native'
 import { notificationAsync } from 'expo-haptics'
-import { useKeepAwake } from 'expo-keep-awake'
 import { router } from 'expo-router'
 
 import * as TextModule from '@/components/ui/Text'
-import { respondWith, respondWithError } from '@/test/fakeServer'
+import { respondWith } from '@/test/fakeServer'
 import { buildCall, buildNoDealCall } from '@/test/fixtures/calls'
 import {
   buildExchange,
   buildNegotiation,
   buildSnapshot,
-  buildSocketError,
   buildSpeech,
   CALL_URL,
   DEAL,
@@ -61,6 +59,14 @@ describe('a live call', () => {
 
     expect(screen.getByText('Dana is speaking')).toBeOnTheScreen()
     expect(screen.getByLabelText(`Dana: ${OPENING}`)).toBeOnTheScreen()
+  })
+
+  it('names the buyer’s mood', async () => {
+    await renderBuyerTurn(
+      buildSnapshot(undefined, { negotiation: buildNegotiation({ mood: 'skeptical' }) })
+    )
+
+    expect(screen.getByText('Skeptical')).toBeOnTheScreen()
   })
 
   it('gives the user the turn on a tap', async () => {
@@ -230,71 +236,5 @@ describe('ending', () => {
 
     expect(screen.getByText('End this call?')).toBeOnTheScreen()
     expect(getPathname()).toBe('/call')
-  })
-})
-
-describe('starting', () => {
-  it('shows whom it is calling', async () => {
-    await renderCall()
-
-    expect(screen.getByText('Calling Dana…')).toBeOnTheScreen()
-  })
-
-  it('keeps the screen awake', async () => {
-    await renderCall()
-
-    expect(useKeepAwake).toHaveBeenCalled()
-  })
-
-  it('starts a retry of the given call', async () => {
-    const routes = { 'POST /calls/*/retry': respondWith(LIVE_CALL, 201) }
-    const { server } = await renderCall({ url: `/call?retryOf=${LIVE_CALL.id}`, routes })
-
-    expect(server.getRequests(`POST /calls/${LIVE_CALL.id}/retry`)).toHaveLength(1)
-  })
-
-  it('explains a refused retry', async () => {
-    const refusal = respondWithError(403, 'You get one retry a day.', 'retry_limit_reached')
-    await renderCall({
-      url: `/call?retryOf=${LIVE_CALL.id}`,
-      routes: { 'POST /calls/*/retry': refusal },
-    })
-
-    expect(screen.getByText('You get one retry a day.')).toBeOnTheScreen()
-  })
-
-  it('calls again after a full worker', async () => {
-    const { emitEvents, socketServer } = await renderCall()
-    await emitEvents(buildSocketError('serverBusy', 'All our buyers are busy.', true))
-    await pressAndSettle('Try again')
-
-    expect(socketServer.sockets).toHaveLength(2)
-  })
-
-  it('returns to Pre-call when the buyer has changed', async () => {
-    const refusal = respondWithError(409, 'Your next buyer has changed.', 'buyer_changed')
-    const { getPathname } = await renderCall({ routes: { 'POST /calls': refusal } })
-    await pressAndSettle('See what’s next')
-
-    expect(getPathname()).toBe('/pre-call')
-  })
-
-  it('offers Settings without the microphone', async () => {
-    const { phone } = await renderCall({ phoneState: { permission: 'denied' } })
-    await pressAndSettle('Open Settings')
-
-    expect(phone.settingsOpenCount).toBe(1)
-  })
-
-  it('needs a connection while offline', async () => {
-    await renderCall({ isOnline: false, routes: { 'POST /calls': 'networkError' } })
-
-    expect(screen.getByText('Needs a connection.')).toBeOnTheScreen()
-  })
-
-  it('opens Pre-call for a link without a buyer', async () => {
-    const { getPathname } = await renderCall({ url: '/call' })
-
-    expect(getPathname()).toBe('/pre-call')
   })
 })

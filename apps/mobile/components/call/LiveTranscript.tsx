@@ -1,10 +1,12 @@
 import { memo, useMemo } from 'react'
-import { FlatList, StyleSheet } from 'react-native'
+import { FlatList, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { SpeechBubble } from '@/components/ui'
-import { radii, spacing } from '@/lib/theme'
+import { spacing } from '@/lib/theme'
 import type { CallStore } from '@/stores/callStore'
+
+import { TranscriptFade } from './TranscriptFade'
 
 const INITIAL_TURN_COUNT = 10
 
@@ -21,37 +23,39 @@ export function LiveTranscript({ store, buyerName }: { store: CallStore; buyerNa
   const newestFirstTurns = useMemo(() => [...turns].reverse(), [turns])
 
   return (
-    <FlatList
-      inverted
-      tabIndex={0}
-      data={newestFirstTurns}
-      keyExtractor={(turn) => String(turn.index)}
-      renderItem={({ item: { speaker, text } }) => (
-        <TurnBubble
-          speaker={speaker}
-          text={text}
-          speakerName={speaker === 'buyer' ? buyerName : undefined}
-        />
-      )}
-      ListHeaderComponent={<PendingBubble store={store} />}
-      initialNumToRender={INITIAL_TURN_COUNT}
-      windowSize={5}
-      showsVerticalScrollIndicator={false}
-      style={styles.list}
-      contentContainerStyle={styles.content}
-    />
+    <View style={styles.fill}>
+      <FlatList
+        inverted
+        tabIndex={0}
+        data={newestFirstTurns}
+        keyExtractor={(turn) => String(turn.index)}
+        renderItem={({ item: { speaker, text } }) => (
+          <TurnBubble
+            speaker={speaker}
+            text={text}
+            speakerName={speaker === 'buyer' ? buyerName : undefined}
+          />
+        )}
+        ListHeaderComponent={<PendingBubble store={store} />}
+        initialNumToRender={INITIAL_TURN_COUNT}
+        windowSize={5}
+        showsVerticalScrollIndicator={false}
+        style={styles.fill}
+        contentContainerStyle={styles.content}
+      />
+      <TranscriptFade />
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  // Old turns scroll out of view under the card above the list.
-  list: { flex: 1, marginTop: -radii.card / 2 },
+  fill: { flex: 1 },
   // The list is upside down, so `flex-end` puts the first turns at the top.
   content: {
     flexGrow: 1,
     justifyContent: 'flex-end',
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.gutter,
+    paddingBottom: spacing.xl,
   },
 })

@@ -5,6 +5,7 @@ import { Button, Text, YStack } from '@/components/ui'
 import { useDailyPath } from '@/hooks/useDailyPath'
 import { useEntitlement } from '@/hooks/useEntitlement'
 import { useIsOnline } from '@/hooks/useIsOnline'
+import { hasMembership } from '@/lib/billing/billing'
 import { useServices } from '@/lib/services/ServicesContext'
 
 type RetryAvailability = 'available' | 'loading' | 'offline' | 'limited'
@@ -22,7 +23,7 @@ function useRetryAvailability(callId: string): RetryAvailability {
   const entitlement = useEntitlement()
 
   if (!isOnline) return 'offline'
-  const isMember = entitlement.data?.status === 'active' || entitlement.data?.status === 'grace'
+  const isMember = entitlement.data !== undefined && hasMembership(entitlement.data)
   if (isMember || dailyPath.data?.retryableCallId === callId) return 'available'
   if (dailyPath.isFetching || entitlement.isPending) return 'loading'
   // When either request failed the limit is unknown; the server enforces it on the attempt.

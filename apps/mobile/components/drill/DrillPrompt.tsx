@@ -9,18 +9,40 @@ const REASON_LABELS: Record<DrillReason, string> = {
   costliestMoment: 'From your last call',
 }
 
-export function DrillPrompt({ drill }: { drill: PathDrill }) {
-  const words = drill.prompt.split(' ')
+/** The accent is the prompt's last sentence if it has several, or else its last words. */
+function splitPrompt(prompt: string): { lead: string; accent: string } {
+  const sentenceEndIndex = prompt.lastIndexOf('. ')
+  if (sentenceEndIndex !== -1) {
+    return {
+      lead: prompt.slice(0, sentenceEndIndex + 1),
+      accent: prompt.slice(sentenceEndIndex + 2),
+    }
+  }
+  const words = prompt.split(' ')
+  return {
+    lead: words.slice(0, -ACCENT_WORD_COUNT).join(' '),
+    accent: words.slice(-ACCENT_WORD_COUNT).join(' '),
+  }
+}
+
+interface DrillPromptProps {
+  drill: PathDrill
+  /** The facts give their space to the feedback. */
+  isGraded: boolean
+}
+
+export function DrillPrompt({ drill, isGraded }: DrillPromptProps) {
+  const { lead, accent } = splitPrompt(drill.prompt)
   return (
     <>
       <XStack gap="$sm" flexWrap="wrap">
         <Pill label={formatSkill(drill.skill)} tone="buyer" size="small" />
         {drill.reason ? <Text variant="secondary">{REASON_LABELS[drill.reason]}</Text> : null}
       </XStack>
-      <Headline variant="subheadline" accent={words.slice(-ACCENT_WORD_COUNT).join(' ')}>
-        {words.slice(0, -ACCENT_WORD_COUNT).join(' ')}
+      <Headline variant="subheadline" accent={accent}>
+        {lead}
       </Headline>
-      {drill.facts.length > 0 ? (
+      {drill.facts.length > 0 && !isGraded ? (
         <YStack gap={6}>
           <Text variant="label">What you know</Text>
           <ChipList labels={drill.facts} />

@@ -4,10 +4,11 @@ import Check from 'lucide-react-native/icons/check'
 import { useState } from 'react'
 
 import { QueryFallback } from '@/components/app/QueryFallback'
-import { Screen, Skeleton, StateMessage } from '@/components/ui'
+import { Screen, Skeleton, StateMessage, YStack } from '@/components/ui'
 import { DAILY_PATH_QUERY_KEY, useDailyPath } from '@/hooks/useDailyPath'
 import { useInvalidateProgress } from '@/hooks/useInvalidateProgress'
 import type { DailyPath, DrillAttempt, PathDrill } from '@/lib/api/generated/types.gen'
+import { radii } from '@/lib/theme'
 
 import { DrillHeader } from './DrillHeader'
 import { DrillStep } from './DrillStep'
@@ -76,7 +77,10 @@ export function DrillScreen() {
       <QueryFallback queries={[dailyPath]} subject="today’s drills">
         <Skeleton width={96} height={24} />
         <Skeleton height={64} />
-        <Skeleton height={68} />
+        <YStack alignItems="center" gap="$gutter" paddingTop={96}>
+          <Skeleton width={124} height={124} radius={radii.round} />
+          <Skeleton width={260} height={48} />
+        </YStack>
       </QueryFallback>
     </Screen>
   )

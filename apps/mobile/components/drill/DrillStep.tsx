@@ -151,7 +151,7 @@ export function DrillStep(props: DrillStepProps) {
       glow={state.phase === 'listening' ? 'positive' : 'buyer'}
       glowCenterY={isBuyerFeatured ? 440 : 0}
     >
-      <DrillPrompt drill={drill} />
+      <DrillPrompt drill={drill} isGraded={state.phase === 'graded'} />
       <BuyerLine
         drill={drill}
         speech={speech}

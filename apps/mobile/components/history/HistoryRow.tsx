@@ -22,11 +22,7 @@ function RowContent({ call }: { call: CallSummary }) {
       <View style={styles.lines}>
         <View style={styles.line}>
           <Text variant="bodyStrong">{call.persona.publicName}</Text>
-          <Text
-            variant={isDeal ? 'figure' : 'bodyStrong'}
-            tone={isDeal ? undefined : tone}
-            style={styles.trailing}
-          >
+          <Text variant={isDeal ? 'figure' : 'bodyStrong'} tone={isDeal ? undefined : tone}>
             {formatScore(call)}
           </Text>
         </View>
@@ -35,15 +31,11 @@ function RowContent({ call }: { call: CallSummary }) {
             {call.sector.name} · {formatDuration(call.durationSec)}
           </Text>
           {call.retryOf ? (
-            <Text variant="caption" tone="buyer" style={styles.trailing}>
+            <Text variant="caption" tone="buyer">
               Retry
             </Text>
           ) : (
-            <Text
-              variant="figureSmall"
-              tone={isDeal ? 'positive' : 'neutral'}
-              style={styles.trailing}
-            >
+            <Text variant="figureSmall" tone={isDeal ? 'positive' : 'neutral'}>
               {formatSignedMoney(call.commissionEarned)}
             </Text>
           )}
@@ -61,8 +53,8 @@ function describeCall(call: CallSummary): string {
 interface HistoryRowProps {
   call: CallSummary
   isFirstOfDay: boolean
-  /** The date that "Today" in the day's heading means. */
-  today: string
+  /** The local day that "Today" in the day's heading means. */
+  todayIndex: number
   isLastOfDay: boolean
   onDelete: (call: CallSummary) => void
 }
@@ -71,7 +63,7 @@ interface HistoryRowProps {
 export const HistoryRow = memo(function HistoryRow({
   call,
   isFirstOfDay,
-  today,
+  todayIndex,
   isLastOfDay,
   onDelete,
 }: HistoryRowProps) {
@@ -99,7 +91,7 @@ export const HistoryRow = memo(function HistoryRow({
     <View>
       {isFirstOfDay ? (
         <Text variant="label" role="heading" style={styles.dayHeading}>
-          {formatRelativeDay(call.startedAt, new Date(today))}
+          {formatRelativeDay(call.startedAt, todayIndex)}
         </Text>
       ) : null}
       <View
@@ -158,10 +150,10 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'space-between',
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  trailing: { marginLeft: 'auto' },
   deleteAction: {
     width: DELETE_ACTION_WIDTH,
     alignItems: 'center',

@@ -1,9 +1,8 @@
-import { focusManager } from '@tanstack/react-query'
 import { useScrollToTop } from 'expo-router'
-import PhoneCall from 'lucide-react-native/icons/phone-call'
-import { useMemo, useRef, useState, useSyncExternalStore } from 'react'
+import { useMemo, useRef, useState } from 'react'
 import { FlatList } from 'react-native'
 
+import { BuyerTrio } from '@/components/app/BuyerTrio'
 import { DeleteCallSheet } from '@/components/pastCall/DeleteCallSheet'
 import { NoCallsState, StorageErrorState } from '@/components/pastCall/NoCallsState'
 import { SyncStatus } from '@/components/pastCall/SyncStatus'
@@ -19,6 +18,7 @@ import {
 import { useCallHistory } from '@/hooks/useCallHistory'
 import { useCallStatistics } from '@/hooks/useCallStatistics'
 import { useRequestSync } from '@/hooks/useCallSync'
+import { useLocalDayIndex } from '@/hooks/useLocalDayIndex'
 import type { CallSummary } from '@/lib/calls/types'
 import { getLocalDayIndex } from '@/lib/format'
 import { radii } from '@/lib/theme'
@@ -42,23 +42,14 @@ function isSameDay(call: CallSummary, other: CallSummary | undefined): boolean {
   )
 }
 
-const subscribeToFocus = (listener: () => void) => focusManager.subscribe(listener)
-
-/** The last local midnight. The tab stays mounted overnight, so it is read again on foreground. */
-function useToday(): string {
-  return useSyncExternalStore(subscribeToFocus, () =>
-    new Date(new Date().setHours(0, 0, 0, 0)).toISOString()
-  )
-}
-
 function EmptyHistory({ history }: { history: ReturnType<typeof useCallHistory> }) {
   if (history.isError) return <StorageErrorState onRetry={() => void history.refetch()} />
   if (history.isPending) return SKELETON
   return (
     <NoCallsState
-      icon={PhoneCall}
+      illustration={<BuyerTrio size={104} moods={['skeptical', 'neutral', 'neutral']} />}
       title="No calls yet."
-      message="Finish today’s drills and take your first call. It lands here with its coaching."
+      message="Your first buyer is waiting. Every call lands here with its coaching."
       skeleton={SKELETON}
     />
   )
@@ -68,7 +59,7 @@ export function HistoryScreen() {
   // Requested before the rows, so that the summary is never shown empty above them.
   const { data: statistics } = useCallStatistics()
   const history = useCallHistory()
-  const today = useToday()
+  const todayIndex = useLocalDayIndex()
   const requestSync = useRequestSync()
   const calls = useMemo(() => history.data?.pages.flat() ?? [], [history.data])
   const [callToDelete, setCallToDelete] = useState<CallSummary | null>(null)
@@ -101,7 +92,7 @@ export function HistoryScreen() {
             call={call}
             isFirstOfDay={!isSameDay(call, calls[index - 1])}
             isLastOfDay={!isSameDay(call, calls[index + 1])}
-            today={today}
+            todayIndex={todayIndex}
             onDelete={setCallToDelete}
           />
         )}

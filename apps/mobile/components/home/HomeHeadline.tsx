@@ -6,7 +6,7 @@ const REMAINING_DRILL_PHRASES = ['Three quick drills', 'Two drills to go', 'One 
 
 function getHeadline(path: DailyPath): { lead: string; accent: string } {
   const buyerName = getFirstName(path.nextCall.persona.publicName)
-  if (!path.hasHistory) return { lead: 'Your first path', accent: 'is ready.' }
+  if (!path.hasHistory) return { lead: 'Your first path\n', accent: 'is ready.' }
   switch (path.status) {
     case 'open':
       return {

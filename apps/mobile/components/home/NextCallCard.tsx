@@ -15,7 +15,7 @@ function ExtraCallCard({ path }: { path: DailyPath }) {
   return (
     <Card tone="buyer" isTinted>
       <XStack gap="$md">
-        <Portrait portrait={persona.portrait} size={AVATAR_SIZE} mood="pleased" />
+        <Portrait portrait={persona.portrait} size={AVATAR_SIZE} />
         <YStack flex={1}>
           <Text variant="bodyStrong">
             {isPathComplete ? `${persona.publicName} is free now` : 'Can’t wait for the drills?'}

@@ -6,10 +6,7 @@ export function PersonalBestsCard({ statistics }: { statistics: CallStatistics }
   const { bestMarginKeptPercent, averageMarginKeptPercent, lastDeal } = statistics
   if (bestMarginKeptPercent === null || !lastDeal) return null
 
-  // A best that equals the average has beaten no other deal.
-  const isLastDealBest =
-    lastDeal.marginKeptPercent === bestMarginKeptPercent &&
-    bestMarginKeptPercent !== averageMarginKeptPercent
+  const isLastDealBest = lastDeal.id === statistics.personalBestCallId
   return (
     <Card>
       <CardHeader

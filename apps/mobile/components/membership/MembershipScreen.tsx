@@ -3,6 +3,7 @@ import { useState } from 'react'
 
 import { OfflineNotice } from '@/components/app/OfflineNotice'
 import { QueryFallback } from '@/components/app/QueryFallback'
+import { useIsCompact } from '@/components/call/useIsCompact'
 import { BenefitList } from '@/components/membership/BenefitList'
 import { MemberContent } from '@/components/membership/MemberContent'
 import { MembershipFooter } from '@/components/membership/MembershipFooter'
@@ -37,6 +38,7 @@ export function MembershipScreen() {
   const entitlementQuery = useEntitlement()
   const plansQuery = usePlans()
   const action = useStoreAction()
+  const isCompact = useIsCompact()
   const [preferredPlanId, setPreferredPlanId] = useState<PlanId>('yearly')
 
   const entitlement = entitlementQuery.data
@@ -72,13 +74,15 @@ export function MembershipScreen() {
       <>
         <OfflineNotice message="Buy or restore once you’re back online." />
         <StatusCard entitlement={entitlement} />
-        <YStack flexGrow={1} justifyContent="center" paddingVertical="$sm">
-          <Headline variant="display" accent="a warm-up.">
+        <YStack flexGrow={1} justifyContent="center" paddingVertical={isCompact ? 0 : '$sm'}>
+          <Headline variant={isCompact ? 'headline' : 'display'} accent="a warm-up.">
             {'One call a day\nis'}
           </Headline>
         </YStack>
-        <BenefitList />
+        {/* On a short screen the plans come first, so that Buy never refers to a hidden one. */}
+        {isCompact ? null : <BenefitList />}
         <PlanPicker plans={plans} selectedPlanId={plan.id} onSelect={setPreferredPlanId} />
+        {isCompact ? <BenefitList /> : null}
       </>
     )
   }

@@ -5,19 +5,10 @@ import MicOff from 'lucide-react-native/icons/mic-off'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import { useEffect, useState } from 'react'
 
+import { FeatureRow } from '@/components/app/FeatureRow'
 import { SpeakingRing } from '@/components/call/SpeakingRing'
 import { useIsCompact } from '@/components/call/useIsCompact'
-import {
-  Button,
-  Enter,
-  Headline,
-  IconBadge,
-  RowCard,
-  Screen,
-  Text,
-  XStack,
-  YStack,
-} from '@/components/ui'
+import { Button, Enter, Headline, IconBadge, RowCard, Screen, Text, YStack } from '@/components/ui'
 import { useMicrophonePermission } from '@/hooks/useMicrophonePermission'
 import { completeMicrophoneIntro } from '@/stores/onboardingStore'
 
@@ -36,14 +27,8 @@ const PRIVACY_POINTS = [
 function PrivacyCard() {
   return (
     <RowCard>
-      {PRIVACY_POINTS.map(({ icon, title, detail }) => (
-        <XStack key={title} gap="$md">
-          <IconBadge icon={icon} tone="positive" size={38} />
-          <YStack flex={1}>
-            <Text variant="bodyStrong">{title}</Text>
-            <Text variant="secondary">{detail}</Text>
-          </YStack>
-        </XStack>
+      {PRIVACY_POINTS.map((point) => (
+        <FeatureRow key={point.title} tone="positive" {...point} />
       ))}
     </RowCard>
   )

@@ -1,10 +1,11 @@
 import { useLocalSearchParams } from 'expo-router'
 import SearchX from 'lucide-react-native/icons/search-x'
-import WifiOff from 'lucide-react-native/icons/wifi-off'
 import type { ReactNode } from 'react'
 
 import {
+  LoadErrorState,
   navigateBack,
+  OfflineState,
   Screen,
   ScreenHeader,
   Skeleton,
@@ -16,7 +17,20 @@ import { useIsOnline } from '@/hooks/useIsOnline'
 import { getErrorMessage } from '@/lib/api/errors'
 import type { EndedCall } from '@/lib/calls/types'
 
-function MissingCall({ query }: { query: ReturnType<typeof useCall> }) {
+const CARD_SKELETONS = (
+  <>
+    <Skeleton height={190} />
+    <Skeleton height={130} />
+    <Skeleton height={130} />
+  </>
+)
+
+interface MissingCallProps {
+  query: ReturnType<typeof useCall>
+  skeleton: ReactNode
+}
+
+function MissingCall({ query, skeleton }: MissingCallProps) {
   const isOnline = useIsOnline()
   if (query.data?.status === 'notFound') {
     return (
@@ -30,9 +44,7 @@ function MissingCall({ query }: { query: ReturnType<typeof useCall> }) {
   }
   if (!isOnline && query.failureCount > 0) {
     return (
-      <StateMessage
-        icon={WifiOff}
-        title="Needs a connection."
+      <OfflineState
         message="This call isn’t on your phone yet. It opens as soon as you’re back online."
         action={{ label: 'Go back', variant: 'secondary', onPress: navigateBack }}
       />
@@ -40,41 +52,32 @@ function MissingCall({ query }: { query: ReturnType<typeof useCall> }) {
   }
   if (query.isError) {
     return (
-      <StateMessage
-        tone="negative"
-        title="This call didn’t load."
+      <LoadErrorState
+        subject="this call"
         message={getErrorMessage(query.error)}
-        action={{
-          label: 'Try again',
-          isLoading: query.isFetching,
-          onPress: () => void query.refetch(),
-        }}
+        isRetrying={query.isFetching}
+        onRetry={() => void query.refetch()}
       />
     )
   }
-  return (
-    <SkeletonGroup accessibilityLabel="Loading the call">
-      <Skeleton height={190} />
-      <Skeleton height={130} />
-      <Skeleton height={130} />
-    </SkeletonGroup>
-  )
+  return <SkeletonGroup accessibilityLabel="Loading the call">{skeleton}</SkeletonGroup>
 }
 
 interface CallLoaderProps {
   /** The header of the loading, offline, error and not-found states. */
   title: string
+  skeleton?: ReactNode
   children: (call: EndedCall) => ReactNode
 }
 
 /** Loads the call that the route's `callId` names. */
-export function CallLoader({ title, children }: CallLoaderProps) {
+export function CallLoader({ title, skeleton = CARD_SKELETONS, children }: CallLoaderProps) {
   const { callId } = useLocalSearchParams<{ callId: string }>()
   const query = useCall(callId)
   if (query.data?.status === 'ended') return children(query.data.call)
   return (
     <Screen header={<ScreenHeader title={title} />}>
-      <MissingCall query={query} />
+      <MissingCall query={query} skeleton={skeleton} />
     </Screen>
   )
 }

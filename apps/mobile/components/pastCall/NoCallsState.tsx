@@ -1,9 +1,7 @@
 import { router } from 'expo-router'
-import type { LucideIcon } from 'lucide-react-native'
-import WifiOff from 'lucide-react-native/icons/wifi-off'
 import type { ReactNode } from 'react'
 
-import { StateMessage } from '@/components/ui'
+import { LoadErrorState, OfflineState, StateMessage } from '@/components/ui'
 import { useHasSynced } from '@/hooks/useCallStatistics'
 import { useCallSync } from '@/hooks/useCallSync'
 import { getErrorMessage } from '@/lib/api/errors'
@@ -11,37 +9,32 @@ import { getErrorMessage } from '@/lib/api/errors'
 interface NoCallsStateProps {
   title: string
   message: string
-  icon: LucideIcon
+  illustration: ReactNode
   skeleton: ReactNode
 }
 
 /** What a tab shows when this phone holds nothing for it. Only a synced phone is truly empty. */
-export function NoCallsState({ title, message, icon, skeleton }: NoCallsStateProps) {
+export function NoCallsState({ title, message, illustration, skeleton }: NoCallsStateProps) {
   const sync = useCallSync()
   const { data: hasSynced } = useHasSynced()
 
   if (hasSynced) {
     const action = { label: 'Go to today’s path', onPress: () => router.navigate('/') }
     return (
-      <StateMessage icon={icon} tone="positive" title={title} message={message} action={action} />
+      <StateMessage illustration={illustration} title={title} message={message} action={action} />
     )
   }
   if (hasSynced === false && sync.isPaused) {
     return (
-      <StateMessage
-        icon={WifiOff}
-        title="Needs a connection."
-        message="Go online once to bring your calls to this phone. After that they open anywhere."
-      />
+      <OfflineState message="Go online once to bring your calls to this phone. After that they open anywhere." />
     )
   }
   if (sync.isError) {
     return (
-      <StateMessage
-        tone="negative"
-        title="Your calls didn’t load."
+      <LoadErrorState
+        subject="your calls"
         message={getErrorMessage(sync.error)}
-        action={{ label: 'Try again', onPress: () => void sync.refetch() }}
+        onRetry={() => void sync.refetch()}
       />
     )
   }

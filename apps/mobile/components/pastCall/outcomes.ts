@@ -19,7 +19,7 @@ interface OutcomeStyle {
 
 export const OUTCOME_STYLES: Record<CallOutcome, OutcomeStyle> = {
   deal: { label: 'Deal closed', tone: 'positive', icon: Handshake, mood: 'pleased' },
-  walkout: { label: 'Lost deal', tone: 'negative', icon: DoorOpen, mood: 'annoyed' },
+  walkout: { label: 'Lost deal', tone: 'negative', icon: DoorOpen, mood: 'angry' },
   timeout: { label: 'Out of time', tone: 'caution', icon: TimerOff, mood: 'skeptical' },
   userEnded: { label: 'Ended early', tone: 'neutral', icon: PhoneOff, mood: 'neutral' },
   error: { label: 'Call dropped', tone: 'neutral', icon: Unplug, mood: 'concerned' },

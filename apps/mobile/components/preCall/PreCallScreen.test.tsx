@@ -128,5 +128,5 @@ it('shows a skeleton while loading', async () => {
 it('shows an error when the path cannot be loaded', async () => {
   await renderPreCall({ routes: { 'GET /daily-path': respondWithError(500, 'Server error.') } })
 
-  expect(await screen.findByText('We couldn’t load your next call.')).toBeOnTheScreen()
+  expect(await screen.findByText('Your next call didn’t load.')).toBeOnTheScreen()
 })

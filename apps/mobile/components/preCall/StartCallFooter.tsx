@@ -4,11 +4,11 @@ import Phone from 'lucide-react-native/icons/phone'
 import Timer from 'lucide-react-native/icons/timer'
 
 import { ROUTE_STYLES } from '@/components/call/audioRoutes'
-import { Button, Divider, Icon, SplitRow, Text, XStack } from '@/components/ui'
+import { Button, Icon, SplitRow, Text, XStack } from '@/components/ui'
 import { useAudioRoute } from '@/hooks/useAudioRoute'
 import { useMicrophonePermission } from '@/hooks/useMicrophonePermission'
 import type { NextCall } from '@/lib/api/generated/types.gen'
-import { spacing, type Tone } from '@/lib/theme'
+import type { Tone } from '@/lib/theme'
 
 function CallDetail({ icon, tone, text }: { icon: LucideIcon; tone: Tone; text: string }) {
   return (
@@ -34,7 +34,6 @@ export function StartCallFooter({
 
   return (
     <>
-      <Divider marginTop={-spacing.sm} marginHorizontal={-spacing.gutter} />
       <SplitRow>
         <CallDetail icon={route.icon} tone="positive" text={`Audio: ${route.label}`} />
         <CallDetail icon={Timer} tone="neutral" text="Up to 8 minutes" />

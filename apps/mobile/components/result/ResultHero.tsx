@@ -60,17 +60,10 @@ function AgreedPrice({ cents, floorPrice }: { cents: number; floorPrice: number 
   )
 }
 
-function useIsPersonalBest(call: EndedCall): boolean {
-  const { data: statistics } = useCallStatistics()
-  if (!statistics || statistics.dealCount < 2 || call.retryOf || !call.marginKeptPercent)
-    return false
-  return call.marginKeptPercent === statistics.bestMarginKeptPercent
-}
-
 export function ResultHero({ call }: { call: EndedCall }) {
   const { label, tone, icon, mood } = OUTCOME_STYLES[call.outcome]
   const { headline, detail } = getSummary(call)
-  const isPersonalBest = useIsPersonalBest(call)
+  const isPersonalBest = useCallStatistics().data?.personalBestCallId === call.id
   const isNarrow = useContentWidth().screenWidth < NARROW_SCREEN_WIDTH
 
   return (

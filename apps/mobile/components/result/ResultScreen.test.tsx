@@ -69,6 +69,17 @@ describe('a deal', () => {
     expect(await screen.findByText('Personal best')).toBeOnTheScreen()
   })
 
+  it('does not mark a tie with the best margin as a personal best', async () => {
+    const earlierCall = buildCall({ ...getCallPosition(1), marginKeptPercent: 43 })
+    await renderResult(buildCall({ marginKeptPercent: 43 }), {
+      'GET /calls/changes': respondWithCalls([earlierCall]),
+    })
+    await screen.findByText('Deal closed')
+    await advanceTime(1_000)
+
+    expect(screen.queryByText('Personal best')).toBeNull()
+  })
+
   it('shares the image that the server draws', async () => {
     const { services } = await renderResult(buildCall(), {
       'POST /calls/*/share-image': respondWith(undefined, 204),

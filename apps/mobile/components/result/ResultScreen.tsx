@@ -11,18 +11,32 @@ import {
   IconButton,
   InlineError,
   Screen,
+  Skeleton,
   SpeechBubble,
   XStack,
+  YStack,
 } from '@/components/ui'
 import { useInvalidateProgress } from '@/hooks/useInvalidateProgress'
 import { useShareCall } from '@/hooks/useShareCall'
 import { getErrorMessage } from '@/lib/api/errors'
 import type { EndedCall } from '@/lib/calls/types'
-import { sizes } from '@/lib/theme'
+import { radii, sizes } from '@/lib/theme'
 
 import { PriceRangeCard } from './PriceRangeCard'
 import { DealFigures, NoDealFigures } from './ResultFigures'
 import { ResultHero } from './ResultHero'
+
+const SKELETON = (
+  <>
+    <YStack alignItems="center" gap="$md" paddingBottom="$sm">
+      <Skeleton width={120} height={120} radius={radii.round} />
+      <Skeleton width={120} height={32} />
+      <Skeleton width={230} height={56} />
+    </YStack>
+    <Skeleton height={126} />
+    <Skeleton height={102} />
+  </>
+)
 
 function ResultActions({ call }: { call: EndedCall }) {
   const share = useShareCall(call.id)
@@ -89,5 +103,9 @@ function Result({ call }: { call: EndedCall }) {
 }
 
 export function ResultScreen() {
-  return <CallLoader title="Result">{(call) => <Result call={call} />}</CallLoader>
+  return (
+    <CallLoader title="Result" skeleton={SKELETON}>
+      {(call) => <Result call={call} />}
+    </CallLoader>
+  )
 }

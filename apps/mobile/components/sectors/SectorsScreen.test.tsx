@@ -87,7 +87,7 @@ it('disables switching while offline', async () => {
 
 it('tries a failing read three times before it shows the error', async () => {
   const { server } = await renderApp('/sectors', { routes: { 'GET /sectors': 'networkError' } })
-  await screen.findByText('We couldn’t load the sectors.')
+  await screen.findByText('The sectors didn’t load.')
   expect(server.getRequests('GET /sectors')).toHaveLength(3)
 })
 

@@ -10,7 +10,7 @@ const MAX_RADIUS = 80
 /** Room on each side for the longest side label. */
 const LABEL_WIDTH = 62
 const LABEL_HEIGHT = 40
-const LABEL_GAP = 10
+const LABEL_GAP = 11
 const LABEL_LINE_HEIGHT = 15
 
 interface Point {
@@ -58,8 +58,9 @@ export function SkillRadar({ skills }: { skills: readonly SkillProgress[] }) {
                 getPoint(index, (radius * (ringIndex + 1)) / MAX_RATING)
               )
             )}
-            fill="none"
-            stroke={ringIndex === MAX_RATING - 1 ? colors.border : colors.divider}
+            fill={colors.textSecondary}
+            fillOpacity={0.025}
+            stroke={colors.border}
           />
         ))}
         {skills.map(({ skill, average }, index) => {
@@ -91,14 +92,16 @@ export function SkillRadar({ skills }: { skills: readonly SkillProgress[] }) {
             </G>
           )
         })}
-        <Polygon
-          points={formatPoints(vertices)}
-          fill={colors.positive}
-          fillOpacity={0.2}
-          stroke={colors.positive}
-          strokeWidth={2}
-          strokeLinejoin="round"
-        />
+        {vertices.length > 0 ? (
+          <Polygon
+            points={formatPoints(vertices)}
+            fill={colors.positive}
+            fillOpacity={0.2}
+            stroke={colors.positive}
+            strokeWidth={2}
+            strokeLinejoin="round"
+          />
+        ) : null}
         {vertices.map(({ skill, average, x, y }) => (
           <Circle
             key={skill}

@@ -1,4 +1,3 @@
-import Radar from 'lucide-react-native/icons/radar'
 import Target from 'lucide-react-native/icons/target'
 
 import { NoCallsState, StorageErrorState } from '@/components/pastCall/NoCallsState'
@@ -43,9 +42,9 @@ function SkillsContent() {
   if (skills.every(({ average }) => average === null)) {
     return (
       <NoCallsState
-        icon={Radar}
+        illustration={<SkillRadar skills={skills} />}
         title="Nothing rated yet."
-        message="Each call rates the skills you used: discovery, listening, pitching, negotiation and closing."
+        message="Each call rates the skills you used, and this chart takes shape."
         skeleton={SKELETON}
       />
     )
@@ -63,21 +62,23 @@ function SkillsContent() {
           </Text>
         </Card>
       </Enter>
-      <Enter index={1}>
+      {weakestSkill ? (
+        <Enter index={1}>
+          <Notice
+            tone="buyer"
+            icon={Target}
+            title={`Work on ${weakestSkill} next`}
+            message={SKILL_TIPS[weakestSkill]}
+          />
+        </Enter>
+      ) : null}
+      <Enter index={2}>
         <RowCard>
           {skills.map((progress) => (
             <SkillTrendRow key={progress.skill} {...progress} />
           ))}
         </RowCard>
       </Enter>
-      {weakestSkill ? (
-        <Notice
-          tone="buyer"
-          icon={Target}
-          title={`Work on ${weakestSkill} next`}
-          message={SKILL_TIPS[weakestSkill]}
-        />
-      ) : null}
     </>
   )
 }

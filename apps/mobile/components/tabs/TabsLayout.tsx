@@ -5,7 +5,7 @@ import House from 'lucide-react-native/icons/house'
 import { StyleSheet, View } from 'react-native'
 
 import { Icon, Text, Touchable } from '@/components/ui'
-import { colors, spacing } from '@/lib/theme'
+import { colors, radii, spacing, tones } from '@/lib/theme'
 
 const TABS = [
   { name: 'index', title: 'Home', icon: House },
@@ -38,8 +38,9 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             style={styles.tab}
             onPress={selectTab}
           >
-            <View style={[styles.indicator, isSelected && { backgroundColor: color }]} />
-            <Icon icon={icon} size={22} color={color} />
+            <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+              <Icon icon={icon} size={21} color={color} />
+            </View>
             <Text variant="caption" color={color} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
               {title}
             </Text>
@@ -70,6 +71,13 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
     backgroundColor: colors.tabBar,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 3, paddingBottom: 2 },
-  indicator: { width: 28, height: 2, marginTop: -1, marginBottom: 5, borderRadius: 1 },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 6 },
+  indicator: {
+    paddingHorizontal: 18,
+    paddingVertical: 3,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.transparent,
+  },
+  selectedIndicator: { borderColor: tones.positive.border, backgroundColor: tones.positive.fill },
 })

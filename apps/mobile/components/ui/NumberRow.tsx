@@ -18,7 +18,7 @@ export function NumberRow({ label, value, tone }: NumberRowProps) {
   return (
     <View accessible>
       <SplitRow>
-        <Text>{label}</Text>
+        <Text style={{ flexGrow: 1, flexBasis: '40%' }}>{label}</Text>
         <View style={{ marginLeft: 'auto' }}>
           {typeof value === 'string' ? (
             <Text variant="figure" tone={tone}>

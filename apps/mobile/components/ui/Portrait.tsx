@@ -11,9 +11,10 @@ type OptionValue<Name extends keyof openPeeps.Options> = Extract<
   unknown[]
 >[number]
 
+// Open Peeps draws `smile` with open eyes and a slight smile, and `calm` as the happier face.
 const FACE_BY_MOOD = {
-  neutral: 'calm',
-  pleased: 'smile',
+  neutral: 'smile',
+  pleased: 'calm',
   concerned: 'concerned',
   skeptical: 'suspicious',
   annoyed: 'serious',

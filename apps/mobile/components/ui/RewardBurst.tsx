@@ -27,7 +27,8 @@ interface ParticleProps {
 
 function Particle({ index, radius, progress }: ParticleProps) {
   const angle = index * GOLDEN_ANGLE_RAD
-  const distance = radius * (0.55 + (0.45 * index) / PARTICLE_COUNT)
+  // Distances that grew with `index` would line the particles up in spiral arms.
+  const distance = radius * (0.4 + 0.6 * Math.abs(Math.sin(index ** 2)))
   const flightStyle = useAnimatedStyle(() => ({
     opacity: interpolate(progress.get(), [0, 0.1, 0.85, 1], [0, 1, 1, 0]),
     transform: [

@@ -13,6 +13,7 @@ import { colors, spacing, type Tone } from '@/lib/theme/tokens'
 
 import { Glow } from './Glow'
 import { YStack } from './Stacks'
+import { useScrollEdges } from './useScrollEdges'
 
 /** A list's `refreshControl`, which spins until the promise of `onRefresh` settles. */
 export function PullToRefresh({
@@ -68,6 +69,7 @@ export function Screen({
   children,
 }: ScreenProps) {
   const insets = useSafeAreaInsets()
+  const { hasContentAbove, hasContentBelow, scrollProps } = useScrollEdges()
   const bottomInset = isTab ? spacing.gutter : Math.max(insets.bottom, spacing.card)
   const contentStyle = [styles.content, { paddingBottom: footer ? spacing.gap : bottomInset }]
 
@@ -76,9 +78,12 @@ export function Screen({
       {glow ? <Glow tone={glow} centerY={glowCenterY} /> : null}
       {/* Android draws edge to edge, so it needs the padding behavior as iOS does. */}
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
-        {header ? <View style={styles.header}>{header}</View> : null}
+        {header ? (
+          <View style={[styles.header, hasContentAbove && styles.edge]}>{header}</View>
+        ) : null}
         {layout === 'scroll' ? (
           <ScrollView
+            {...scrollProps}
             ref={scrollRef}
             tabIndex={0}
             style={styles.fill}
@@ -93,7 +98,11 @@ export function Screen({
           <View style={[layout === 'fixed' && contentStyle, styles.fill]}>{children}</View>
         )}
         {footer ? (
-          <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
+          <View
+            style={[styles.footer, hasContentBelow && styles.edge, { paddingBottom: bottomInset }]}
+          >
+            {footer}
+          </View>
         ) : null}
       </KeyboardAvoidingView>
     </YStack>
@@ -110,7 +119,21 @@ export const listContentStyle = {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: 6 },
+  header: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.transparent,
+  },
   content: { ...listContentStyle, gap: spacing.gap },
-  footer: { gap: 10, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  footer: {
+    gap: 10,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: 10,
+    borderTopWidth: 1,
+    borderColor: colors.transparent,
+  },
+  // Shown only while content scrolls behind the header or the footer.
+  edge: { borderColor: colors.border },
 })

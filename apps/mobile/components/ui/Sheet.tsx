@@ -24,6 +24,7 @@ interface SheetProps {
 export function Sheet({ isOpen, title, onClose, footer, children }: SheetProps) {
   const insets = useSafeAreaInsets()
   const isMotionReduced = useReducedMotion()
+  const bottomPadding = { paddingBottom: Math.max(insets.bottom, spacing.gutter) }
   return (
     <Modal
       visible={isOpen}
@@ -37,7 +38,7 @@ export function Sheet({ isOpen, title, onClose, footer, children }: SheetProps) 
       <View style={[styles.scrim, { paddingTop: insets.top + spacing.gutter }]}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <Enter style={styles.panel}>
-          <YStack flexShrink={1} gap="$gap" paddingBottom={Math.max(insets.bottom, spacing.gutter)}>
+          <YStack flexShrink={1} gap="$gap">
             <XStack gap="$md" justifyContent="space-between" paddingHorizontal="$gutter">
               <Text variant="subheadline" role="heading">
                 {title}
@@ -47,11 +48,11 @@ export function Sheet({ isOpen, title, onClose, footer, children }: SheetProps) 
             <ScrollView
               tabIndex={0}
               alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
+              contentContainerStyle={[styles.content, footer ? null : bottomPadding]}
             >
               {children}
             </ScrollView>
-            {footer ? <View style={styles.content}>{footer}</View> : null}
+            {footer ? <View style={[styles.content, bottomPadding]}>{footer}</View> : null}
           </YStack>
         </Enter>
       </View>

@@ -1,8 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import CloudAlert from 'lucide-react-native/icons/cloud-alert'
+import WifiOff from 'lucide-react-native/icons/wifi-off'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
+import { capitalizeText } from '@/lib/format'
 import { type Tone, tones } from '@/lib/theme/tokens'
 
 import { Button, type ButtonProps } from './Button'
@@ -39,7 +42,7 @@ export function StateMessage({
       paddingVertical="$xl"
     >
       {illustration ?? <IconBadge icon={icon} tone={tone} size={72} />}
-      <YStack gap="$sm" maxWidth={300}>
+      <YStack gap="$sm" maxWidth={330}>
         <Text variant="subheadline" align="center" role="heading">
           {title}
         </Text>
@@ -51,6 +54,30 @@ export function StateMessage({
       </YStack>
       {action ? <Button style={{ minWidth: 200, maxWidth: '100%' }} {...action} /> : null}
     </YStack>
+  )
+}
+
+export function OfflineState(props: Pick<StateMessageProps, 'message' | 'action'>) {
+  return <StateMessage icon={WifiOff} tone="caution" title="Needs a connection." {...props} />
+}
+
+interface LoadErrorStateProps {
+  /** What failed to load, in lowercase: `today’s path`. */
+  subject: string
+  message: string
+  isRetrying?: boolean
+  onRetry: () => void
+}
+
+export function LoadErrorState({ subject, message, isRetrying, onRetry }: LoadErrorStateProps) {
+  return (
+    <StateMessage
+      icon={CloudAlert}
+      tone="negative"
+      title={`${capitalizeText(subject)} didn’t load.`}
+      message={message}
+      action={{ label: 'Try again', isLoading: isRetrying, onPress: onRetry }}
+    />
   )
 }
 
@@ -71,20 +98,23 @@ export function Notice({
   action,
 }: NoticeProps) {
   return (
-    <Card tone={tone} isTinted padding="$gap">
-      <View accessible role={tone === 'negative' ? 'alert' : undefined}>
-        <XStack gap={10} alignItems="flex-start">
-          <YStack paddingTop={2}>
-            <Icon icon={icon} size={18} tone={tone} />
-          </YStack>
-          <YStack flex={1} gap={2}>
-            {title ? <Text variant="bodyStrong">{title}</Text> : null}
-            <Text color={title ? undefined : tones[tone].text}>{message}</Text>
-          </YStack>
-        </XStack>
-      </View>
-      {action ? <Button variant="secondary" size="compact" {...action} /> : null}
-    </Card>
+    // The opaque base keeps a screen's glow from mixing with the tint.
+    <YStack borderRadius="$card" backgroundColor="$page">
+      <Card tone={tone} isTinted padding="$gap">
+        <View accessible role={tone === 'negative' ? 'alert' : undefined}>
+          <XStack gap={10} alignItems="flex-start">
+            <YStack paddingTop={2}>
+              <Icon icon={icon} size={18} tone={tone} />
+            </YStack>
+            <YStack flex={1} gap={2}>
+              {title ? <Text variant="bodyStrong">{title}</Text> : null}
+              <Text color={title ? undefined : tones[tone].text}>{message}</Text>
+            </YStack>
+          </XStack>
+        </View>
+        {action ? <Button variant="secondary" size="compact" {...action} /> : null}
+      </Card>
+    </YStack>
   )
 }
 

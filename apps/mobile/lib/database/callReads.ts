@@ -19,6 +19,8 @@ export interface CallStatistics {
   closedPercent: number | null
   averageMarginKeptPercent: number | null
   bestMarginKeptPercent: number | null
+  /** The deal that kept more margin than every other. Null after a tie or with only one deal. */
+  personalBestCallId: string | null
   lastDeal: CallSummary | null
 }
 
@@ -71,11 +73,26 @@ export async function selectCallPage(
   return rows.map(parseSummary)
 }
 
+async function selectPersonalBestCallId(
+  connection: SqlConnection,
+  accountId: string
+): Promise<string | null> {
+  const [best, runnerUp] = await connection.getAllAsync<{ id: string; marginKeptPercent: number }>(
+    `SELECT id, margin_kept_percent AS marginKeptPercent
+     FROM calls WHERE account_id = ? AND outcome = 'deal' AND NOT is_retry
+     ORDER BY margin_kept_percent DESC LIMIT 2`,
+    [accountId]
+  )
+  return best && runnerUp && best.marginKeptPercent > runnerUp.marginKeptPercent ? best.id : null
+}
+
 export async function selectCallStatistics(
   connection: SqlConnection,
   accountId: string
 ): Promise<CallStatistics> {
-  const [totals] = await connection.getAllAsync<Omit<CallStatistics, 'lastDeal'>>(
+  const [totals] = await connection.getAllAsync<
+    Omit<CallStatistics, 'personalBestCallId' | 'lastDeal'>
+  >(
     `SELECT
        count(*) AS callCount,
        count(*) FILTER (WHERE NOT is_retry AND outcome = 'deal') AS dealCount,
@@ -92,7 +109,8 @@ export async function selectCallStatistics(
      ORDER BY started_at_ms DESC LIMIT 1`,
     [accountId]
   )
-  return { ...totals, lastDeal: lastDealRow ? parseSummary(lastDealRow) : null }
+  const personalBestCallId = await selectPersonalBestCallId(connection, accountId)
+  return { ...totals, personalBestCallId, lastDeal: lastDealRow ? parseSummary(lastDealRow) : null }
 }
 
 export async function selectSkillProgress(

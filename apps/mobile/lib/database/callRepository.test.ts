@@ -208,6 +208,20 @@ describe('statistics', () => {
     expect(await repository.getStatistics()).toMatchObject({ callCount: 4, closedPercent: 50 })
   })
 
+  it.each([
+    ['a margin above the others', [40, 60], getCallId(1)],
+    ['a tie', [60, 60, 40], null],
+    ['a first deal', [60], null],
+  ])('finds the personal best for %s', async (_name, margins, personalBestCallId) => {
+    await saveCalls(
+      margins.map((marginKeptPercent, index) =>
+        buildCall({ ...getCallPosition(index), marginKeptPercent })
+      )
+    )
+
+    expect(await repository.getStatistics()).toMatchObject({ personalBestCallId })
+  })
+
   it('takes margins and the last deal from deals that were not retries', async () => {
     await saveCalls([
       buildRetryCall({ ...getCallPosition(0), marginKeptPercent: 99 }),

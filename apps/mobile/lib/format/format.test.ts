@@ -6,6 +6,7 @@ import {
   formatRate,
   formatRelativeDay,
   formatSignedMoney,
+  getLocalDayIndex,
 } from '@/lib/format'
 
 it.each([
@@ -60,5 +61,5 @@ it.each([
   ['Friday, January 8', new Date(2027, 0, 8, 12, 0)],
   ['December 30, 2026', new Date(2026, 11, 30, 12, 0)],
 ])('formatRelativeDay returns %s by the local calendar', (expected, date) => {
-  expect(formatRelativeDay(date, new Date(2027, 0, 11, 0, 5))).toBe(expected)
+  expect(formatRelativeDay(date, getLocalDayIndex(new Date(2027, 0, 11, 0, 5)))).toBe(expected)
 })

@@ -11,7 +11,11 @@ export function getFirstName(fullName: string): string {
   return fullName.split(' ')[0] ?? fullName
 }
 
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1)
+}
+
 /** The display name of a skill identifier: `discovery` is `Discovery`. */
 export function formatSkill(skill: string): string {
-  return skill.charAt(0).toUpperCase() + skill.slice(1)
+  return capitalizeText(skill)
 }

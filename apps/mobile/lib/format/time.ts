@@ -27,11 +27,15 @@ export function getLocalDayIndex(timestamp: string | Date): number {
 }
 
 /** `Today`, `Yesterday`, `Friday, January 8`, or the full date for another year. */
-export function formatRelativeDay(timestamp: string | Date, now: Date = new Date()): string {
-  const elapsedDays = getLocalDayIndex(now) - getLocalDayIndex(timestamp)
+export function formatRelativeDay(
+  timestamp: string | Date,
+  todayIndex: number = getLocalDayIndex(new Date())
+): string {
+  const elapsedDays = todayIndex - getLocalDayIndex(timestamp)
   if (elapsedDays === 0) return 'Today'
   if (elapsedDays === 1) return 'Yesterday'
   const date = new Date(timestamp)
-  if (date.getFullYear() !== now.getFullYear()) return formatDate(date)
+  const currentYear = new Date(todayIndex * MS_PER_DAY).getUTCFullYear()
+  if (date.getFullYear() !== currentYear) return formatDate(date)
   return date.toLocaleDateString('en-US', { weekday: 'long', month: 'long', day: 'numeric' })
 }
