@@ -37,7 +37,7 @@ def take_initiative(context: TurnContext) -> None:
         return
     if context.utterance.has_act(DialogueAct.DEFERRAL, DialogueAct.PRESSURE):
         return
-    if context.is_proposal_accepted and not context.effects:
+    if context.is_proposal_accepted:
         return
     is_pleased = context.was_focus(FocusKind.BUYING_SIGNAL) and context.utterance.matches(
         SHORT_CONSENT_PATTERN

@@ -160,7 +160,10 @@ def find_factual_line(context: TurnContext, topics: Sequence[Topic]) -> Detail |
         for line in list_sayable_lines(context, lines):
             shared_count = len(question.stems & get_content_stems(line))
             is_new = not is_line_spoken(context.state, line)
-            is_implied = relevance == Relevance.CURRENT and question.form != QuestionForm.COUNT
+            # Any number fits a count, so only the main answer on the topic is trusted to be it.
+            is_implied = relevance == Relevance.CURRENT and (
+                question.form != QuestionForm.COUNT or (subject in topics[:1] and line in lines[0])
+            )
             is_implied &= foreign_count <= (subject in topics) + is_new
             is_named = shared_count >= (1 if relevance or not topics else MIN_SHARED_STEM_COUNT)
             if fits_form(line, question.form) and (is_implied or is_named):

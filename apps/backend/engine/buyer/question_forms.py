@@ -66,11 +66,13 @@ _FORM_PATTERNS = {
         r"|^what (?:\w+ ){1,7}(?:cost\w*|quot\w+|pay(?:ing)?|asking|offering"
         r"|charg\w+|spending|run you)\b",
         QuestionForm.NAME: r"^what (?:\w+ ){1,3}names?\b|^what (?:is|are) \w+ called",
-        QuestionForm.LOCATION: r"^where\b(?!.* (?:right now|at|stand|from here|head)$)",
+        QuestionForm.LOCATION: r"^where\b(?! (?:would|will) you|.* (?:planning|going to) )"
+        r"(?!.* (?:right now|at|stand|from here|head)$)",
         QuestionForm.WELLBEING: r"^(?:is|are|was|were|did) (?:\w+ ){1,3}(?:okay|all right|hurt)$"
         r"|^how (?:is|are) (?:\w+ ){1,2}(?:doing|holding up|coping|feeling)(?: now)?$",
         QuestionForm.IMPACT: r"^(?:how|what) (?:\w+ ){1,5}(?:affect\w*|impact\w*|do(?:ing)? to"
-        r"|been like)\b(?! about)|^what (?:is|was) (?:that|it) like|^what (?:would )?happens? if"
+        r"|been like)\b(?! about)|^what (?:is|was) (?:that|it) like"
+        r"|^what (?:would )?happens? if (?:you|it|that|nothing)"
         r"|^how (?:does|did) (?:that|it) (?:make you )?feel",
         QuestionForm.REASON: r"^(?:why|how come|what makes you (?:say|think))\b",
         QuestionForm.KIND: r"^(?:what|which) (?:kind|type|sort|breed)",

@@ -68,11 +68,12 @@ SYMPATHY_PATTERN = re.compile(
 VISIT_PATTERN = re.compile(
     r"\b(?:want|like|care) to (?:come (?:\w+ ){0,2})?"
     r"(?:see|look at|walk|tour|drive|test drive) it\b"
+    r"|\b(?:book|schedule|set up) (?:\w+ ){1,4}(?:demo|tour|showing|viewing|drive|walkthrough)\b"
 )
 ACTS_OF_MISSED_VISIT = (DialogueAct.OTHER, DialogueAct.OPEN_QUESTION, DialogueAct.CLOSED_QUESTION)
 BID_REQUEST_PATTERN = re.compile(
     r"\b(?:what|how much) (?:\w+ ){1,5}(?:to pay|you pay|you offer|offering|your number)\b(?! for)"
-    r"|\b(?:okay|comfortable|happy) paying$"
+    r"|\b(?:okay|comfortable|happy) paying$|\bwhat (?:\w+ ){3}(?:it|this) is worth$"
     r"|\bwhere do you (?:need|want) to be\b"
 )
 

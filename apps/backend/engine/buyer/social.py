@@ -43,7 +43,7 @@ WELLBEING_PATTERN = re.compile(
 )
 QUESTION_INVITATION_PATTERN = re.compile(
     r"\b(?:any (?:other |more )?questions|what questions|what (?:else )?(?:would you like|d\w+ you"
-    r" want) to know|what (?:else )?can i (?:tell you|answer)"
+    r" want) to know|(?:can i|i can) (?:tell you$|answer)"
     r"|anything (?:else )?you (?:want|need|would like) to (?:know|ask))\b"
 )
 THANKS_PATTERN = re.compile(r"\b(?:thanks|thank you|appreciate)\b")
@@ -92,7 +92,8 @@ def respond_to_invitation(context: TurnContext) -> None:
         action.react(SharedLine("thanks_for_support"))
     else:
         return
-    context.is_question_handled |= not utterance.has_act(DialogueAct.OPEN_QUESTION)
+    is_suggestion = utterance.question.text.startswith(("why do not", "how about"))
+    context.is_question_handled |= is_suggestion or not utterance.has_act(DialogueAct.OPEN_QUESTION)
 
 
 def acknowledge_remark(context: TurnContext) -> None:

@@ -72,7 +72,10 @@ def answer_general_question(context: TurnContext) -> None:
     state, action = context.state, context.action
     open_concerns = get_concerns(context, ConcernStatus.DISCLOSED)
     undisclosed_concerns = get_concerns(context, ConcernStatus.UNDISCLOSED)
-    is_heard = all(state.concerns[concern.id].is_detailed for concern in open_concerns)
+    is_heard = all(
+        state.concerns[concern.id].is_detailed or f"empathy:{concern.id}" in state.event_counts
+        for concern in open_concerns
+    )
     is_trusted = context.can_earn and state.trust >= MIN_TRUST_FOR_GENERAL_QUESTION
     is_at_close = state.buyer_offer is not None and bool(open_concerns)
     if undisclosed_concerns and is_heard and is_trusted and not is_at_close:

@@ -19,6 +19,8 @@ THIRD_PARTY_OPINION_PATTERN = re.compile(
     r"^(?:what|how) (?:does|will|would) (?:your )?(?!it|that|this|you)\w+"
     r" (?:think|make of|feel about)"
 )
+# With no earlier subject to stay on, a weaker topic is still the best guess.
+MIN_OPENING_TOPIC_PROBABILITY = 0.15
 MIN_TOPIC_PROBABILITY = 0.25
 # A question on the story that the buyer is telling rarely changes the subject.
 MIN_SUBJECT_CHANGE_PROBABILITY = 0.6
@@ -93,6 +95,8 @@ def is_topic_doubtful(context: TurnContext) -> bool:
     analysis = utterance.analysis
     if not analysis.question_topics or analysis.question_topics[0] in GENERAL_TOPICS:
         return False
+    if context.previous_focus is None:
+        return 0 < analysis.question_topic_probability < MIN_OPENING_TOPIC_PROBABILITY
     is_about_story = context.was_focus(FocusKind.CONCERN, FocusKind.HIDDEN_FACT) and (
         utterance.refers_back or PAST_TENSE_PATTERN.search(utterance.question.text) is not None
     )

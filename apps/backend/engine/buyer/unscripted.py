@@ -45,7 +45,7 @@ REMARK_PATTERNS = compile_patterns(
         r"|my (?:wife|husband|sister|brother|mom|mother|dad|father|son|daughter|kids?|uncle|aunt"
         r"|cousin|buddy|grand\w+)",
         "thanks_for_praise": r"congrat\w+|good for you|you (?:should|must) be proud|impressive"
-        r"|(?:admire|respect) (?:that|you|what)|thank you for (?:what you do|your service)",
+        r"|admire (?:that|you|what)|thank you for (?:what you do|your service)",
         "seller_hardship": r"my (?:commission|margin|boss|quota)|(?:make|making) (?:much|a living"
         r"|anything|nothing|money)|help me out|work with me|killing me",
         "hard_bargain": r"hard bargain|tough (?:negotiator|customer|cookie)|good negotiator",

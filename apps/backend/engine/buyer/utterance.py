@@ -46,7 +46,7 @@ TEMPERATURE_CHECK_PATTERN = re.compile(
     r"|make sense|(?:does|would) that (?:help|work|solve|ease|put|fit|pencil|cover|do it|be enough"
     r"|take care|answer|address|change|make you feel)|what do you think|sound good|scale of"
     r"|feel (?:any )?better|how (?:are|do) you feel(?:ing)? (?:so far|about (?:that|it|this))"
-    r"|where is your head)\b"
+    r"|(?:that|this|it) (?:would|will) (?:work for you|do the (?:job|trick))$|where is your head)\b"
 )
 CONDITION_PATTERN = re.compile(
     r"\b(?:(?:if|provided|as long as) (?:you|we)|in (?:exchange|return)|instead)\b"
@@ -112,10 +112,14 @@ class Utterance:
     @property
     def is_close_attempt(self) -> bool:
         """A fact such as "it's ready to drive home today" only sounds like a close."""
-        is_claim = bool(self.analysis.cited_fact_ids) or (
-            self.has_act(DialogueAct.VALUE_CLAIM)
-            and self.analysis.offer_price is None
-            and not has_question_syntax(self.normalized_text)
+        is_claim = (
+            bool(self.analysis.cited_fact_ids)
+            or self.has_keyword(["before you sign"])
+            or (
+                self.has_act(DialogueAct.VALUE_CLAIM)
+                and self.analysis.offer_price is None
+                and not has_question_syntax(self.normalized_text)
+            )
         )
         is_plain_fact = is_claim and not (
             "?" in self.analysis.text or self.matches(CLOSING_WORDS_PATTERN)

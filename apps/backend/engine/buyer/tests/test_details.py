@@ -72,3 +72,14 @@ def test_question_at_the_end_of_an_unpunctuated_line_is_answered(start_call):
 def test_echo_question_is_not_a_request_to_repeat(start_call):
     call = start_call("dana-okafor", "How soon do you need a car?")
     assert call.say_line("Getting by with what?").state.is_hidden_fact_found
+
+
+def test_count_is_taken_from_the_main_answer(start_call):
+    call = start_call("amina-hassan", "Tell me about your family.")
+    turn = call.say_line("no I mean how many children do you have")
+    assert turn.sentences[0] == "My husband and I have two, five and three, like I said."
+
+
+def test_doubtful_topic_does_not_change_the_subject(start_call):
+    call = start_call("tessa-novak", "How do you get home at night?", "Did you ever feel unsafe?")
+    assert "alternatives" not in call.say_line("did you tell anyone").state.answer_counts

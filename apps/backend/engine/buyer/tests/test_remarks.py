@@ -48,3 +48,12 @@ def test_buyer_names_the_fact_that_was_pitched(dana):
 def test_denied_insult_is_not_an_insult(start_call):
     turn = start_call("rosa-quintero").say_line("oh you're not wasting my time at all")
     assert turn.state.hard_push_count == 0
+
+
+def test_question_on_a_missing_feature_gets_a_direct_answer(dana):
+    turn = dana.say_line("It has no remote start, sorry. Is that a deal breaker?")
+    assert turn.sentences[1] in ("It's not a deal breaker.", "It won't decide things for me.")
+
+
+def test_demand_for_a_yes_or_no_does_not_accept_the_bid(bidding_dana):
+    assert bidding_dana.say_line("yes or no Dana").seller_offer == 2_600_000

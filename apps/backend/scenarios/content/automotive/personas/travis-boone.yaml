@@ -70,7 +70,7 @@ answers:
   commute: [Fifty miles of interstate to the station., Can't afford to live where I work.]
   hobbies: ["Trail riding, camping, a little hunting.", Anywhere my phone quits.]
   future_plans: [I'd like fifteen years out of it., Maybe teach a kid to drive in it.]
-  current_vehicle: [A twelve-year-old pickup., I loved that thing.]
+  current_vehicle: [I drive a pickup truck that's twelve years old., I loved that thing.]
   trade_in: I'd trade the pickup, for whatever it's worth.
   pets: A black lab. Everybody asks if he's a dalmatian.
   running_costs: I know it won't be cheap to feed.

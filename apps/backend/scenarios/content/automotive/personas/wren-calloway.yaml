@@ -64,13 +64,13 @@ answers:
   decision_makers: [Just me., "It's mostly just me, in general."]
   alternatives: [I looked at a used pickup., Too long for the switchbacks.]
   past_experience: [I bought my last one from a ranger., It took about nine words. That was nice.]
-  impression: [It looks capable., A bit shiny. That'll pass.]
-  family: ["My mom, in Ohio.", She sends articles about bears.]
+  impression: [It looks capable., It's a little shiny. That won't last.]
+  family: ["Just my mother, back in Ohio.", She sends articles about bears.]
   work: [I study wolverines., Six years. I've seen four.]
   commute: ["Sixty miles of dirt, each way.", It takes most of a morning.]
-  hobbies: ["Same as work, without the clipboard.", "I draw birds, a little."]
+  hobbies: ["Same as work, without the clipboard.", "Sometimes I make drawings of birds."]
   future_plans: [The study runs five more years., I'd like one vehicle to see it through.]
-  current_vehicle: [An old all-wheel drive wagon., The bumper's on with rope.]
+  current_vehicle: [I have an old station wagon., The bumper's on with rope.]
   trade_in: You can have the wagon. There may be a mouse.
   pets: No pets. They'd upset the data.
   running_costs: Gas and tires. Lots of tires.

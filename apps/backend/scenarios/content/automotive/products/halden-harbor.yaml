@@ -47,7 +47,7 @@ facts:
     quantity: {value: 5, units: [year warranty, years of warranty, years warranty]}
 limitations:
   - {id: all-wheel-drive, label: No all-wheel drive, topics: [terrain], keywords: [all wheel drive, awd, four wheel drive, 4wd]}
-  - {id: rear-screens, label: No rear video screens, topics: [technology], keywords: [video screens, rear screens, entertainment system, dvd player, tv screens, movie screens]}
+  - {id: rear-screens, label: No rear video screens, topics: [technology], keywords: [screens, video screens, rear screens, entertainment system, dvd player, tv screens, movie screens]}
 financing: {annual_rate_percent: 5.4, term_months: 72, down_payment: 600000}
 trade_in_value: 700000
 add_ons:

@@ -78,7 +78,7 @@ answers:
   work: [I run storm recovery for a relief charity., Sixteen years. I'm no fun at open houses.]
   commute: ["I'm all over the county, so it hardly matters.", My husband works ten minutes from there.]
   pets: A goldfish that refuses to die.
-  hobbies: [I take children to things., I used to do calligraphy.]
+  hobbies: [I take children to things., I used to have time to paint.]
   future_plans: Twenty years, until the last one leaves.
   running_costs: I'll want a year of actual bills.
   safety: I think about risk for a living.
@@ -96,7 +96,7 @@ answers:
   schools: They matter, and I've read the reports.
   layout: ["Four bedrooms, no fewer.", "And more than one bathroom, please."]
   kitchen: It has to feed six, three times a day.
-  outdoor_space: We'd use a yard every day.
+  outdoor_space: We would be out in the yard every day.
   home_office: I write my reports wherever it's quiet.
   noise: We are the noise.
   renovation: I know what contractors charge. No.

@@ -51,12 +51,12 @@ objections:
     detail: It's still a hole in the ground. They say it'll be done by fall.
     reaction: True. The other one is only a drawing so far.
 product_questions:
-  - {line: "How far is the nearest school?", answer_ids: [school]}
+  - {line: "How far away is the closest school?", answer_ids: [school]}
   - {line: "Is there a backyard?", answer_ids: [yard]}
 answers:
   needs: ["Walls, a roof. Something that isn't temporary.", I had the dream house. I don't need another.]
   priorities: ["That it feels like a home, I suppose.", "Not for my sake, particularly."]
-  motivation: [I got divorced last year., She kept the house. It was the right thing.]
+  motivation: [I went through a divorce last year., She kept the house. It was the right thing.]
   timeline: [I'm not going to be rushed., "But I wouldn't drag it out, either."]
   budget: ["Three forty, or near it.", There's some room. I'd rather not use it.]
   monthly_payment: ["About $2,100 is what I've worked out.", I've worked it out several times.]
@@ -65,7 +65,7 @@ answers:
   alternatives: [I've walked through four or five., I couldn't tell you which was which.]
   past_experience: ["We bought once, twelve years ago.", My wife chose. I signed things.]
   impression: [It's fine. It's beige., I didn't dislike it.]
-  family: ["I have two daughters, seven and ten.", "Salma reads all day, and Mona never stops talking."]
+  family: ["I have two daughters, seven and ten.", "The older one reads all day, and the younger one never stops talking."]
   work: [I run the pharmacy counter at a supermarket., I moved to day shifts this year.]
   commute: [Twenty minutes or so. It doesn't matter., I don't mind the time alone.]
   pets: I've been asked for a rabbit. I'm considering it.
