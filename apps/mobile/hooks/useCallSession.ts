@@ -6,7 +6,7 @@ import { useSavePartialCall } from '@/hooks/useCall'
 import { useInvalidateProgress } from '@/hooks/useInvalidateProgress'
 import { useMicrophoneLevel } from '@/hooks/useMicrophoneLevel'
 import { playOutcomeHaptic } from '@/lib/audio/haptics'
-import { CallSession } from '@/lib/call/callSession'
+import { CallSession } from '@/lib/live/callSession'
 import { useServices } from '@/lib/services/ServicesContext'
 
 export type CallRequest = { personaId: string; productId: string } | { retryOf: string }

@@ -4,7 +4,7 @@ import { useMicrophoneLevel } from '@/hooks/useMicrophoneLevel'
 import { getErrorMessage, isUnexpectedError } from '@/lib/api/errors'
 import { submitDrillAttempt } from '@/lib/api/generated/sdk.gen'
 import type { DrillAttempt } from '@/lib/api/generated/types.gen'
-import { type AnswerFailure, type SpokenAnswer, startSpokenAnswer } from '@/lib/call/spokenAnswer'
+import { type AnswerFailure, type SpokenAnswer, startSpokenAnswer } from '@/lib/live/spokenAnswer'
 import { useServices } from '@/lib/services/ServicesContext'
 
 export type AnswerState =

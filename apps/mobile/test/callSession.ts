@@ -1,6 +1,6 @@
 import { configureApiClient } from '@/lib/api/client'
 import { restoreSession } from '@/lib/auth/session'
-import { CallSession } from '@/lib/call/callSession'
+import { CallSession } from '@/lib/live/callSession'
 import { SESSION_STORAGE_KEY } from '@/stores/sessionStore'
 import type { FakeAudioDriver } from '@/test/fakeAudioDriver'
 import { FakeServer, type FakeRoutes, respondWith } from '@/test/fakeServer'

@@ -1,4 +1,4 @@
-import type { ClientEvent } from '@/lib/call/eventSocket'
+import type { ClientEvent } from '@/lib/live/eventSocket'
 
 /** The app's end of a socket, with the server's actions as methods. It answers pings. */
 class FakeSocket {

@@ -3,7 +3,7 @@ import { useStore } from 'zustand'
 
 import { Portrait, Text, Touchable, XStack, YStack } from '@/components/ui'
 import type { PublicPersona } from '@/lib/api/generated/types.gen'
-import type { CallSession } from '@/lib/call/callSession'
+import type { CallSession } from '@/lib/live/callSession'
 import { getFirstName } from '@/lib/format'
 import { spacing, type Tone } from '@/lib/theme'
 import type { CallState } from '@/stores/callStore'

@@ -6,7 +6,7 @@ import type { ComponentProps } from 'react'
 import { useStore } from 'zustand'
 
 import { IconButton, Text, XStack, YStack } from '@/components/ui'
-import type { CallSession } from '@/lib/call/callSession'
+import type { CallSession } from '@/lib/live/callSession'
 
 import { useIsCompact } from './useIsCompact'
 

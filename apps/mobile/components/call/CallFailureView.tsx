@@ -8,7 +8,7 @@ import type { ComponentProps } from 'react'
 import { Screen, ScreenHeader, StateMessage, navigateBack } from '@/components/ui'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { useMicrophonePermission } from '@/hooks/useMicrophonePermission'
-import { MICROPHONE_DENIED_CODE } from '@/lib/call/callSession'
+import { MICROPHONE_DENIED_CODE } from '@/lib/live/callSession'
 import { useServices } from '@/lib/services/ServicesContext'
 import type { CallFailure } from '@/stores/callStore'
 

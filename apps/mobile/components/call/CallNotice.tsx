@@ -6,7 +6,7 @@ import { useStore } from 'zustand'
 import { MicrophoneDeniedCard } from '@/components/microphone/MicrophoneDeniedCard'
 import { Button, Notice, Text } from '@/components/ui'
 import { useMicrophonePermission } from '@/hooks/useMicrophonePermission'
-import type { CallSession } from '@/lib/call/callSession'
+import type { CallSession } from '@/lib/live/callSession'
 
 function ResumeAction({ session }: { session: CallSession }) {
   const { isDenied, requestPermission } = useMicrophonePermission()

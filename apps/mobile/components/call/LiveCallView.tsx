@@ -5,7 +5,7 @@ import { useStore } from 'zustand'
 
 import { ConfirmationSheet, Screen, Sheet, YStack } from '@/components/ui'
 import type { LiveCall } from '@/lib/api/generated/types.gen'
-import type { CallSession } from '@/lib/call/callSession'
+import type { CallSession } from '@/lib/live/callSession'
 import { getFirstName } from '@/lib/format'
 
 import { BuyerStage } from './BuyerStage'
