@@ -27,7 +27,7 @@ _FRAGMENTS = {
     "approval": (
         r"(?:fair|fine|good|great|okay|doable|reasonable|acceptable|possible|works?|do|better|best"
         r"|price|offer|deal|steal|bargain|yours|perfect|closer|get it|include|comfortable|enough"
-        r"|ideal|nice|as (?:low|far)|what i|where i|number)"
+        r"|ideal|nice|(?:i|we) (?:can|could)(?! not)|as (?:low|far)|what i|where i|number)"
     ),
     "rival_gap": r"(?: (?!(?:i|we|you|mine|ours|this|so)\b)\w+){0,7}",
     "verdict": (

@@ -29,6 +29,10 @@ def test_price_before_a_deduction_is_not_a_discount():
     assert read_offer_dollars("it's twenty four five less your deposit") == 24_500
 
 
+def test_approving_remark_on_a_price_is_an_offer():
+    assert read_offer_dollars("24,000 is something we could discuss") == 24_000
+
+
 def test_fee_is_not_read_as_price_shorthand():
     assert read_offer_dollars("24,800 if you pay the $250 title fee") == 24_800
 
