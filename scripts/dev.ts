@@ -31,7 +31,7 @@ const app = {
 // Without Redis, tasks run inside the server and nothing is scheduled.
 const jobs = {
   name: 'jobs',
-  command: 'pdm run celery --app config worker --beat --concurrency 1 --loglevel warning',
+  command: 'pdm run celery --app config worker --beat --without-gossip --concurrency 1',
   cwd: BACKEND_DIRECTORY,
   env: { DJANGO_SETTINGS_MODULE: 'dev.settings' },
 }
