@@ -76,9 +76,7 @@ class PastCallView(APIView):
         persona = get_next_persona(user)
         call = start_call(user, persona.id, persona.product_id)
         text_call = TextCall(load_conversation(call).scenario, PAST_CALL_SEED)
-        for utterance in data["user_utterances"]:
-            if not text_call.is_over:
-                text_call.say_line(utterance)
+        text_call.say_lines(data["user_utterances"])
         store_text_call(call, text_call, PAST_CALL_SEED)
         finalize_call(call.id, text_call.outcome)
         return Response({"id": call.id}, status=201)

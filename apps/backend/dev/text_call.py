@@ -1,5 +1,7 @@
 """A call held in text, on a clock that advances at speaking pace."""
 
+from collections.abc import Iterable
+
 from calls.limits import MAX_CALL_DURATION_SEC
 from engine.buyer.conversation import respond_to_utterance, start_conversation
 from engine.buyer.turn import BuyerTurn
@@ -46,3 +48,9 @@ class TextCall:
         self.elapsed_sec += estimate_duration_sec(turn.text) + TURN_GAP_SEC
         self.exchanges.append(Exchange(user_turn=user_turn, buyer_turn=turn))
         return turn
+
+    def say_lines(self, texts: Iterable[str]) -> None:
+        """Lines that follow the end of the call are left out."""
+        for text in texts:
+            if not self.is_over:
+                self.say_line(text)

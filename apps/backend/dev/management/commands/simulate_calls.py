@@ -31,9 +31,7 @@ class Command(BaseCommand):
             except LookupError as error:
                 raise CommandError(f"line {line_number}: {error}") from error
             call = TextCall(scenario, call_input.seed)
-            for text in call_input.user_utterances:
-                if not call.is_over:
-                    call.say_line(text)
+            call.say_lines(call_input.user_utterances)
             self.stdout.write(json.dumps(describe_call(call)))
 
 
