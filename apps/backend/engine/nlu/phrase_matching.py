@@ -37,6 +37,8 @@ def find_phrase(stems: Tokens, phrase: str) -> PhraseMatch | None:
     for start, stem in enumerate(stems):
         if stem == phrase_stems[0] and (end := _match_in_order(stems, start, phrase_stems)):
             return PhraseMatch(start, end)
+        if not joined_stem[0].startswith(stem):
+            continue
         for end in (start + 1, start + 2):
             if end <= len(stems) and ("".join(stems[start:end]),) == joined_stem:
                 return PhraseMatch(start, end)

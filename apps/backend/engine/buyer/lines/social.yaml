@@ -12,7 +12,7 @@ small_talk:
     "It's good to talk to someone friendly."]
   skeptical: ["Sure, if you say so.", "I'm not much for chitchat.",
     "Fine, but I called about the {noun}."]
-  aloof: ["Sure, okay.", "That's nice.", "Yeah, I guess so."]
+  aloof: ["That's fine with me.", "That's nice.", "Yeah, I guess so."]
   any: ["Fair enough.", "Anyway, about the {noun}.", "Let's get back to the {noun}."]
 weather:
   any: ["I've hardly been outside today.", "I haven't had time to notice the weather.",

@@ -2,7 +2,7 @@
 unknown_age:
   any: ["Old enough, let's put it that way.", "I'd have to stop and count the years."]
 unknown_tenure:
-  any: ["A good while now.", "Long enough that I've stopped counting."]
+  any: ["It has been quite some time.", "Long enough that I've stopped counting."]
 unknown_duration:
   any: ["I've never really measured it.", "It varies, so I couldn't give you one number."]
 unknown_frequency:
@@ -21,7 +21,7 @@ unknown_time:
 unknown_location:
   any: ["I'd rather not say exactly where.", "Nowhere you'd know, probably."]
 unknown_reason:
-  any: ["No deeper reason than what I told you.", "It's just how things worked out."]
+  any: ["There's nothing more behind it than that.", "It's just how things worked out."]
 unknown_choice:
   any: ["I don't lean strongly either way.", "It could go either way, honestly."]
 unknown_preference:
@@ -55,7 +55,7 @@ unknown_rival_feature:
   any: ["I'm not sure the other one does, I'd have to check.",
     "I haven't compared them that closely."]
 allow_explanation:
-  any: ["Sure, go ahead.", "Okay, let's hear it.", "Please do."]
+  any: ["Sure, go ahead.", "Yes, I'm happy to listen.", "Please do."]
 shared_experience:
   warm: ["Oh, then you know just how it is.", "It's nice to talk to someone who gets it."]
   any: ["Then you know what I'm talking about.", "So you've seen it up close."]
@@ -71,7 +71,7 @@ market_noted:
 no_pressure_noted:
   any: ["Good, I appreciate that.", "That suits me fine.", "That's how I like it."]
 acknowledge:
-  any: ["Okay.", "Yeah.", "All right then.", "I hear you.", "Got it.", "Sure."]
+  any: ["Okay.", "I see.", "All right then.", "I hear you.", "Got it.", "Sure."]
 introduce_objection:
   any: ["There's something you should know."]
 introduce_priorities:

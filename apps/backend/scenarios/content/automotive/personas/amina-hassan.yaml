@@ -66,7 +66,7 @@ answers:
   past_experience: [Our last purchase was pleasant enough., "It took five hours, though, with a baby."]
   impression: [I hate how much I like it., I counted the cup holders twice.]
   family: ["My husband and I have two, five and three.", "Layla is the boss, and Sami is the stunt man."]
-  work: [I work as an eye doctor., "I ask better or worse all day, so I compare everything."]
+  work: [I test people's eyes for a living., "I ask better or worse all day, so I compare everything."]
   commute: ["Twenty minutes, or fifty with both drop offs.", The school line is the worst of it.]
   hobbies: [We drive to my parents most weekends., "It's two hours, and she sends us home with food."]
   future_plans: [We'd keep it until the kids are in high school., By then it'll be mostly crackers.]

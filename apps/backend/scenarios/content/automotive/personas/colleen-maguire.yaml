@@ -66,7 +66,7 @@ objections:
     reaction: Even Maureen couldn't argue with that.
 product_questions:
   - {line: "How much will she pull?", answer_ids: [towing]}
-  - {line: "Does she run on diesel fuel?", answer_ids: [diesel]}
+  - {line: "Does she have a diesel engine?", answer_ids: [diesel]}
 answers:
   needs: ["Hauling to shows, and everything else on a farm.", "And church, if I hose it out."]
   priorities: [The horses come first., They always have. Ask either of my husbands.]

@@ -61,7 +61,7 @@ objections:
     reaction: You're all right. So far.
 product_questions:
   - {line: "What'll it carry?", answer_ids: [payload]}
-  - {line: "Does it run on diesel fuel?", answer_ids: [diesel]}
+  - {line: "Does it have a diesel engine?", answer_ids: [diesel]}
 answers:
   needs: [Service calls., "Pipe, tools, a water heater or two."]
   priorities: [No nonsense., In the van or the sale.]

@@ -52,9 +52,9 @@ hidden_fact:
   reaction: I'd see them from the kitchen. She'd have liked that.
 objections:
   - kind: need_to_think
-    line: Need to let it sit a while.
+    line: I need some time to think it over.
     detail: Measure twice. Can't uncut a board.
-    reaction: Guess I've measured enough.
+    reaction: I suppose I have thought about it enough.
   - kind: too_expensive
     line: That's a lot of tables.
     detail: About ninety of them. I make twelve a year.
@@ -69,9 +69,9 @@ answers:
   timeline: [When it's right., By fall would be good.]
   budget: ["Seven twenty, about.", Could go more. Don't want to.]
   monthly_payment: [Lower's better., I get paid when a piece ships.]
-  financing: ["Big down payment, small loan.", Sold a chair design to a company in Denmark.]
+  financing: ["I'd pay most of it up front, and borrow the rest.", Sold a chair design to a company in Denmark.]
   decision_makers: [Me., Never been much for committees.]
-  alternatives: [Looked at two., One was a swamp. One had a gift shop.]
+  alternatives: [I've seen two other places., One was a swamp. One had a gift shop.]
   past_experience: [Bought my place from the man who built it., No agents. It was nice.]
   impression: [Roof line's straight., That's a compliment.]
   family: [Just me now., Had a full house growing up.]
@@ -85,7 +85,7 @@ answers:
   condition: I'd want to crawl under it.
   warranty: Don't put much stock in those.
   maintenance: Don't mind work.
-  style: Plain. Real wood.
+  style: I like things plain. Made of real wood.
   accessibility: Knees are fine. Nine and a half fingers.
   storage: Got a lot of walnut drying.
   parking: Anywhere flat.

@@ -70,7 +70,7 @@ answers:
   commute: ["I'm at school by six, so there's never traffic.", Hector drops me off on his way.]
   pets: One parakeet. He's very loud for his size.
   hobbies: [I like to bake a little., "My grandmother taught me, with no recipes at all."]
-  future_plans: We'd stay until they carry us out.
+  future_plans: We would stay for the rest of our lives.
   running_costs: Hector goes around turning off lights.
   safety: I'd like a well lit street.
   condition: It doesn't have to be perfect, only sound.
@@ -87,7 +87,7 @@ answers:
   schools: We're all done with that, thank goodness.
   layout: [Two bedrooms is all we need., "One for us, and one for when our son visits."]
   kitchen: That's the first room I look at.
-  outdoor_space: Room for a few tomatoes would be nice.
+  outdoor_space: I would love a little vegetable garden.
   home_office: I do my paperwork next to the mixer.
   noise: A little noise is just life.
   renovation: We could manage paint, not much more.

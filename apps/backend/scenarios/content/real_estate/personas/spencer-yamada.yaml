@@ -64,7 +64,7 @@ answers:
   decision_makers: ["Me and my husband, Daniel.", "I make the short list, and he makes the face."]
   alternatives: [I've got thirty one in a spreadsheet., You're row nineteen. It's not ranked.]
   past_experience: [We bought our place in a bidding war., We saw it for eleven minutes.]
-  impression: ["It's the white one, right? Seemed fine.", It scored okay on most columns.]
+  impression: ["It's the white one, right? Seemed fine.", It did pretty well on my spreadsheet.]
   family: ["My husband, and our son Owen, who's fifteen.", Owen's into robots and not talking.]
   work: [I manage a software team. Mostly I attend things., I haven't written code in six years.]
   commute: [Three days a week in the office park., Anything under half an hour is a win.]
