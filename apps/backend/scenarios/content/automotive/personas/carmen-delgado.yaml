@@ -99,7 +99,7 @@ details:
   alleys:
     Is everyone okay?: Nobody was hurt, only my pride.
   current_vehicle:
-    How old?: The minivan is thirteen years old.
+    How old?: It is about thirteen years old now.
     How many miles are on it?: It has about a hundred and ninety thousand miles.
     How long have you had it?: Since the boys were in school.
   work:

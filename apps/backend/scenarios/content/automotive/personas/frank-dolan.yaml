@@ -123,4 +123,4 @@ details:
   hidden_fact:
     What is the name?: Name's Katie.
     How long has it been?: She's been with me nine years.
-    What will you do when you retire?: Bowl.
+    What will you do when you retire?: I'll go bowling more often.

@@ -104,8 +104,8 @@ details:
     How old?: Wagon's nineteen years old.
     How long have you had it?: Bought it used, twelve years back.
   pets:
-    What is the name?: Boxcar and June.
-    How old?: Both past twelve.
+    What is the name?: Their names are Charlie and June.
+    How old?: They are both over twelve years old.
   work:
     When was that?: Retired eight years ago.
   alternatives:

@@ -126,5 +126,5 @@ details:
     Does it have a warranty? Does it include the tow package? Is it the same trim?: They were vague about that.
     Do you have it in writing?: Not in writing, no.
   hidden_fact:
-    How many roofs? How many schools?: Six school roofs.
+    How many roofs? How many schools?: It's the roofs on six different schools.
     How big is it? How much is it?: It's the biggest job I've ever landed.

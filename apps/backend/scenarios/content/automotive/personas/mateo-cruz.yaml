@@ -108,7 +108,7 @@ details:
     Have you gotten a quote?: Not yet. I'm kind of scared to look.
     Any tickets or accidents?: No tickets, no nothing.
   lemon:
-    What was wrong with it? What happened to it?: The engine just gave up.
+    What was wrong with it? What happened to it?: The engine stopped working one day.
   current_vehicle:
     How long does it take?: The bus takes an hour each way.
     Do you have your license? Can you drive?: Yeah, I've had my license two years.

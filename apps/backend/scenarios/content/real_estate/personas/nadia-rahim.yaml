@@ -121,5 +121,5 @@ details:
   alternatives:
     How much is it?: The closest was listed at $655,000.
   hidden_fact:
-    When was that? How long does it take?: We need ninety days.
+    When was that? How long does it take?: We would need about three months.
     Is it under contract? Are the buyers solid?: It's signed, and they're solid. Only slow.

@@ -114,6 +114,6 @@ details:
   alternatives:
     How much is it?: The nearest rival is asking $405,000.
   hidden_fact:
-    How old?: He's seventy-eight.
+    How old?: My father is seventy-eight years old.
     Is everyone okay?: He's sharp as ever. It's only his knees.
     Does he use a walker or a wheelchair?: He uses a walker.

@@ -120,7 +120,7 @@ details:
   financing:
     How much are you approved for?: I'd rather not say how much the bank would lend.
   hidden_fact:
-    What is the name?: Biscuit and Major.
-    How old?: Both past twenty.
+    What is the name?: Their names are Daisy and Major.
+    How old?: They are both over twenty years old.
     Where is that?: Boarded, forty minutes off.
     What do they need?: Two stalls, some grass, a good fence.

@@ -101,7 +101,7 @@ details:
   current_home:
     How long have you lived there?: Twenty years, come August.
     How much is the rent? How much do you pay?: We pay $1,500 a month.
-    When is your lease up?: It renews in June.
+    When is your lease up?: Our lease runs until June.
   work:
     How long has it been?: Seventeen years, and a lot of tater tots.
   family:

@@ -82,7 +82,7 @@ answers:
   parking: Two spots. Three, once Owen's driving.
   resale_value: I'd like the line to go up, obviously.
   current_home: [A row house in Seattle., It's tall and skinny. Lots of stairs.]
-  home_sale: The company buys ours if it doesn't sell.
+  home_sale: My company will buy our house if nobody else does.
   neighborhood: [I only know the area from maps., I've been clicking up and down the streets.]
   schools: That's the first column in the spreadsheet.
   layout: ["Four bedrooms, ideally.", "One's for my calls, and one's for the in-laws."]
@@ -95,7 +95,7 @@ answers:
   guests: Daniel's parents come for a month at a time.
 details:
   school:
-    How old?: Owen's fifteen, a sophomore.
+    How old?: My son is fifteen years old.
     What is he into? What does he like?: Robots. He's on the team at school.
   dogs:
     What is the name?: Pixel and Moose.

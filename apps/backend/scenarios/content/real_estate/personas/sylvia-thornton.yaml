@@ -94,7 +94,7 @@ answers:
   home_sale: We've had an offer. It presents no difficulty.
   neighborhood: ["Civil, and at a distance.", I'd like to know the neighbors by their hats.]
   schools: Not relevant.
-  layout: [More beds than two people need., We'd keep to one end of it.]
+  layout: [More beds than two people need., We would only use one end of it.]
   kitchen: That is Arthur's jurisdiction.
   outdoor_space: I'd like to walk from my door into the water.
   home_office: A desk by a window will do.

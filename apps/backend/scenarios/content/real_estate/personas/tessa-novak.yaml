@@ -55,7 +55,7 @@ product_questions:
   - {line: "Does it have a balcony or anything?", answer_ids: [balcony]}
 answers:
   needs: ["Something small that's mine, I guess.", I'm not picky. I just want to paint a wall without asking.]
-  priorities: ["A decent building, mostly.", The inside can be ugly. I can fix ugly.]
+  priorities: ["Mostly I just want a good building.", The inside can be ugly. I can fix ugly.]
   motivation: [I added up six years of rent and felt sick., I basically bought my landlord a boat.]
   timeline: ["Whenever, honestly.", "My lease is up in June, so maybe before that."]
   budget: ["Like, two forty? That already sounds made up.", "The bank said a bit more, but the bank's an optimist."]
@@ -66,7 +66,7 @@ answers:
   past_experience: [I've never bought anything like this., One agent asked if my parents were coming.]
   impression: ["It's cute, I guess.", I might have looked at the pictures a few times.]
   family: ["No partner, no kids.", "My mom's two hours away, which is about right."]
-  work: [I tend bar at a hotel downtown., Seven years. I'm really good at it.]
+  work: [I work at the bar in a big hotel., Seven years. I'm really good at it.]
   commute: ["I take the light rail, then walk.", The walk's about six blocks.]
   pets: Depends who's asking.
   hobbies: ["Roller derby, and thrift stores.", I'm better at the thrift stores.]
@@ -80,8 +80,8 @@ answers:
   accessibility: Stairs are fine. I'm twenty eight.
   storage: I own way too many jackets.
   parking: I don't drive, so whatever.
-  resale_value: I haven't even bought it yet.
-  current_home: [I rent a studio over a laundromat., Everything I own smells like dryer sheets.]
+  resale_value: It's way too soon to think about that.
+  current_home: [I rent a tiny apartment above a laundry., Everything I own smells like dryer sheets.]
   home_sale: Nothing to sell. I rent.
   neighborhood: [Somewhere close to downtown., I like being able to get noodles at weird hours.]
   schools: That's so not on my list.

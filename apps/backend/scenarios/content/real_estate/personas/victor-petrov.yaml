@@ -78,7 +78,7 @@ answers:
   decision_makers: [Me and my calculator., My wife does the books. She's tougher than the calculator.]
   alternatives: [There's always another building., I have three on my desk right now.]
   past_experience: [I've bought nine buildings in thirty years., Seven were good ideas.]
-  impression: [It's a box with two doors., The brick is decent.]
+  impression: [It's a box with two doors., The building looks solid enough.]
   family: ["A wife, and two sons who don't want the business.", One is a dentist. The other is finding himself.]
   work: ["I was a janitor. Now I'm a landlord, so I'm still a janitor.", I came here at twenty with one suitcase.]
   commute: ["I visit every building, every week.", Mercer is on my way.]

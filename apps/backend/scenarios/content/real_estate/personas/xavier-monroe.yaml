@@ -120,7 +120,7 @@ details:
     When is your lease up?: Whenever I say it is.
   work:
     How long has it been?: Thirty years.
-    What kind? What music do you make?: Soul, mostly. Some hip hop.
+    What kind? What music do you make?: It's mostly soul music.
     Who have you worked with?: I don't drop names.
     Do you record at home?: No. Home's where it stops.
   family:

@@ -71,16 +71,16 @@ answers:
   monthly_payment: [The payment's not the issue., I just hate paying for things I don't use.]
   financing: ["Veteran's loan, already approved.", Ten years in the Air Force. Might as well use it.]
   decision_makers: [Me., I'm used to making the call.]
-  alternatives: [Three other townhouses., I read the bylaws and moved on.]
+  alternatives: [Three other townhouses., I read the association rules and walked away.]
   past_experience: ["I rented a house once, between postings.", I went back to apartments after that.]
   impression: [Looks serviceable., No red flags so far.]
-  family: ["Single, no kids.", I've got a nephew who thinks I'm an astronaut.]
+  family: ["Single, no kids.", My sister's little boy thinks I fly to the moon.]
   work: ["I fly freight, mostly overnight, mostly to Asia.", Boxes don't complain. I love it.]
   commute: [I live across the river from the airport., It's fifty minutes on a good day.]
   pets: I couldn't keep a cactus alive.
   hobbies: [I run. You can do that anywhere., "Eleven marathons, on four continents."]
   future_plans: I plan about one schedule ahead.
-  running_costs: Keep them boring.
+  running_costs: I want them low and predictable.
   safety: That's high on the list.
   condition: I'll want the maintenance records.
   warranty: Fine, if somebody else meets the repairman.
@@ -90,7 +90,7 @@ answers:
   storage: Two suitcases and a bike.
   parking: Indoors, if possible.
   resale_value: I don't want to be forced to sell.
-  current_home: ["Second floor apartment, facing the courtyard.", I still haven't unpacked.]
+  current_home: ["Second floor apartment, facing the courtyard.", Most of my things are still in boxes.]
   home_sale: Nothing to sell.
   neighborhood: ["I pick by the map, not the coffee shops.", I won't be at the block party.]
   schools: Not a factor.
@@ -104,7 +104,7 @@ answers:
   guests: My sister, once a year.
 details:
   empty-house:
-    What did they take?: A laptop and my dad's watch.
+    What did they take?: They took my computer and my father's watch.
     When was that?: Two years ago.
     Does anyone check on it?: Nobody. That's the problem.
   day-sleep:
