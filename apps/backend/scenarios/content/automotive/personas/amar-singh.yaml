@@ -96,19 +96,76 @@ details:
   hybrid-battery:
     When was that?: That was last winter.
     How old?: His was about eight years old.
+    What happened to your friend? What did your friend do?: Every light came on, with a passenger inside. He had to borrow for the repair.
+    Did he have a warranty? Was it covered?: No warranty at all. The seller stopped answering his phone.
+    How much was the battery? What did it cost him?: It was $3,500, plus the two weeks.
+    Is he driving again? Is he back on the road?: He's back, and he tells the story to everyone.
+    What proof do you need? What would reassure you?: Paper, boss. Something that says how old that battery is.
   fuel:
     What mileage does it get?: About twenty-four to the gallon, in the city.
+    How much a month? How much a week? How much is that a year?: About $240 a week, so a thousand a month. I try not to multiply further.
+    How often do you fill up?: Every single morning.
+    What would you do with the savings? What would you do with the extra money?: It goes in the tin for my driving school.
   current_vehicle:
     How old?: My sedan is fifteen years old.
     How long have you had it?: I've had it seven years.
     How is it running? Any problems with it?: It still runs, but it's tired, like me.
+    What do you like about your sedan?: It never once left a passenger on the road.
+    Is it paid off? Do you owe anything?: It's all mine, every dent.
   work:
     How long has it been?: Seven years behind the wheel.
     How many hours do you drive? How many days a week?: Ten hours a day, six days a week.
+    What do your passengers say? What do passengers tell you?: That the picture is always ten years younger than the car.
+    Why not trust the advertisement? Why don't you trust ads?: Every advertisement says like new. I'm also like new, boss.
+    Which app do you drive for? Which company?: Both of the big ones. Whichever beeps first.
+    How many rides a day? How many trips do you do?: About twenty, if the airport is kind.
+    What is your rating?: Four point nine six. I remember every one who gave me four.
+    Do you enjoy it? Do you like driving?: I like the people. Most of them, until midnight.
+    What did the rude one do? What happened with the rude passenger?: He ate noodles, and then he criticized my braking.
+    What did you do before?: I drove a delivery truck. The boxes never tipped.
+    How much do you make? How much do you earn?: In a good week, maybe $1,000 after expenses.
   family:
     How old?: The boys are eight and eleven.
+    What are their names? What are the boys called?: Arjun and Kabir. My wife is Simran.
+    Does your mother live with you?: She does, and she sits in the back and gives me three stars.
+    Is it the family car too? Will the family use it?: On Sundays, yes. All five of us.
+    Does your wife work? What does your wife do for work?: She works at a pharmacy. She's the one with the salary.
   alternatives:
     How much is it?: At the auction they go for around $17,800.
+    Have you bid at the auction? Have you bought at auction?: I only watch. My hand stays in my pocket.
   hidden_fact:
     When was that?: I have until the end of this month.
     How new does it have to be? What do they require?: It must be a recent model that passes their inspection.
+    Can you get an extension? Can you appeal?: I wrote to them. A robot thanked me for my feedback.
+    Could you rent a car? What is your backup plan?: Renting is $300 a week. Then I'm working for the rental company.
+    Does your wife know? Have you told your family?: My wife knows. The boys don't need to.
+  commute:
+    How many miles a week? How many miles are you putting in?: About twelve hundred miles a week.
+    How many miles a year?: Close to sixty thousand, in a busy year.
+  needs:
+    Are the airport runs the best? Which pays better?: The airport pays better, and nobody is sick in the car.
+  priorities:
+    What is your cost per mile? How much does a mile cost you?: About thirty cents, with everything. I want it lower.
+  past_experience:
+    Has a dealer burned you? Have you been burned before?: Once. The price grew by $1,200 while I drank the tea.
+    What happened with the price? What did they add? What about the tea?: A paper fee, a cleaning fee, and a fee for the fees.
+    Did you buy it anyway?: I did. I had already drunk the tea.
+  decision_makers:
+    What does your wife think? What would your wife say?: She says buy it or don't, but stop talking about it at dinner.
+  hobbies:
+    Do the boys play cricket? Are they good at cricket?: The big one bats well. The little one argues well.
+    Do you bat or bowl? Do you play?: I bowl, slowly. I call it strategy.
+    Which temple?: The Sikh temple on the east side. I help in the kitchen.
+  future_plans:
+    Tell me about the driving school. What is the plan for the school?: Two cars and a small office. I'll teach people to use the signal.
+    Why a driving school?: I'd be home for dinner, and somebody else would do the driving.
+  impression:
+    What do the other drivers say? Do the drivers like it?: They don't complain about it, and they complain about everything.
+  trade_in:
+    What is a fair number? What is it worth?: You say first, boss. I'll try not to laugh.
+  cheaper_elsewhere:
+    Does the auction give a warranty? Any guarantee?: Nothing. Once the hammer falls, it's your problem.
+    Can you inspect them? Can you test drive them?: You may look through the window. That's the inspection.
+    Why not buy at the auction?: Because I like to sleep at night.
+  monthly_payment:
+    When is it slow? When are the slow weeks?: January and February. Nobody goes anywhere.

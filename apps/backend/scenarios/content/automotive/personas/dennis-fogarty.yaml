@@ -94,22 +94,80 @@ answers:
 details:
   too-much-car:
     Have you driven a sports car?: Never. The fastest thing I've driven is a golf cart.
+    What happened in the video? Did he crash?: He pressed the pedal and spun like a top. I've watched it nine times.
+    Was he okay?: He was fine. The tree was fine, too.
+    What scares you most? Is it the speed or the power?: That I'll sneeze, and be doing ninety.
+    Have you had lessons? Would lessons help? Would some training help?: Not since I was sixteen. I'd love somebody to show me how.
+    Have you had an accident? Have you ever crashed?: Not so much as a scratch, and I'd hate to start now.
   upkeep:
     What kind?: His is something Italian.
+    What does a crown cost? How much is a crown?: About $1,200, and mine last twenty years.
+    What does your golf partner drive? What car was it?: Something red and Italian. It spends a lot of time away.
+    Who told you? Who did you hear it from?: Stan, my golf partner. He went on for eighteen holes.
+    What do you pay for service now? How much is your oil change?: About $60, and they give me a doughnut.
   current_vehicle:
     How old?: The minivan is ten years old.
     How many miles are on it?: A hundred and ten thousand very gentle miles.
     How long have you had it?: Ten years, and not one thrill.
+    What is wrong with the minivan? Any problems with the minivan?: Not a thing, and that's the tragedy. It will never die.
   family:
     How old?: The kids are all in their twenties.
+    What are their names? What are your kids called?: Emily, Kate and Ben.
+    What do your kids think? What will the kids say?: They've started a group chat about it. I'm not in it.
+    Where do your kids live?: Two are in Chicago, and one's just across town.
+    Do you have grandchildren? Any grandkids?: Not yet, so I'd better be quick about this.
+    What does Carol do for work? What does your wife do for a living?: She taught high school French. She still corrects menus.
+    How did you meet?: She was my patient. Two fillings, and I was a goner.
   decision_makers:
     What does she think? Does she know?: Carol knows I'm looking. She raised one eyebrow.
+    What does Carol think? What does your wife think? How does Carol feel? What would Carol say?: Carol says it's cheaper than a boat. I'm taking that as a blessing.
+    Does Carol know? Does your wife know? Is Carol on board?: She knows I'm looking. She doesn't know how hard.
+    Will Carol drive it? Would your wife drive it?: She says not, but she's already bought a scarf.
+    Who is Carol?: Carol's my wife, and the brains of the outfit.
   needs:
     Is it a daily driver or a weekend car?: I'd drive it any day the sun is out.
   alternatives:
     How much is it?: The roadster was about $41,000.
+    What was wrong with the roadster? Did you like the roadster?: It was darling, but I wore it more than sat in it.
   hidden_fact:
     When was that?: It's the second week of September.
     How long does it take?: Ten days, all along the coast.
     Does she know? Is it a surprise?: She has no idea, so not a word.
     How many bags?: Two big suitcases, at the very least.
+    Where did you honeymoon? Where will you go? Where are you staying?: A little inn on the cliffs. I've booked the very same room.
+    What did you drive on your honeymoon?: A borrowed wagon with no reverse. I owe her a better one.
+    What does she pack? What does Carol bring?: Shoes for every weather, and her own pillow.
+  motivation:
+    How old are you? What age are you?: I'm fifty-eight, and I've been fifty-eight since I was thirty.
+    Is it a midlife crisis? Is this a crisis?: I prefer to call it a late bloom.
+    What did you always dream of driving? What is your dream car?: Something low and loud, with two seats. This, more or less.
+    Have you always wanted a sports car? Is it a dream?: Ever since a neighbor gave me a ride in one, when I was twelve.
+    What did your youngest study? Which college?: Ben studied accounting, at State. He takes after me, poor boy.
+    What does sensible look like? What made you so sensible?: Three children and three tuitions. I have no regrets, just beige.
+    Is this a reward? Are you treating yourself? Are you celebrating?: I suppose it's my graduation present, too.
+  work:
+    Do you own the practice? Is it your own practice?: It's all mine. Three chairs and a fish tank.
+    Do you enjoy it? Do you like being a dentist?: I do, though nobody's ever glad to see me.
+    When will you retire?: In five or six years, if my hands hold out.
+    What will your patients think? What will your patients say?: They'll think they paid for it, and they'll be right.
+  hobbies:
+    What part do you sing? Are you a tenor?: I sing baritone. It's the notes nobody else wanted.
+    What is the quartet called? What is the quartet's name?: We're the Four Molars. It wasn't my idea.
+    What is your handicap? Are you good at golf?: My handicap is twenty-six, and that's being kind.
+    Where do you like to drive? Where would you take it first?: Out past the orchards. There's a pie stand at the far end.
+  commute:
+    Which corner? Tell me about the corner.: It's a long left by the reservoir. The minivan leans like a sailboat.
+  performance:
+    Can you drive a stick? Can you drive a manual? Do you know how to use a clutch?: I learned on my father's pickup. I'm hoping it comes back to me.
+    Have you driven a sports car? Have you owned a sports car?: Never. I've only admired them at stop lights.
+  pets:
+    What is the name? What is your dog's name?: His name is Floss.
+  style:
+    What do you like about the green? Why green?: Well, for one thing, it isn't beige.
+  partner:
+    What would she call foolish? What does foolish mean?: Buying it on looks alone, without asking one sensible question.
+    What will Carol ask? What would she want to know?: Whether I'll be safe, and whether I've thought it through.
+    Can we call Carol? Could she join us? Can you bring her in?: I'd like to have my story straight first.
+  too_expensive:
+    When did you last treat yourself?: I bought a very nice rake, two years ago.
+    Do you feel guilty? Is it guilt or the money?: Mostly guilt. I'm used to the money going to somebody else.

@@ -97,20 +97,80 @@ details:
   crash:
     How often?: I see one most days.
     Is everyone okay?: I don't get told how those end.
+    What happened to the hatchback? What happened in that crash? Whose backpack?: A pickup hit it from the side. The driver was seventeen.
+    What safety features do you want? What do you look for? What makes the difference?: Side airbags and a strong cabin. That's what decides it.
+    Why not a bigger car?: Bigger cars carry more friends, and they roll over.
   washed-title:
     How can you tell? What do you look for?: Silt under the carpet, and rust on the seat bolts.
+    What did the seller say? Did you confront them? Did you report it?: He said it was coffee. I reported him on Monday.
+    Where was that?: At a lot out on the county road.
+    What proof do you need? What would reassure you?: A written inspection, and a history I can check.
   family:
     How old?: Paige is sixteen.
     Does she have her license?: She's had her license since the summer.
     Is she a good driver?: She thinks so.
     What does she want?: She wants a convertible. She's not getting one.
+    What is your daughter's name?: Her name is Paige.
+    Is this her first car?: Her first, and the last one I'm paying for.
+    Is she excited? Does she know about the car? Is it a surprise?: She knows, and she's being suspiciously helpful around the house.
+    What grade is she in?: She's a junior, with good grades and bad ideas.
+    Who taught her to drive?: I did, in an empty parking lot. We both survived.
+    Is her father involved? What about her dad?: He's in Arizona. He sends opinions.
+    What does Paige think? Does Paige like it?: She says it looks like a jelly bean. She'll live.
   current_vehicle:
     How does she get around?: I drive her everywhere.
   alternatives:
     How much is it?: They ran from eleven to thirteen thousand.
     What was wrong with them?: Not one of them passed my inspection.
+    What is the magnet for? Why a magnet?: It won't stick to body filler. It's ended several conversations.
   too_expensive:
     How much is it? What is the book value?: The book says about $12,000.
+    Which book? What book do you use? What does the book say? What does it say?: The valuation guide we use for claims. It says about $12,000.
+    What does the book leave out? Does the book include condition?: It assumes an average car with an unknown past. Show me this one isn't.
+    What are you comparing it to? Do you have comparables?: Same year and same miles, sold within fifty miles of here.
   hidden_fact:
     Is everyone okay?: Nobody was hurt, by pure luck.
     When was that?: It was in October.
+    What was the speed limit?: Fifty-five. She said she didn't notice.
+    Did she get a ticket? Did she lose her license?: A ticket and a court date. She's paying the fine herself.
+    Why was she speeding?: She was late for a movie. A movie.
+    What are the conditions? What are the rules?: No friends, no highway, and I get to see her speed.
+    How did you find out? How did you react?: The trooper called me. I know that tone, so I sat down first.
+  budget:
+    What makes you say it is priced high? Why is it high? Why do you think it is overpriced?: I ran it through our valuation guide, and it came out lower.
+    How did you get that number? How did you value it? What is that based on?: Year, miles and local sales. The same way I do it all day.
+    What evidence do you need? What counts as evidence?: Anything on paper, with a signature. Not adjectives.
+    Which book? What does the book say?: The valuation guide we use for claims. It says about $12,000.
+  hobbies:
+    What does she swim? What stroke? Which event?: The butterfly. She was third in the county.
+    Is she a good swimmer? Is she on the swim team?: She's varsity, and there's talk of a scholarship.
+  motivation:
+    How far is the pool?: Fifteen minutes each way, in the dark.
+    How often is practice?: Six mornings a week.
+    What would you do with your mornings? Would you sleep in?: I'd sleep until six, like a rich person.
+  timeline:
+    When does swim season start?: In about six weeks.
+  work:
+    Who do you work for? Which insurance company?: A regional insurer. You'd know the jingle.
+    What does an adjuster do? How do you value cars?: I look at what's left, and I decide what it was worth.
+    What is a total loss?: When the repair costs more than the car. It takes less than you'd think.
+    Do you enjoy it? Do you like your job?: I like being right. The job offers plenty of that.
+  commute:
+    Which left turn? What is wrong with the turn? Tell me about the turn.: It's across four lanes, by the school, with no arrow.
+    Will she be on the highway? Any highway driving?: Not until I say so.
+    Will she drive at night? Will she drive in the dark?: To morning practice, yes. Otherwise she's home by nine.
+  condition:
+    Do you want to inspect it? Would you like to check it yourself?: I intend to. I'll bring my own flashlight.
+  financing:
+    Where does she lifeguard?: At the town pool, on weekends.
+    Is she chipping in? Is she paying for part? Will she contribute?: She pays back a third. People look after what they pay for.
+  running_costs:
+    How much is her insurance? What will the premium cost?: About $200 a month, and that's with my discount.
+  future_plans:
+    Where is she going to college? Which college?: Wherever has a pool and offers money.
+  pets:
+    What is the name? What is the rabbit's name?: The rabbit is called Deductible. Paige named him.
+  bad_experience:
+    What did they lie about? What were the lies?: One accident, one odometer, and one set of so called new tires.
+    What did he say when you told him? Did you confront him?: I recited the claim number. He went to lunch.
+    How can I earn your trust?: Tell me what's wrong with it before I find it.
