@@ -1,7 +1,7 @@
 import gc
 
 from calls.live.speech_models import get_synthesizer, load_recognizer
-from engine.buyer.line_bank import load_line_bank
+from engine.buyer.rendering.line_bank import load_line_bank
 from engine.drills.vocabulary import load_sales_stems
 from engine.nlu.analysis import AnalysisContext
 from engine.nlu.analyzer import analyze_utterance

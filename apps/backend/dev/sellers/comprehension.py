@@ -8,9 +8,9 @@ import re
 from dataclasses import dataclass
 from functools import cache
 
-from engine.buyer.line_bank import load_line_bank
-from engine.buyer.rendering import QUESTION_TAGS, STATEMENT_TAGS, split_sentences
-from engine.buyer.utterance import get_content_stems
+from engine.buyer.rendering.line_bank import load_line_bank
+from engine.buyer.rendering.sentences import QUESTION_TAGS, STATEMENT_TAGS, split_sentences
+from engine.buyer.understanding.utterance import get_content_stems
 from engine.labels import Topic
 from engine.nlu.analysis import AnalysisContext
 from engine.nlu.analyzer import analyze_utterance

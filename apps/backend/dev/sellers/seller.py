@@ -4,7 +4,7 @@ import random
 
 from dev.sellers.comprehension import Reply, rank_fact_sheet, restate_sentence, understand_reply
 from dev.text_call import TextCall
-from engine.buyer.utterance import get_content_stems
+from engine.buyer.understanding.utterance import get_content_stems
 from engine.labels import Topic
 from engine.money import format_dollars
 from engine.product import ProductFact

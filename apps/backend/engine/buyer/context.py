@@ -14,7 +14,7 @@ from engine.buyer.tuning import (
     EffectRule,
     Tactics,
 )
-from engine.buyer.utterance import Utterance
+from engine.buyer.understanding.utterance import Utterance
 from engine.labels import DialogueAct
 from engine.persona import Persona
 from engine.product import Product

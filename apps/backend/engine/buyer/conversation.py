@@ -3,17 +3,17 @@
 import re
 
 from engine.buyer.action import BuyerAction, SharedLine
-from engine.buyer.agenda import announce_time_limit
 from engine.buyer.context import TurnContext, get_margin_amount
+from engine.buyer.dialogue.agenda import announce_time_limit
 from engine.buyer.effects import Effect, EffectKind
-from engine.buyer.final_question import add_final_question
 from engine.buyer.policy import select_buyer_action
-from engine.buyer.refinement import refine_utterance
-from engine.buyer.rendering import render_reply
+from engine.buyer.rendering.sentences import render_reply
 from engine.buyer.state import BuyerState, ConcernState, Focus, FocusKind
 from engine.buyer.tuning import INITIAL_SHARE_BY_DIFFICULTY, TACTICS
 from engine.buyer.turn import BuyerTurn
-from engine.buyer.utterance import Utterance
+from engine.buyer.understanding.final_question import add_final_question
+from engine.buyer.understanding.refinement import refine_utterance
+from engine.buyer.understanding.utterance import Utterance
 from engine.labels import DialogueAct, Mood
 from engine.nlu.analysis import AnalysisContext, UtteranceAnalysis
 from engine.nlu.analyzer import analyze_utterance

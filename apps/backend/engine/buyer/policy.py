@@ -1,31 +1,35 @@
 """Updates the buyer's state for one seller line and picks the reply."""
 
-from engine.buyer.agenda import announce_time_limit, fill_empty_reply, take_initiative
-from engine.buyer.bidding import withdraw_excess_bid
-from engine.buyer.closing import handle_confirmation
-from engine.buyer.concessions import assess_add_ons
-from engine.buyer.conduct import (
+from engine.buyer.answering.discovery import answer_question
+from engine.buyer.answering.unscripted import accept_proposal
+from engine.buyer.bargaining.bidding import withdraw_excess_bid
+from engine.buyer.bargaining.closing import handle_confirmation
+from engine.buyer.bargaining.concessions import assess_add_ons
+from engine.buyer.bargaining.finance import check_quoted_figures, react_to_financing
+from engine.buyer.bargaining.negotiation import negotiate_price
+from engine.buyer.bargaining.objections import assess_objection_handling
+from engine.buyer.context import TurnContext
+from engine.buyer.dialogue.agenda import announce_time_limit, fill_empty_reply, take_initiative
+from engine.buyer.dialogue.conduct import (
     assess_delivery,
     credit_apology,
     handle_farewell,
     handle_misconduct,
     notice_repetition,
 )
-from engine.buyer.context import TurnContext
-from engine.buyer.discovery import answer_question
-from engine.buyer.finance import check_quoted_figures, react_to_financing
-from engine.buyer.listening import assess_listening, notice_ignored_concern
-from engine.buyer.negotiation import negotiate_price
-from engine.buyer.objections import assess_objection_handling
-from engine.buyer.pitching import acknowledge_extra_fact, assess_claims, react_to_pitch
-from engine.buyer.product_questions import (
+from engine.buyer.dialogue.listening import assess_listening, notice_ignored_concern
+from engine.buyer.dialogue.pitching import acknowledge_extra_fact, assess_claims, react_to_pitch
+from engine.buyer.dialogue.product_questions import (
     check_product_answer,
     notice_ignored_question,
     repeat_pending_question,
 )
-from engine.buyer.social import acknowledge_remark, answer_routine_question, respond_to_invitation
+from engine.buyer.dialogue.social import (
+    acknowledge_remark,
+    answer_routine_question,
+    respond_to_invitation,
+)
 from engine.buyer.state import LASTING_FOCUS_KINDS, FocusKind
-from engine.buyer.unscripted import accept_proposal
 
 # The first of these that returns True is the only rule that runs.
 EXCLUSIVE_RULES = (handle_misconduct, handle_confirmation, handle_farewell)

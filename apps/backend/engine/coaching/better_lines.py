@@ -3,10 +3,10 @@
 import re
 from collections.abc import Iterator
 
+from engine.buyer.bargaining.finance import calculate_monthly_payment
 from engine.buyer.context import get_price_step
 from engine.buyer.conversation import respond_to_utterance
 from engine.buyer.effects import EffectKind
-from engine.buyer.finance import calculate_monthly_payment
 from engine.buyer.state import (
     BuyerState,
     ConcernStatus,

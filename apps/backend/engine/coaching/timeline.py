@@ -8,7 +8,7 @@ from itertools import pairwise
 from engine.buyer.effects import Effect, EffectKind
 from engine.buyer.state import FocusKind
 from engine.buyer.turn import BuyerTurn
-from engine.buyer.utterance import Utterance
+from engine.buyer.understanding.utterance import Utterance
 from engine.coaching.exchange import Exchange, UserTurn
 from engine.labels import DialogueAct
 

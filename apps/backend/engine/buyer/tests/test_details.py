@@ -1,7 +1,7 @@
 import pytest
 
-from engine.buyer.question_forms import detect_question_form, extract_question
-from engine.buyer.utterance import normalize_text
+from engine.buyer.understanding.question_forms import detect_question_form, extract_question
+from engine.buyer.understanding.utterance import normalize_text
 
 
 @pytest.mark.parametrize(

@@ -9,7 +9,7 @@ from hypothesis import strategies as st
 
 from dev.text_call import TextCall
 from engine.buyer.conversation import respond_to_utterance
-from engine.buyer.line_bank import load_line_bank
+from engine.buyer.rendering.line_bank import load_line_bank
 from engine.buyer.turn import BuyerTurn
 from engine.money import format_dollars
 from engine.nlu.corpus_reader import read_corpus

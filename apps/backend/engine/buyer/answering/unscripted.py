@@ -3,11 +3,11 @@
 import re
 
 from engine.buyer.action import Priority, SharedLine
+from engine.buyer.answering.disclosure import give_concern_detail
 from engine.buyer.context import TurnContext
-from engine.buyer.disclosure import give_concern_detail
-from engine.buyer.question_forms import FACTUAL_FORMS, QuestionForm
 from engine.buyer.state import FocusKind
-from engine.buyer.utterance import get_content_stems
+from engine.buyer.understanding.question_forms import FACTUAL_FORMS, QuestionForm
+from engine.buyer.understanding.utterance import get_content_stems
 from engine.labels import DialogueAct
 
 APPOINTMENT_TIME = (

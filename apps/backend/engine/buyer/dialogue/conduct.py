@@ -3,12 +3,12 @@
 import re
 
 from engine.buyer.action import Priority, SharedLine
+from engine.buyer.bargaining.pressure import count_hard_pushes, walk_out
 from engine.buyer.context import TurnContext
 from engine.buyer.effects import EffectKind
-from engine.buyer.pressure import count_hard_pushes, walk_out
 from engine.buyer.state import FocusKind
 from engine.buyer.tuning import APOLOGY_TRUST_CHANGE, MAX_TURN_WORD_COUNT
-from engine.buyer.utterance import STOP_WORDS, stem_content_words
+from engine.buyer.understanding.utterance import STOP_WORDS, stem_content_words
 from engine.labels import DialogueAct, Mood, Topic
 
 MIN_REPEAT_WORD_COUNT = 5

@@ -4,16 +4,16 @@ import re
 from collections.abc import Collection
 
 from engine.buyer.action import Priority, SharedLine
+from engine.buyer.answering.details import find_written_detail
+from engine.buyer.answering.disclosure import get_concerns
+from engine.buyer.answering.topics import GENERAL_TOPICS
+from engine.buyer.answering.unscripted import PROPOSAL_PATTERNS, find_intent
+from engine.buyer.bargaining.finance import explains_financing
 from engine.buyer.context import TurnContext
-from engine.buyer.details import find_written_detail
-from engine.buyer.disclosure import get_concerns
 from engine.buyer.effects import EffectKind
-from engine.buyer.finance import explains_financing
-from engine.buyer.question_forms import FACTUAL_FORMS, QuestionForm, fits_form
-from engine.buyer.refinement import REFLECTION_PATTERN
 from engine.buyer.state import ConcernStatus, FocusKind, ObjectionStatus
-from engine.buyer.topics import GENERAL_TOPICS
-from engine.buyer.unscripted import PROPOSAL_PATTERNS, find_intent
+from engine.buyer.understanding.question_forms import FACTUAL_FORMS, QuestionForm, fits_form
+from engine.buyer.understanding.refinement import REFLECTION_PATTERN
 from engine.labels import DialogueAct, Mood, Topic
 from engine.persona import Objection, ObjectionKind
 

@@ -1,18 +1,18 @@
 """Answers a question that names no topic, from what the buyer has just said."""
 
 from engine.buyer.action import Priority, SharedLine
-from engine.buyer.context import TurnContext
-from engine.buyer.details import MAX_SUBJECT_AGE_TURN_COUNT, get_subject_lines
-from engine.buyer.disclosure import give_concern_detail
-from engine.buyer.product_questions import was_question_just_asked
-from engine.buyer.question_forms import QuestionForm
-from engine.buyer.state import ConcernStatus, FocusKind
-from engine.buyer.topic_questions import (
+from engine.buyer.answering.details import MAX_SUBJECT_AGE_TURN_COUNT, get_subject_lines
+from engine.buyer.answering.disclosure import give_concern_detail
+from engine.buyer.answering.topic_questions import (
     answer_general_question,
     answer_topic_question,
     answer_unscripted_question,
 )
-from engine.buyer.topics import find_topic_by_words, is_exhausted
+from engine.buyer.answering.topics import find_topic_by_words, is_exhausted
+from engine.buyer.context import TurnContext
+from engine.buyer.dialogue.product_questions import was_question_just_asked
+from engine.buyer.state import ConcernStatus, FocusKind
+from engine.buyer.understanding.question_forms import QuestionForm
 from engine.labels import Topic
 
 MAX_FOLLOW_UP_STEM_COUNT = 2

@@ -1,9 +1,8 @@
 """Answers a question on a topic, and discloses what the question leads to."""
 
 from engine.buyer.action import Priority, SharedLine
-from engine.buyer.context import TurnContext
-from engine.buyer.details import find_line_by_words, give_detail
-from engine.buyer.disclosure import (
+from engine.buyer.answering.details import find_line_by_words, give_detail
+from engine.buyer.answering.disclosure import (
     disclose_concern,
     disclose_hidden_fact,
     get_concerns,
@@ -11,13 +10,14 @@ from engine.buyer.disclosure import (
     give_hint,
     is_willing_to_disclose,
 )
+from engine.buyer.answering.topics import answer_topic, is_exhausted
+from engine.buyer.answering.unscripted import answer_by_form
+from engine.buyer.context import TurnContext
 from engine.buyer.effects import EffectKind
-from engine.buyer.question_forms import QuestionForm
 from engine.buyer.state import ConcernStatus, FocusKind, HiddenFactStatus
-from engine.buyer.topics import answer_topic, is_exhausted
 from engine.buyer.tuning import MIN_TRUST_FOR_GENERAL_QUESTION
-from engine.buyer.unscripted import answer_by_form
-from engine.buyer.utterance import get_content_stems
+from engine.buyer.understanding.question_forms import QuestionForm
+from engine.buyer.understanding.utterance import get_content_stems
 from engine.labels import Topic
 
 

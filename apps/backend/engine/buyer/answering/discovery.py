@@ -3,35 +3,43 @@
 import re
 
 from engine.buyer.action import Priority, SharedLine
-from engine.buyer.context import TurnContext
-from engine.buyer.details import find_factual_line, find_written_detail, give_detail
-from engine.buyer.disclosure import (
+from engine.buyer.answering.details import find_factual_line, find_written_detail, give_detail
+from engine.buyer.answering.disclosure import (
     disclose_concern,
     disclose_hidden_fact,
     get_concerns,
     is_willing_to_disclose,
 )
-from engine.buyer.effects import EffectKind
-from engine.buyer.follow_ups import BROAD_TOPICS, answer_follow_up, answer_unclassified_question
-from engine.buyer.hidden_fact import (
+from engine.buyer.answering.follow_ups import (
+    BROAD_TOPICS,
+    answer_follow_up,
+    answer_unclassified_question,
+)
+from engine.buyer.answering.hidden_fact import (
     THIRD_PERSON_PATTERN,
     asks_about_hidden_fact,
     restate_hidden_fact,
 )
-from engine.buyer.question_forms import FACTUAL_FORMS
-from engine.buyer.state import ConcernStatus, FocusKind
-from engine.buyer.topic_questions import (
+from engine.buyer.answering.topic_questions import (
     answer_general_question,
     answer_topic_question,
     disclose_on_topic,
 )
-from engine.buyer.topics import (
+from engine.buyer.answering.topics import (
     GENERAL_TOPICS,
     answer_topic,
     find_topic_by_words,
     get_question_topics,
 )
-from engine.buyer.unscripted import RIVAL_PRODUCT_PATTERN, answer_by_form, answer_problem_question
+from engine.buyer.answering.unscripted import (
+    RIVAL_PRODUCT_PATTERN,
+    answer_by_form,
+    answer_problem_question,
+)
+from engine.buyer.context import TurnContext
+from engine.buyer.effects import EffectKind
+from engine.buyer.state import ConcernStatus, FocusKind
+from engine.buyer.understanding.question_forms import FACTUAL_FORMS
 from engine.labels import DialogueAct, Topic
 
 DISLIKE_PATTERN = re.compile(

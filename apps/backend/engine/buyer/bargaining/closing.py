@@ -3,11 +3,11 @@
 import re
 
 from engine.buyer.action import SharedLine
-from engine.buyer.bidding import AGREEMENT_EVENT
+from engine.buyer.answering.disclosure import get_concerns, volunteer_concern
+from engine.buyer.bargaining.bidding import AGREEMENT_EVENT
+from engine.buyer.bargaining.objections import CLOSING_OBJECTIONS, raise_objection
 from engine.buyer.context import TurnContext
-from engine.buyer.disclosure import get_concerns, volunteer_concern
 from engine.buyer.effects import EffectKind
-from engine.buyer.objections import CLOSING_OBJECTIONS, raise_objection
 from engine.buyer.state import ConcernStatus, FocusKind
 from engine.buyer.tuning import MIN_TRUST_TO_SKIP_OBJECTION
 from engine.labels import DialogueAct, Mood, Outcome

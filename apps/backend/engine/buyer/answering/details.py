@@ -10,10 +10,15 @@ from typing import NamedTuple
 
 from engine.buyer.context import TurnContext
 from engine.buyer.effects import EffectKind
-from engine.buyer.question_forms import FACTUAL_FORMS, QuestionForm, fits_form
-from engine.buyer.rendering import is_line_spoken, split_sentences
+from engine.buyer.rendering.sentences import is_line_spoken, split_sentences
 from engine.buyer.state import ConcernStatus, FocusKind
-from engine.buyer.utterance import Question, get_content_stems, normalize_text, parse_question
+from engine.buyer.understanding.question_forms import FACTUAL_FORMS, QuestionForm, fits_form
+from engine.buyer.understanding.utterance import (
+    Question,
+    get_content_stems,
+    normalize_text,
+    parse_question,
+)
 from engine.labels import Topic
 from engine.persona import HIDDEN_FACT_SUBJECT
 

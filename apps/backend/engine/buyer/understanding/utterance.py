@@ -7,13 +7,13 @@ from typing import NamedTuple
 
 from sklearn.feature_extraction.text import ENGLISH_STOP_WORDS
 
-from engine.buyer.question_forms import (
+from engine.buyer.tuning import MIN_CONFIDENT_PROBABILITY
+from engine.buyer.understanding.question_forms import (
     QuestionForm,
     detect_question_form,
     extract_question,
     has_question_syntax,
 )
-from engine.buyer.tuning import MIN_CONFIDENT_PROBABILITY
 from engine.labels import DialogueAct
 from engine.nlu.analysis import AmountRole, UtteranceAnalysis
 from engine.nlu.tokens import remove_punctuation, stem_phrase, stem_word, tokenize_text

@@ -1,12 +1,12 @@
 """What the seller's claims about the product are worth to this buyer."""
 
 from engine.buyer.action import Priority, SharedLine
+from engine.buyer.answering.disclosure import get_concerns
+from engine.buyer.answering.topics import OPINION_TOPICS
+from engine.buyer.answering.unscripted import react_to_personal_remark
 from engine.buyer.context import TurnContext
-from engine.buyer.disclosure import get_concerns
 from engine.buyer.effects import EffectKind
 from engine.buyer.state import ConcernStatus, FocusKind, HiddenFactStatus
-from engine.buyer.topics import OPINION_TOPICS
-from engine.buyer.unscripted import react_to_personal_remark
 from engine.labels import DialogueAct, Mood
 from engine.persona import Concern
 from engine.product import Limitation, ProductFact

@@ -3,18 +3,22 @@
 import re
 
 from engine.buyer.action import Priority, SharedLine
-from engine.buyer.context import TurnContext
-from engine.buyer.disclosure import (
+from engine.buyer.answering.disclosure import (
     disclose_concern,
     get_concerns,
     give_concern_detail,
     is_willing_to_disclose,
 )
+from engine.buyer.answering.topics import GENERAL_TOPICS
+from engine.buyer.answering.unscripted import (
+    PROPOSAL_PATTERNS,
+    find_intent,
+    react_to_personal_remark,
+)
+from engine.buyer.context import TurnContext
 from engine.buyer.effects import EffectKind
-from engine.buyer.question_forms import QuestionForm
 from engine.buyer.state import ConcernStatus, FocusKind
-from engine.buyer.topics import GENERAL_TOPICS
-from engine.buyer.unscripted import PROPOSAL_PATTERNS, find_intent, react_to_personal_remark
+from engine.buyer.understanding.question_forms import QuestionForm
 from engine.labels import DialogueAct, Mood, Topic
 from engine.persona import Concern
 

@@ -1,15 +1,19 @@
 """What the buyer brings up unprompted."""
 
 from engine.buyer.action import BuyerAction, Priority, SharedLine
-from engine.buyer.bidding import state_bid
-from engine.buyer.closing import SHORT_CONSENT_PATTERN, request_confirmation, signal_readiness
+from engine.buyer.answering.disclosure import get_concerns, volunteer_concern
+from engine.buyer.answering.topics import answer_topic, is_exhausted
+from engine.buyer.bargaining.bidding import state_bid
+from engine.buyer.bargaining.closing import (
+    SHORT_CONSENT_PATTERN,
+    request_confirmation,
+    signal_readiness,
+)
+from engine.buyer.bargaining.objections import raise_objection
 from engine.buyer.context import TurnContext
-from engine.buyer.disclosure import get_concerns, volunteer_concern
+from engine.buyer.dialogue.product_questions import ask_product_question
 from engine.buyer.effects import EffectKind
-from engine.buyer.objections import raise_objection
-from engine.buyer.product_questions import ask_product_question
 from engine.buyer.state import BuyerState, ConcernStatus, FocusKind, HiddenFactStatus
-from engine.buyer.topics import answer_topic, is_exhausted
 from engine.buyer.tuning import WRAP_UP_TIMES_SEC
 from engine.labels import DialogueAct, Topic
 from engine.persona import HIDDEN_FACT_SUBJECT, ObjectionKind

@@ -2,10 +2,10 @@
 
 import re
 
-from engine.buyer.implied_facts import find_implied_fact_ids, find_responsive_fact_ids
-from engine.buyer.question_forms import has_question_syntax
 from engine.buyer.state import LASTING_FOCUS_KINDS, BuyerState, FocusKind
-from engine.buyer.utterance import Utterance
+from engine.buyer.understanding.implied_facts import find_implied_fact_ids, find_responsive_fact_ids
+from engine.buyer.understanding.question_forms import has_question_syntax
+from engine.buyer.understanding.utterance import Utterance
 from engine.labels import DialogueAct
 from engine.scenario import Scenario
 

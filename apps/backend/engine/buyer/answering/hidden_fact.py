@@ -2,12 +2,12 @@
 
 import re
 
+from engine.buyer.answering.disclosure import is_willing_to_disclose
 from engine.buyer.context import TurnContext
-from engine.buyer.disclosure import is_willing_to_disclose
-from engine.buyer.rendering import split_sentences
+from engine.buyer.rendering.sentences import split_sentences
 from engine.buyer.state import FocusKind, HiddenFactStatus
 from engine.buyer.tuning import MIN_TRUST_TO_EXPLAIN_HINT
-from engine.buyer.utterance import get_content_stems
+from engine.buyer.understanding.utterance import get_content_stems
 from engine.labels import DialogueAct, Topic
 
 COVER_STORY_TOPICS = (Topic.TIMELINE, Topic.MOTIVATION, Topic.FUTURE_PLANS, Topic.PETS)

@@ -8,7 +8,7 @@ from collections.abc import Iterator
 from functools import lru_cache
 
 from engine.buyer.action import BuyerAction, Line, Priority, SharedLine
-from engine.buyer.line_bank import get_variant_groups
+from engine.buyer.rendering.line_bank import get_variant_groups
 from engine.buyer.state import BuyerState
 from engine.money import format_dollars
 from engine.scenario import Scenario

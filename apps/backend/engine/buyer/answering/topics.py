@@ -5,12 +5,12 @@ import re
 from engine.buyer.action import Line, Priority, SharedLine
 from engine.buyer.context import TurnContext
 from engine.buyer.effects import EffectKind
-from engine.buyer.line_bank import has_intent
-from engine.buyer.question_forms import QuestionForm, fits_form
-from engine.buyer.rendering import is_line_spoken
+from engine.buyer.rendering.line_bank import has_intent
+from engine.buyer.rendering.sentences import is_line_spoken
 from engine.buyer.state import FocusKind
 from engine.buyer.tuning import MIN_TRUST_TO_DISCLOSE
-from engine.buyer.utterance import get_content_stems
+from engine.buyer.understanding.question_forms import QuestionForm, fits_form
+from engine.buyer.understanding.utterance import get_content_stems
 from engine.labels import Topic
 
 MIN_SHARED_STEM_COUNT = 2

@@ -1,12 +1,12 @@
 """What the seller's discounts and add-ons cost or earn."""
 
 from engine.buyer.action import Priority, SharedLine
+from engine.buyer.answering.disclosure import get_concerns
 from engine.buyer.context import TurnContext, get_margin_amount
-from engine.buyer.disclosure import get_concerns
 from engine.buyer.effects import Effect, EffectKind
 from engine.buyer.state import ConcernStatus
 from engine.buyer.tuning import EFFECT_RULES
-from engine.buyer.utterance import CONDITION_PATTERN
+from engine.buyer.understanding.utterance import CONDITION_PATTERN
 from engine.labels import DialogueAct
 from engine.product import AddOn
 

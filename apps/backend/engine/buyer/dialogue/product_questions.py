@@ -5,8 +5,8 @@ import re
 
 from engine.buyer.action import Priority, SharedLine
 from engine.buyer.context import TurnContext
+from engine.buyer.dialogue.pitching import reject_false_claim
 from engine.buyer.effects import EffectKind
-from engine.buyer.pitching import reject_false_claim
 from engine.labels import DialogueAct
 from engine.persona import ProductQuestion
 

@@ -1,8 +1,8 @@
 """Recovers a question at the end of a long line, which the rest of the line tends to outweigh."""
 
-from engine.buyer.question_forms import QuestionForm, has_question_syntax
 from engine.buyer.tuning import MIN_CONFIDENT_PROBABILITY
-from engine.buyer.utterance import Utterance
+from engine.buyer.understanding.question_forms import QuestionForm, has_question_syntax
+from engine.buyer.understanding.utterance import Utterance
 from engine.labels import DialogueAct
 from engine.nlu.analysis import AnalysisContext
 from engine.nlu.analyzer import analyze_utterance

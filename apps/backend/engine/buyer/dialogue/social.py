@@ -3,12 +3,12 @@
 import re
 
 from engine.buyer.action import Priority, SharedLine
+from engine.buyer.answering.topics import GENERAL_TOPICS
+from engine.buyer.answering.unscripted import react_to_personal_remark
 from engine.buyer.context import TurnContext
+from engine.buyer.dialogue.product_questions import ask_product_question
 from engine.buyer.effects import EffectKind
-from engine.buyer.product_questions import ask_product_question
 from engine.buyer.state import ConcernStatus
-from engine.buyer.topics import GENERAL_TOPICS
-from engine.buyer.unscripted import react_to_personal_remark
 from engine.labels import DialogueAct, Topic
 
 # Matched against normalized text, in which contractions are expanded.

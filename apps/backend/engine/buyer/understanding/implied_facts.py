@@ -1,7 +1,7 @@
 """Finds the facts that a seller states in their own words, without the fact sheet's keywords."""
 
 from engine.buyer.state import BuyerState, ConcernStatus
-from engine.buyer.utterance import Utterance, get_content_stems
+from engine.buyer.understanding.utterance import Utterance, get_content_stems
 from engine.labels import DialogueAct
 from engine.money import format_dollars
 from engine.product import Product, ProductFact

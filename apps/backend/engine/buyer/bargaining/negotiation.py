@@ -3,8 +3,9 @@
 import re
 
 from engine.buyer.action import Priority, SharedLine
-from engine.buyer.bidding import ask_for_further_discount, make_bid
-from engine.buyer.closing import (
+from engine.buyer.answering.topics import GENERAL_TOPICS
+from engine.buyer.bargaining.bidding import ask_for_further_discount, make_bid
+from engine.buyer.bargaining.closing import (
     hesitate_before_closing,
     is_consent,
     record_timely_close,
@@ -12,13 +13,12 @@ from engine.buyer.closing import (
     request_confirmation,
     signal_readiness,
 )
-from engine.buyer.concessions import record_discount
+from engine.buyer.bargaining.concessions import record_discount
+from engine.buyer.bargaining.objections import PRICE_OBJECTIONS, raise_objection
+from engine.buyer.bargaining.pressure import count_hard_pushes, is_hard_push
 from engine.buyer.context import TurnContext
 from engine.buyer.effects import EffectKind
-from engine.buyer.objections import PRICE_OBJECTIONS, raise_objection
-from engine.buyer.pressure import count_hard_pushes, is_hard_push
 from engine.buyer.state import FocusKind
-from engine.buyer.topics import GENERAL_TOPICS
 from engine.labels import DialogueAct, Mood, Topic
 from engine.money import format_dollars
 from engine.nlu.analysis import AmountRole
