@@ -9,6 +9,9 @@ MAX_FRAME_BYTES = 64 * 1024
 PING_INTERVAL_SEC = 5
 PING_TIMEOUT_SEC = 10
 SHUTDOWN_TIMEOUT_SEC = 10
+# Longer than a client or proxy keeps an idle connection, so that the server never closes one that
+# a request is about to reuse. It also spares each buyer reply a new connection.
+KEEP_ALIVE_TIMEOUT_SEC = 620
 
 
 def run_server(settings_module: str) -> None:
@@ -30,6 +33,7 @@ def run_server(settings_module: str) -> None:
         log_config=None,
         server_header=False,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SEC,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SEC,
         ws_max_size=MAX_FRAME_BYTES,
         ws_ping_interval=PING_INTERVAL_SEC,
         ws_ping_timeout=PING_TIMEOUT_SEC,
