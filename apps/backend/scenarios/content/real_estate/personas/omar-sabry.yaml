@@ -18,7 +18,7 @@ concerns:
     question: How do your kids like where you live now?
     disclosure: My girls share a sofa bed when they stay with me. They've started asking not to come.
     detail: The little one keeps her backpack on. Like she's waiting for a bus.
-    keywords: [your girls, girls, daughters, kids, sofa bed, feel at home, children]
+    keywords: [your girls, girls, daughters, kids, sofa bed, feel at home, children, backpack, pull out couch]
     fact_ids: [layout, school]
     reaction: They could leave their things there. It would be theirs too.
   - id: one-income
@@ -99,23 +99,98 @@ details:
     What is the name?: Salma and Mona.
     How often?: Every other weekend, and Wednesdays.
     Would they each want their own room?: A room each would mean everything to them.
+    Why don't they want to come? Why are they asking that?: There's nothing of theirs there. It's like visiting a motel.
+    How does that make you feel? How does that affect you?: I say it's fine. Then I sit in the car for a while.
+    What would make them feel at home? What do the girls need?: Their own beds, and somewhere to leave a toothbrush.
+    Where do you sleep? Where do they sleep?: They're in the living room, and I'm down the hall. Nobody sleeps well.
+    What is in her backpack? Why does she keep the backpack on?: Pajamas and a stuffed cat. She says it saves time.
   one-income:
     How much is it?: Anything much past $2,100 a month is trouble.
+    Which costs worry you? What costs could creep up?: Dues that jump, or a roof I didn't plan on.
+    How much did the lawyers cost?: About $20,000, between the two of them.
+    Are you paying child support? Do you pay support?: Every month, and I don't resent it. It's just arithmetic.
   family:
     What is the name?: Salma and Mona.
     How often?: Every other weekend, and Wednesdays.
+    How old are your daughters? How old are the girls?: Salma is ten, and Mona is seven.
+    What does the older one read? What books does she like?: Anything with a dragon in it.
+    What does the younger one talk about? What is Mona like?: Rabbits, lately. At great length.
+    What do you do together for fun? What do the girls enjoy doing for fun?: The library, then pancakes. I burn the first one.
+    Are they with you full time?: Only part of the time. They're mostly with their mother.
+    Have the girls seen the listing? Have you told the girls about the townhouse?: Not yet. I don't want to promise them anything.
   current_home:
     How long have you lived there?: Ten months.
     How much is the rent? How much do you pay?: The rent is $1,700.
     How big is it? How many bedrooms?: It has one bedroom.
     When is your lease up?: It's month to month.
+    Is the highway noisy? Do you hear the highway?: All night. I've stopped noticing.
+    Do you have any furniture? Will you need furniture?: I own a lamp. I'd be starting from nothing.
+    Could you just stay in the rental longer?: I could. I'm tired of everything being temporary.
   work:
     How long has it been?: Fifteen years.
+    Which supermarket? Which pharmacy do you work at?: Garner's, on Fifth Street. I'm behind the vitamins.
+    Why did you switch to day shifts?: So I'd be free when school lets out.
+    What are your hours? What shifts do you work?: Seven to three, most days.
+    Do you like being a pharmacist? Do you enjoy it?: It's steady. People are glad when I'm careful.
   financing:
     How much are you approved for?: The amount stays between me and the bank, for now.
   alternatives:
     How much is it?: The cheapest was about $345,000.
+    What was wrong with the others? What didn't you like about them?: Nothing, really. I just couldn't picture breakfast there.
+    How long have you been looking?: About two months, on my days off.
   hidden_fact:
     When was that?: The hearing is in five weeks.
     What does the judge need to see?: A settled address, with proper beds for them.
     Is everyone okay?: I don't sleep much.
+    What custody are you asking for? What are you hoping for?: Half the time. Ordinary school nights.
+    What does your lawyer say?: She says to get an address, and quickly.
+    Do the girls know about the hearing?: The older one has guessed. She guesses everything.
+  impression:
+    How are they all alike?: Same door, same carpet. I may not be looking very hard.
+    What would make a townhouse stand out? What would stand out? What would be different?: I don't know. I'm hoping I'd notice.
+    What made you call about Quarry Row? What caught your eye?: It's on the right side of town. That's as far as I got.
+    Do you dislike beige? What color would you prefer?: Beige is fine. I'd be outvoted for purple anyway.
+    Have you driven past it? Have you been by the property?: I drove by once. I didn't stop.
+  needs:
+    Why choose a townhouse over a house?: It's less to look after. I have enough to look after.
+    What was the dream house you lost like? What was so special about the dream house?: Four bedrooms and a pear tree. I planted the tree.
+    Do you miss it?: Some evenings. It isn't really the house I miss.
+    Why aren't you excited?: It isn't a move I ever planned on making.
+  priorities:
+    Whose sake is it for? Who is it for?: My daughters. I could live anywhere.
+    What makes it feel like a home?: Shoes by the door. Drawings on the fridge.
+  motivation:
+    Has it been a rough year? Has the divorce been hard?: It's been long. I'd rather talk about the townhouse.
+    How long were you married?: We were married thirteen years.
+    Are you on good terms with your ex? Do you get along with their mother?: We're polite. It takes some effort on both sides.
+    Why did your ex wife get the house?: So the girls wouldn't lose everything at once.
+  pets:
+    Who wants the rabbit? Who asked for a rabbit?: Mona, the little one. She's already named it.
+    What is the rabbit's name?: It would be called Pancake, I'm told.
+    Will you get the rabbit? Are you going to give in?: Probably. I'm not in a strong position.
+  hobbies:
+    What position?: Defense. I stood in the way, mostly.
+    Why did you stop playing soccer?: Sundays got complicated.
+    Would you go back to soccer? Do you miss it?: They still text me the schedule. So, maybe.
+  kitchen:
+    What do you cook? What are you learning to make? What is your best dish?: Rice, and my mother's lentil soup. The soup needs work.
+    Who is teaching you?: My mother, by phone, with a lot of sighing.
+  guests:
+    How often does your mother visit?: About once a month.
+    Does your mother live nearby?: She's two hours away. She drives home the same night.
+    Would your kids stay with you? Do the girls stay overnight?: My two daughters do. Every other weekend, and Wednesdays.
+  storage:
+    What is in the boxes? What is in the nine boxes?: Books, winter coats, and photographs I haven't sorted.
+  schools:
+    Do the girls like Linden? Are they happy at school?: Very much. It's the one thing that hasn't changed.
+    What grades are the girls in?: Second grade and fifth.
+  resale_value:
+    Did you lose money on the old house sale?: Splitting things in two is expensive. Let's leave it there.
+  monthly_payment:
+    How much is the support? How much is child support?: I'd rather keep that figure private.
+    What payment could you carry? What could you manage each month?: About $2,100. I've checked it more than once.
+  cheaper_elsewhere:
+    How much is the new development? What are they asking?: They start at $345,000.
+    When will it be finished? When is it ready?: They say fall. They said summer before that.
+    Can you wait until fall? Does fall work for you?: It's later than I'd like.
+    Is the mall near the school? Is it close to Linden?: No. It's twenty five minutes the wrong way.

@@ -18,7 +18,7 @@ concerns:
     question: What isn't working about where you live now?
     disclosure: I work at the kitchen table over a bus stop, and I can't hear myself think.
     detail: I've started working at midnight just to get some quiet.
-    keywords: [quiet, noise, noisy, focus, concentrate, bus stop, kitchen table, hear yourself, peace]
+    keywords: [quiet, noise, noisy, focus, concentrate, bus stop, kitchen table, hear yourself, peace, buses, midnight]
     fact_ids: [studio, cul-de-sac]
     reaction: I could get a full day's work done in daylight. Imagine that.
   - id: repairs
@@ -96,24 +96,100 @@ details:
   noise:
     How long has it been?: Ever since they moved the bus stop, three years ago.
     How many hours do you work? Is that full time?: It's full time, eight or nine hours a day.
+    How often do the buses come?: Every eight minutes. I could set a clock by it.
+    Have you tried headphones? Have you tried earplugs?: I have. I can feel the buses through the table.
+    Could you rent an office? Have you tried the library? Have you tried a coworking space?: I've tried. The work's confidential, and the dictionaries don't travel.
+    How does that affect your work? How is it affecting you?: Everything takes twice as long, and I turn down jobs.
+    When do you sleep? When do you get any rest?: From about four until the buses wake me.
+    What would your ideal office be?: A door, a desk, and nothing to listen to.
   repairs:
     What went wrong? What happened?: There was a slow leak behind the shower wall.
+    Did your friend get an inspection? Didn't the inspector catch it?: She skipped it, to win the bidding.
+    How did your friend pay for it? What did your friend do?: She took out a second loan. She doesn't like to discuss it.
+    How much savings would be left? How much could you spend on repairs?: A few thousand dollars. Enough for a tap, not a roof.
+    What would reassure you? What proof would you want?: A proper report. I'd read every line.
   current_home:
     How long have you lived there?: Twelve years, in the same apartment.
     How much is the rent? How much do you pay?: I pay $2,100 a month.
     When is your lease up?: It's month to month.
     How big is it?: About six hundred square feet.
+    What was charming about it?: Tall windows, and a bakery on the corner.
+    Why did it stop being charming?: I got older, and it stayed the same size.
+    What floor are you on?: The second floor.
   work:
     How long has it been?: About fourteen years.
     What languages do you translate?: German and Japanese, into English.
     Is that full time?: It's full time, yes.
+    What are the deadlines for? What are you working on? What are you translating?: A battery patent, and after that a kind of hinge.
+    Who are your clients? Who do you translate for?: Law firms, mostly. They all want it by Friday.
+    How did you get into translating? How did you learn the languages?: I studied engineering abroad, and liked the languages better.
+    Have you ever got a word wrong? Have you made a mistake?: Once, a comma. I still think about it.
+    Do you enjoy translating? Do you enjoy it?: I do. It's a crossword that pays.
+    Do clients visit you? Do you take video calls?: Nobody visits. There's a call or two a week.
+    What is the strangest patent? What is the most interesting invention?: A heated umbrella. It ran to ninety pages.
   layout:
     What would you use the extra space for? What is the third bedroom for?: One room would be my office, and one I'd keep spare.
   financing:
     How much are you approved for?: It's enough. I won't give you the number.
+    Was it hard getting approved as a freelancer?: Three years of tax returns, and a great deal of explaining.
+    How long did it take to save? How long did saving take?: Nine years, more or less.
   alternatives:
     How much is it?: The nearest rival is asking $405,000.
+    What was wrong with the others? What was missing? Why didn't you like them?: Each had something I couldn't live with. I keep a list.
+    Were any close? Which was your favorite?: One had a lovely kitchen. That was all it had.
   hidden_fact:
     How old?: My father is seventy-eight years old.
     Is everyone okay?: He's sharp as ever. It's only his knees.
     Does he use a walker or a wheelchair?: He uses a walker.
+    What is your father's name?: His name is Mohan.
+    Where does he live now?: Upstate, alone, in a house with fourteen stairs.
+    What does your father need? What would he need in the house?: No steps, and a shower he can walk into.
+    How does he feel about moving? Does your father want to move?: He calls it a visit. We're letting him.
+  impression:
+    What are your alerts set for? What do you search for? What alerts did you set?: Small houses near a train. Most of what comes up is neither.
+    What made you click on it? What caught your eye in the listing?: The garden, I suppose. It looked as if someone liked it.
+    How long have you been browsing? How long have you had the alerts?: About eight months. It's become a habit.
+    What would turn browsing into buying? What would get you serious?: A house that fixed more problems than it came with.
+    What did you like about the garden?: It gets sun. My plants have only heard about sun.
+    Do you know Alder Lane? Have you driven past it?: Only from the map.
+    What sort of thing comes up in your alerts? What are the alerts for?: Mostly houses I can't afford, and the occasional parking lot.
+  needs:
+    What do you need more space for? What is the extra space for?: I'd like to eat and work in different rooms.
+    How much more space do you need? How big a house do you want?: About twice what I have. Twelve hundred square feet would do.
+    What flaws do you notice? What flaws bother you?: Doors that stick, and taps that drip.
+  motivation:
+    How much did the rent go up? How much was the increase?: It went up $200 a month.
+  timeline:
+    Why April? Why by spring?: It suits a few things. Work is slower then, for one.
+  monthly_payment:
+    How much does your income vary? How much does it swing?: A good month can be double a bad one.
+  decision_makers:
+    Which relatives have opinions? What do your relatives say?: Two aunts and a brother. They disagree, which helps.
+  past_experience:
+    What have you read?: Mostly cautionary tales. I don't recommend it at bedtime.
+    Are you nervous? Is it scary?: I'd say thorough. Others have said nervous.
+  family:
+    Where does your family live? Where are your relatives?: Upstate, about three hours away.
+    Do you have brothers or sisters? Do you have siblings?: One brother. He has views on everything.
+  commute:
+    What takes you into the city each week?: Client meetings, and a proper spice shop.
+    Which weekday do you go in?: Thursdays, usually.
+  hobbies:
+    What do you like to cook? What is your best dish?: South Indian, mostly. My lemon rice is respectable.
+    What kind of plants? What plants do you keep?: Ferns, herbs, and a curry leaf tree that's taking over.
+    How many plants do you have?: Thirty four. I said it was too many.
+    What would you grow? What would you plant in the garden?: Tomatoes, chilies and jasmine.
+  pets:
+    Would you get a pet? Would you adopt one?: A cat, perhaps. A quiet one.
+  storage:
+    How many dictionaries do you have?: About sixty. The movers will hate me.
+  neighborhood:
+    Are there bars? What is wrong with nightlife?: There are three bars on my block. I've been to none of them.
+  cheaper_elsewhere:
+    How much is Fenwick? What are they asking?: Fenwick Road is asking $405,000.
+    Does Fenwick have an office? Does it have a separate office?: No. There's a spare bedroom, facing the road.
+    Is Fenwick quiet? Is the main road noisy? How does Fenwick compare on noise?: It isn't quiet. The agent kept the windows shut.
+    How much bigger is Fenwick? How many bedrooms does it have?: It has four bedrooms. One more than I need.
+    Have you seen Fenwick? Have you made an offer on it?: I've walked through it once. I haven't offered.
+  need_to_think:
+    What are you afraid of missing? What might you miss?: Something in the small print. It's always in the small print.

@@ -18,7 +18,7 @@ concerns:
     question: How does your son feel about changing schools?
     disclosure: I'm pulling my son out of a great school for my job. If the new one's worse, that's on me.
     detail: He hasn't really talked to me since we told him. He texts me from upstairs.
-    keywords: [his school, school, your son, education, uprooting, guilty, guilt]
+    keywords: [his school, school, your son, education, uprooting, guilty, guilt, changing schools, switching schools]
     fact_ids: [schools]
     reaction: Okay. Hang on, I'm closing my laptop. That matters.
   - id: dogs
@@ -27,7 +27,7 @@ concerns:
     question: What do your pets need from a new place?
     disclosure: Our two huskies are escape artists. Anything open, and they're in the next county.
     detail: Animal control has my cell number. We're on a first name basis.
-    keywords: [the dogs, dogs, huskies, escape, getting out, run off, running away]
+    keywords: [the dogs, dogs, huskies, escape, getting out, run off, running away, husky, animal control]
     fact_ids: [yard]
     reaction: A real fence. That's more than I can say for our place.
 hidden_fact:
@@ -97,25 +97,99 @@ details:
   school:
     How old?: My son is fifteen years old.
     What is he into? What does he like?: Robots. He's on the team at school.
+    What does he text you? What does he say in the texts?: Mostly the letter K. Sometimes a grocery item.
+    What is great about his school? What does he love about his school?: The robotics lab, and three friends he's had since kindergarten.
+    What does the new school need? What do you want in a school?: Strong math and science. Ideally a robotics team.
+    When did you tell him?: About a month ago. At dinner, which was a mistake.
+    Does he have hobbies? Does he play sports?: Just robots. He's the one who does the wiring.
+    Does he play an instrument? Does he play music?: No. He quit piano at nine, by email.
+    How does that make you feel? How does that affect you?: Pretty terrible. I'm usually the one who fixes things.
   dogs:
     What is the name?: Pixel and Moose.
     How high does the fence need to be?: Six feet, or they treat it as a suggestion.
     How often?: About once a month.
+    How do they get out? How do they escape?: Moose digs and Pixel does latches. It's a team effort.
+    How far do they get?: The record's eleven miles. They were at a barbecue.
+    How much are the fines? What does animal control charge?: It's $90 a dog. I've asked about a subscription.
   pets:
     What kind? How many dogs?: Two huskies.
     What is the name?: Pixel and Moose.
+    How old are the dogs?: They're four and six. No sign of slowing down.
+    Who walks them?: Daniel, mostly. It's more like being towed.
   current_home:
     How long have you lived there?: About nine years.
     How big is it? How many bedrooms?: Three bedrooms, stacked up.
+    Will you miss Seattle? What will you miss about Seattle?: The coffee and our friends. Not the stairs.
+    Which part of Seattle?: Up in Ballard, near the water.
   work:
     When do you start?: Officially, July.
     How long has it been?: Eleven years at this company.
+    What is the meeting about? What meeting are you in?: It's a meeting to plan another meeting. I'm on mute.
+    Should I call back after your meeting? Is there a better time to talk later?: No, this is as free as I get. Go ahead.
+    Which company do you work for? Who do you work for?: It's called Ledgerline. You've never heard of it.
+    What product does your team build? What software do you make?: Billing software. It's as exciting as it sounds.
+    How many people do you manage? How big is your team?: Fourteen people. Nine are making the move.
+    Do you miss coding? Do you miss writing code?: Every day. Code never asked for a one on one.
+    Could you stay remote? Could you work remotely?: I asked. Apparently leaders are visible.
   financing:
     How much are you approved for?: It's enough. I won't give you the number.
+    What does the company pay for the relocation? What is in the relocation package?: Movers, flights, and a month of somewhere to stay.
   decision_makers:
     What does he think? What matters to him?: Daniel's not thrilled about moving at all.
+    What is the face?: One eyebrow goes up, and I delete the row.
+    Has Daniel seen the listing? Has Daniel seen this one?: I sent him the link. He sent back a thumb, sideways.
+    Could Daniel join a call? Can Daniel come to a tour?: Probably. Evenings are best for him.
   alternatives:
     How much is it?: The top row is at $660,000.
+    How many tabs do you have open? How many tabs?: About forty. One of them's playing music.
+    What is in the other tabs? What are the other tabs?: Houses, mostly. And one about how to choose a house.
+    What columns are in the spreadsheet? What does the spreadsheet track?: Price, taxes, drive time, and about twenty more. It's color coded.
+    How do I get to the top of the spreadsheet? What would move us up from row nineteen?: Tell me something that isn't in the listing.
+    Which one is the favorite? Who is the front runner?: It changes every time I sort it.
+    Have you toured any in person? Have you flown out yet?: Not yet. It's all been video tours.
   hidden_fact:
     How many students?: About twenty a week.
     What does he need?: A room where nobody outside can hear a beginner.
+    What did the neighbors do? How did they shut him down?: They kept a log, and sent it to the city.
+    How long has he been teaching?: Twenty years. He's really good at it.
+    How is Daniel taking it? Does he miss teaching?: He polishes the trumpet a lot. It's hard to watch.
+    Does he perform? Does he play in a band?: Weddings, and a brass quintet. Teaching's what he loves.
+  impression:
+    What made you keep this tab open? What caught your eye about Hawthorn?: It cleared all my filters. Not many do.
+  motivation:
+    What is the promotion?: Director. It's the same meetings, with more people in them.
+    Why is the company moving the team?: Cheaper offices. The memo said synergy.
+    Are you happy about the promotion?: I think so. Ask me when everyone's unpacked.
+    Is the relocation definite? Is the move certain?: I say might, but I signed the letter.
+  priorities:
+    Who is mad at you? Who would be mad?: At the moment, everyone I live with.
+    What would keep your whole family happy there? What would success look like for them?: If nobody brings up Seattle by Christmas, I've won.
+  family:
+    How old is Owen? How old is your son?: Owen's fifteen, and taller than me.
+    What robots does he build? What is Owen into? Does he have hobbies?: He's on a robotics team. They built one that throws rings.
+    Does Owen play an instrument? Does your son play music?: No. He quit piano at nine, by email.
+    Does Owen play sports?: Not unless a robot's playing.
+    What grade is Owen in?: He'll be a sophomore in the fall.
+    How long have you been married? How long have you been together?: Eighteen years together, and twelve married.
+  hobbies:
+    Why don't you ride the bike more? Why only twice?: It rained, and then I got promoted.
+    What kind of bicycle? Which bike do you have?: A carbon road bike. It's holding a coat right now.
+    How much did the bicycle cost?: About $5,000. So, a lot per ride.
+    What is Owen into? What does Owen do for fun? What hobbies does your son have?: Robots. He's on the team at school.
+    Does Owen play sports or music? Does he play an instrument? Does your son play anything?: No. Owen quit piano at nine, by email. It's all robots now.
+  past_experience:
+    Did you overpay in the bidding war? Did you win the bidding war?: We won, if that's the word. We found the laundry room afterward.
+    Do you regret buying so fast? Did it turn out well?: It worked out. I just never want to do it that way again.
+  commute:
+    How far is the office park? Where is the new office?: North of town. The map says twenty minutes from you.
+  kitchen:
+    What dishes does Daniel like to cook?: Everything, using every pan we own.
+  guests:
+    Do you get along?: Really well, for the first three weeks.
+    How often do his parents visit?: Twice a year.
+    Do his parents manage stairs? Would his parents need to sleep downstairs?: Stairs are fine. They hike. It's exhausting.
+  storage:
+    What is in the boxes?: No idea. One's just labeled urgent.
+  partner:
+    What would Daniel veto? What would make Daniel say yes?: He has to be able to picture his own life there.
+    When can you talk to Daniel?: Tonight, if I ever get out of this meeting.

@@ -19,7 +19,7 @@ concerns:
     question: What has your experience with tenants been like?
     disclosure: My last building came with a tenant who never paid. I won't inherit another one.
     detail: Fourteen months in court. When he left, he took the doors.
-    keywords: [bad tenant, never paid, not paying, eviction, evict, court, deadbeat, getting paid]
+    keywords: [bad tenant, never paid, not paying, eviction, evict, court, deadbeat, getting paid, problem tenant, non paying]
     fact_ids: [tenant]
     reaction: If the bank statements agree with you, that's a tenant worth having.
   - id: old-systems
@@ -111,19 +111,97 @@ details:
   bad-tenant:
     How much is it?: Thirty thousand dollars, with the lawyer.
     When was that?: That ended two years ago.
+    Why did he take the doors? Did he really take the doors?: Seven doors, with hinges. I think it was a message.
+    Did you get any money back? Did you ever collect?: I have a judgment. It's a very nice piece of paper.
+    Didn't the seller warn you? Did you check him first?: The seller said he was like family. I should have asked about the family.
+    What proof do you need? What would you want to see from the tenant?: The lease, and two years of deposits.
+    How do you screen tenants?: I call the landlord before last. The last one lies to be rid of them.
   old-systems:
     How much is it?: Forty thousand dollars, for one wall.
+    What was behind the wall? What did you find on Grant Street?: Pipes like lace, and wire wrapped in cloth.
+    Do you still own Grant Street?: Yes. After what I spent, I'll be buried there.
+    Do you want to see the permits? Would permits help?: Permits, with the inspector's signature. Then we talk.
   utilities:
     Were the meters separate?: One boiler, one meter, one fool paying.
+    Can't you bill the tenants? Could you split the bill?: With one boiler? They'd each blame the other.
+    Have you asked them to close the windows?: I put up a sign. They use it to prop the window.
   work:
     How many buildings do you own? How many units? How many doors?: Six buildings now, twenty-two doors.
     How long has it been?: Thirty years.
     Do you manage them yourself?: Who else would I trust?
+    What was wrong with the sink? What about the sink? Did you fix the sink?: A spoon in the drain. Nobody knows whose spoon.
+    Which country did you come from? Where are you from originally?: From Bulgaria. A small town, with one factory.
+    What was in the suitcase?: Two shirts, a dictionary and a pipe wrench.
+    Where were you a janitor?: In an apartment house downtown. Later I bought it.
+    How did you buy the first building? How did you get started?: Eight years of two jobs, and no restaurants.
+    Where are your buildings? Where are your other properties?: All on this side of town. Fifteen minutes, end to end.
+    Are all your units rented and occupied? Do you have vacancies?: One is empty. I'm painting it.
+    Would you hire a property manager?: To take ten percent and call me anyway? No.
+    Would you ever quit?: To do what? Sit under my own sink?
+    Where do you work?: In six basements, on this side of town.
   needs:
     What return do you want? What cap rate?: Six percent, after everything.
     Would you live in it?: No. Both floors are for rent.
+    What return do you need? What yield are you after? What numbers do you need?: Six percent, after everything.
+    What makes it an investment? What makes a good investment?: It pays me every month, even when something breaks.
+    What makes it a hobby? What do you mean by hobby?: A hobby is something you pay for. An investment pays you.
+    What made you buy the one? How do you pick the one out of fifty?: The numbers were boring, and they were true.
+    Why do you pass on so many? What makes you pass on a building?: The seller is in love, or the roof is.
+    Do tenants call often? What do tenants call about?: Toilets. Always on a holiday.
   alternatives:
     How much is it?: The best one is asking $510,000.
+    What are the three on your desk? What are the other three?: A triplex, a four unit, and a mistake.
+    How does this one compare? How does Mercer rank?: It's the prettiest. That is not a compliment.
   hidden_fact:
     When was that? How long does it take?: Three weeks, and not a day more.
     Is it an exchange?: Yes, an exchange. So you know the clock.
+    Which building did you sell?: A six unit on Dover Street. A man offered too much.
+    What happens if you miss the deadline?: I write the government a check, and Irina mentions it forever.
+    Can you get an extension?: From the tax office? You're a funny person.
+  impression:
+    What made you call anyway? What caught your eye about Mercer?: It's brick, and it's on my way. Don't get excited.
+    Have you driven past it? Have you been by the property?: I walked around it Tuesday. I looked at your gutters.
+    Have you run the numbers? Did you do the math?: On a napkin. The napkin was not impressed.
+  past_experience:
+    What about the other two? What went wrong with the two? Which two buildings were the bad ideas?: Twice I believed what I was told. It was expensive.
+    Which building was your best buy? What was the best deal you did on a building?: The first one. Ugly then, ugly now, never empty.
+    When did you last buy?: Four years ago. I'm not in a hurry.
+  decision_makers:
+    What does your wife think? What would your wife say?: She saw the price and laughed. She doesn't laugh much.
+    What is your wife's name?: Her name is Irina.
+    What paperwork would your wife want to see?: Leases, tax bills, bank statements. Originals.
+  family:
+    Why don't your sons want the business?: They grew up holding the flashlight.
+    How is he finding himself? Has he found himself?: He's looking in Portugal. I pay for the search.
+    How old are your sons?: They're thirty two and twenty seven.
+    How long have you been married?: Thirty five years. She has the receipts.
+    Are you proud of the dentist?: Of course. He also fixes pipes, only smaller.
+  hobbies:
+    Are you any good at chess? Do you usually win?: In that park, yes. In Bulgaria, I was average.
+    Which park?: In Union Park, by the fountain. Sundays.
+    Who do you play chess against in the park? Who are your opponents?: A retired judge and a boy of twelve. The boy is the problem.
+    Do you negotiate like you play chess? Are you trying to wait me out too?: You've noticed. Good.
+  timeline:
+    How fast can you move?: Ten days, when the papers are clean.
+  financing:
+    Why do you avoid dealing with banks? What questions?: They want to know why I need money. Then they want proof I don't.
+    Can you send proof of funds?: When there's something to buy, you'll see it.
+  budget:
+    How did you get to four seventy? How did you arrive at that number?: Rent, minus everything, divided by my patience.
+  condition:
+    What is the flashlight for? Where do you look with the flashlight?: The basement. Nobody puts makeup on a basement.
+  pets:
+    How much is the dog deposit?: It's $500. The dog always spends it.
+  layout:
+    Did your tenants really start a band?: Once. Five boys and a drum set. I still hear it.
+  rental_income:
+    What would you charge for the downstairs? How much rent would you ask?: Same as upstairs, if the market agrees.
+    Do you take students?: With a parent's signature, I love them.
+  cheaper_elsewhere:
+    How much is the triplex? What are they asking on Canal Street?: They're asking $510,000, and they're nervous.
+    What work does it need? Does the triplex have new wiring?: Roof, wiring, probably the boiler. I'm still counting.
+    Why is it half empty?: The owner says bad luck. I say bad owner.
+    Why haven't you bought the triplex?: I'm letting it ripen.
+  bad_experience:
+    How did you catch him? How did you know the rents were made up?: I knocked on the doors and asked.
+    Would the rent roll help? Do you want to see the leases?: Paper, I believe. Send paper.

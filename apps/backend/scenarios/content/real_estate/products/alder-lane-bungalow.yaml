@@ -13,17 +13,17 @@ facts:
     label: No stairs
     sentence: There are no stairs, and the guest room has its own walk-in shower.
     topics: [accessibility, guests]
-    keywords: [no stairs, no steps, one level, single level, single story, one story, one floor, walk in shower]
+    keywords: [no stairs, no steps, one level, single level, single story, one story, one floor, walk in shower, step free, no staircase, not one step, not a single step, zero stairs]
   - id: studio
     label: Insulated garden office
     sentence: There is an insulated office in the garden, wired for fiber internet.
     topics: [home_office, noise, work]
-    keywords: [garden office, insulated office, office in the garden, separate office, detached office, backyard office, studio, fiber]
+    keywords: [garden office, insulated office, office in the garden, separate office, detached office, backyard office, studio, fiber, dedicated office, office out back, office in the backyard, office in the yard, outdoor office]
   - id: cul-de-sac
     label: Quiet cul-de-sac
     sentence: It is at the end of a quiet cul-de-sac with no through traffic.
     topics: [noise, neighborhood, safety]
-    keywords: [cul de sac, dead end, no through traffic, quiet street, no traffic]
+    keywords: [cul de sac, dead end, no through traffic, quiet street, no traffic, street is quiet, street is really quiet, zero through traffic, zero traffic, no buses]
   - id: roof
     label: 2-year-old roof
     sentence: The roof and the furnace were replaced two years ago.
@@ -51,6 +51,6 @@ limitations:
 financing: {annual_rate_percent: 6.25, term_months: 360, down_payment: 8500000}
 add_ons:
   - {id: home-warranty, label: One-year home warranty, cost: 70000, topics: [warranty, maintenance, condition], keywords: [home warranty]}
-  - {id: closing-credit, label: Closing cost credit, cost: 400000, topics: [financing, running_costs], keywords: [closing costs, closing cost, closing credit]}
+  - {id: closing-credit, label: Closing cost credit, cost: 400000, topics: [financing, running_costs], keywords: [closing costs, closing cost, closing credit, toward closing, credit at closing]}
   - {id: appliances, label: Washer and dryer, cost: 150000, topics: [kitchen], keywords: [washer, dryer, appliances]}
 add_on_allowance: 500000

@@ -7,7 +7,7 @@ facts:
     label: 4 bed and a bunk room
     sentence: It has four bedrooms, plus a bunk room that sleeps six.
     topics: [layout, guests, family]
-    keywords: [four bedrooms, four bedroom, four bed, bunk room, bunks, sleeps]
+    keywords: [four bedrooms, four bedroom, four bed, bunk room, bunks, sleeps, bunk beds, bunkroom]
     quantity: {value: 4, units: [bedrooms, bedroom, bed]}
   - id: dock
     label: Private dock, sandy shore
@@ -18,7 +18,7 @@ facts:
     label: Quiet no-wake cove
     sentence: It is on a no-wake cove, where jet skis and speedboats are banned.
     topics: [noise, neighborhood]
-    keywords: [no wake, cove, banned, no jet skis, no speedboats, speed limit]
+    keywords: [no wake, cove, banned, no jet skis, no speedboats, speed limit, no motorboats, no speed boats, no powerboats]
   - id: elevation
     label: Above the flood line
     sentence: The house stands well above the flood line, so it needs no flood insurance.
@@ -28,7 +28,7 @@ facts:
     label: Winterized, with generator
     sentence: It is fully winterized, with a heat pump and a standby generator.
     topics: [comfort, future_plans]
-    keywords: [winterized, insulated, heat pump, generator, year round, four season, all year]
+    keywords: [winterized, insulated, heat pump, generator, year round, four season, all year, backup power, built for winter, built for the winter]
   - id: roof
     label: New metal roof and siding
     sentence: The metal roof and the siding are new, and neither one needs painting.
@@ -38,7 +38,7 @@ facts:
     label: 12 minutes to a hospital
     sentence: Lakeview Hospital is twelve minutes away, and it has a cardiac unit.
     topics: [safety, accessibility, neighborhood]
-    keywords: [hospital, lakeview, cardiac, emergency room, medical center, doctors]
+    keywords: [hospital, lakeview, cardiac, emergency room, medical center, doctors, cardiologist, cardiology, heart unit, heart center]
   - id: porch
     label: West-facing screened porch
     sentence: A screened porch faces west, so you get the sunset over the water.

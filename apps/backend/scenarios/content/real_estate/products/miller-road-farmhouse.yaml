@@ -13,18 +13,18 @@ facts:
     label: 12 acres, fenced pasture
     sentence: It comes with twelve acres, including a fenced pasture and two stalls.
     topics: [outdoor_space, pets]
-    keywords: [twelve acres, acres, acreage, pasture, paddock, stalls, stable, fenced]
+    keywords: [twelve acres, acres, acreage, pasture, paddock, stalls, stable, fenced, grazing, horse stalls]
     quantity: {value: 12, units: [acres, acre]}
   - id: barn
     label: Heated barn workshop
     sentence: The barn is a heated workshop, with a concrete floor and three-phase power.
     topics: [work, hobbies, storage]
-    keywords: [barn, workshop, three phase, concrete floor, studio]
+    keywords: [barn, workshop, three phase, concrete floor, studio, heated shop, wood shop, woodshop, outbuilding]
   - id: conservation
     label: Protected land on 3 sides
     sentence: Conservation land surrounds it on three sides, so nobody can ever build there.
     topics: [noise, neighborhood, resale_value]
-    keywords: [conservation, protected land, preserve, nobody can build, no one can build, never be developed, never be built, no neighbors]
+    keywords: [conservation, protected land, preserve, nobody can build, no one can build, never be developed, never be built, no neighbors, land trust, land is protected, protected on three sides, nature reserve]
   - id: well
     label: New well and septic
     sentence: The well and the septic system are three years old, and the water tested clean.
@@ -57,6 +57,6 @@ limitations:
 financing: {annual_rate_percent: 6.5, term_months: 360, down_payment: 20000000}
 add_ons:
   - {id: tractor, label: Compact tractor, cost: 800000, topics: [outdoor_space, maintenance], keywords: [tractor, mower]}
-  - {id: closing-credit, label: Closing cost credit, cost: 700000, topics: [financing, running_costs], keywords: [closing costs, closing cost, closing credit]}
+  - {id: closing-credit, label: Closing cost credit, cost: 700000, topics: [financing, running_costs], keywords: [closing costs, closing cost, closing credit, toward closing, credit at closing]}
   - {id: home-warranty, label: Two-year home warranty, cost: 160000, topics: [warranty, maintenance, condition], keywords: [home warranty]}
 add_on_allowance: 1000000
