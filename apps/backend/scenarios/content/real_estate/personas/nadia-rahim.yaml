@@ -157,7 +157,7 @@ details:
     Why does stunning make you suspicious? Why so suspicious?: In my experience, the adjectives go where the facts are missing.
     What should a good listing say instead of stunning? What word would you use?: I'd settle for dates and measurements.
     What made you call anyway? What caught your eye in the listing?: It was the right size. I try not to hold the writing against it.
-    Have you driven past the house? Have you been by the property?: Only the photographs so far.
+    Have you driven past the house?: Only the photographs so far.
     Shall I send foundation pictures? Shall I send more photos of the foundation?: Send them, and not the flattering ones.
     What is so suspicious about stunning? What is wrong with stunning? What makes you suspicious?: It's what people write when they've run out of facts.
   work:

@@ -150,7 +150,7 @@ details:
     What would make a townhouse stand out? What would stand out? What would be different?: I don't know. I'm hoping I'd notice.
     What made you call about Quarry Row? What caught your eye?: It's on the right side of town. That's as far as I got.
     Do you dislike beige? What color would you prefer?: Beige is fine. I'd be outvoted for purple anyway.
-    Have you driven past it? Have you been by the property?: I drove by once. I didn't stop.
+    Have you driven past it?: I drove by once. I didn't stop.
   needs:
     Why choose a townhouse over a house?: It's less to look after. I have enough to look after.
     What was the dream house you lost like? What was so special about the dream house?: Four bedrooms and a pear tree. I planted the tree.

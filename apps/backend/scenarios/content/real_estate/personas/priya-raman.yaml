@@ -146,21 +146,20 @@ details:
     What does your father need? What would he need in the house?: No steps, and a shower he can walk into.
     How does he feel about moving? Does your father want to move?: He calls it a visit. We're letting him.
   impression:
-    What are your alerts set for? What do you search for? What alerts did you set?: Small houses near a train. Most of what comes up is neither.
     What made you click on it? What caught your eye in the listing?: The garden, I suppose. It looked as if someone liked it.
-    How long have you been browsing? How long have you had the alerts?: About eight months. It's become a habit.
     What would turn browsing into buying? What would get you serious?: A house that fixed more problems than it came with.
-    What did you like about the garden?: It gets sun. My plants have only heard about sun.
     Do you know Alder Lane? Have you driven past it?: Only from the map.
-    What sort of thing comes up in your alerts? What are the alerts for?: Mostly houses I can't afford, and the occasional parking lot.
   needs:
     What do you need more space for? What is the extra space for?: I'd like to eat and work in different rooms.
     How much more space do you need? How big a house do you want?: About twice what I have. Twelve hundred square feet would do.
     What flaws do you notice? What flaws bother you?: Doors that stick, and taps that drip.
+    What are your alerts set for? What do you search for? What alerts did you set?: Small houses near a train. Most of what comes up is neither.
+    What sort of thing comes up in your alerts? What are the alerts for?: Mostly houses I can't afford, and the occasional parking lot.
   motivation:
     How much did the rent go up? How much was the increase?: It went up $200 a month.
   timeline:
     Why April? Why by spring?: It suits a few things. Work is slower then, for one.
+    How long have you been browsing? How long have you had the alerts?: About eight months. It's become a habit.
   monthly_payment:
     How much does your income vary? How much does it swing?: A good month can be double a bad one.
   decision_makers:
@@ -193,3 +192,5 @@ details:
     Have you seen Fenwick? Have you made an offer on it?: I've walked through it once. I haven't offered.
   need_to_think:
     What are you afraid of missing? What might you miss?: Something in the small print. It's always in the small print.
+  outdoor_space:
+    What did you like about the garden?: It gets sun. My plants have only heard about sun.

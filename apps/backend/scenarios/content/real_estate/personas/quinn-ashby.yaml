@@ -191,7 +191,7 @@ details:
   home_sale:
     What is the developer offering? How much did the developer offer?: Enough. Goes up every time I say no.
     Why did you turn the developer down?: Didn't like his shoes.
-    Do you have to sell first? Do you need to sell before buying?: No. Can do it in either order.
+    Do you need to sell before buying the next one?: No. Can do it in either order.
   neighborhood:
     What do you like about crows?: They mind their business. Loudly.
   outdoor_space:

@@ -109,7 +109,7 @@ details:
     How much is the rent? How much do you pay?: We pay $1,500 a month.
     When is your lease up?: Our lease runs until June.
     Are the stairs hard? How are the three flights?: Forty two steps, with groceries. I've counted.
-    What is your landlord like? Is your landlord good to you?: He's fond of rules. I'll say that much.
+    What is your landlord like to deal with? Does your landlord treat you well?: He's fond of rules. I'll say that much.
   work:
     How long has it been?: Seventeen years, and a lot of tater tots.
     What did you feed them? What was for lunch today? What was on the menu?: Chicken and rice. They traded most of it.
@@ -128,6 +128,8 @@ details:
     Would your son be moving in after college?: Only summers. But I'm keeping a bed for him.
     How long have you been married?: Twenty five years in May.
     How did you meet Hector? How did you two meet?: I rode his bus past my stop. Three days running.
+    How did your aunt do it? What did your aunt buy?: Aunt Lupe bought a duplex thirty years ago. Now she goes on cruises.
+    What does your aunt say? What advice did your aunt give?: She says to stop looking and sign something.
   decision_makers:
     What does he think? What matters to him?: Hector needs to see the numbers on paper.
     Have you told Hector about this duplex? Has Hector seen the listing?: He knows. He's pretending he didn't print it out.
@@ -144,8 +146,6 @@ details:
     What is the dream? What are you dreaming of?: A place of our own, with somebody upstairs helping to pay for it.
     How long have you been dreaming?: Oh, since our wedding. That's twenty five years.
     What would make the dream real? What would turn dreaming into doing?: Somebody showing me it adds up, I suppose.
-    How did your aunt do it? What did your aunt buy?: Aunt Lupe bought a duplex thirty years ago. Now she goes on cruises.
-    What does your aunt say? What advice did your aunt give?: She says to stop looking and sign something.
   hidden_fact:
     What do you need in a kitchen?: A big oven and a long counter, that's all.
     How long has it been?: About four years now.
@@ -157,7 +157,6 @@ details:
     Would you do it full time? Would you like your own bakery?: Oh, don't. I've had the name picked out for years.
   impression:
     What caught your eye about the duplex?: The front steps. I could see myself out there with my coffee.
-    What do you like about the brick?: It looks like it isn't going anywhere.
     Have you driven past it? Have you walked by?: Twice. Hector slowed down without my asking.
   motivation:
     How was turning fifty?: I blew out the candles in somebody else's kitchen, and that did it.
@@ -190,3 +189,7 @@ details:
     What would Hector want to see? What would convince Hector?: What comes in and what goes out, on one page.
     When could you talk to Hector?: Tonight, after he's eaten. Never before.
     Why does he say no first?: It's how he clears his throat. He said no to the parakeet.
+  style:
+    What do you like about the brick?: It looks like it isn't going anywhere.
+  rental_income:
+    Have you been a landlord before? Have you ever been a landlord?: Never. My aunt says she'll teach us.

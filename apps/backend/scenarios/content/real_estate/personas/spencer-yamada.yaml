@@ -131,6 +131,7 @@ details:
     How many people do you manage? How big is your team?: Fourteen people. Nine are making the move.
     Do you miss coding? Do you miss writing code?: Every day. Code never asked for a one on one.
     Could you stay remote? Could you work remotely?: I asked. Apparently leaders are visible.
+    Is this a bad time? Should I call back later?: No, this is as free as I get. Go ahead.
   financing:
     How much are you approved for?: It's enough. I won't give you the number.
     What does the company pay for the relocation? What is in the relocation package?: Movers, flights, and a month of somewhere to stay.
@@ -175,7 +176,7 @@ details:
     Why don't you ride the bike more? Why only twice?: It rained, and then I got promoted.
     What kind of bicycle? Which bike do you have?: A carbon road bike. It's holding a coat right now.
     How much did the bicycle cost?: About $5,000. So, a lot per ride.
-    What is Owen into? What does Owen do for fun? What hobbies does your son have?: Robots. He's on the team at school.
+    What is Owen into? What hobbies does your son have?: Robots. He's on the team at school.
     Does Owen play sports or music? Does he play an instrument? Does your son play anything?: No. Owen quit piano at nine, by email. It's all robots now.
   past_experience:
     Did you overpay in the bidding war? Did you win the bidding war?: We won, if that's the word. We found the laundry room afterward.

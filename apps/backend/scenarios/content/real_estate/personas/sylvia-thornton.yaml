@@ -145,8 +145,9 @@ details:
     Do you have a boat?: A canoe, which Arthur regards as a yacht.
     Does Arthur catch anything? What does he fish for?: Bass, allegedly. No evidence has been produced.
     How often do you swim?: Every morning, at the municipal pool.
-    Would you swim in the lake?: From May until October. I'm not easily discouraged.
+    Would you swim there?: From May until October. I'm not easily discouraged.
     Which mysteries do you read? Who is your favorite author? Which book are you reading?: The English ones, with a vicar. Nobody ever gets a warrant.
+    Whose idea was the lake? Is the lake your idea?: Arthur's. I'm here to examine the witness.
   alternatives:
     How much is it?: They ranged around nine hundred thousand.
   hidden_fact:
@@ -158,15 +159,12 @@ details:
   motivation:
     Why a lake after seventy years? Why a lake now?: Arthur has been patient, and I have run out of objections.
     What changed your mind about a lake after seventy years? What made you call about a lake?: Arthur left the listing on my chair. Three times.
-    Whose idea was the lake? Is the lake your idea?: Arthur's. I'm here to examine the witness.
-    How is retirement? Are you enjoying retirement?: Nobody rises when I enter. One adjusts.
     How many times have you reorganized the study?: Four. It is now by subject, and then by merit.
   needs:
     Where was the honeymoon? Where did you honeymoon?: A cabin in Maine. It rained for a week, and he was enchanted.
     What is a sensible size? How big is sensible?: Larger than a cottage, and smaller than a courthouse.
     Why does your husband want a lake?: He believes there's a fish out there with his name on it.
   impression:
-    What do you like about the porch? What merit does the porch have?: It appears to be a place where one could finish a book.
     What would win the case? What evidence would you like to hear?: Facts, in order, with no adjectives.
     Have you been to Heron Point? Do you know the lake?: We drove around it once. Arthur went very slowly.
   priorities:
@@ -197,9 +195,12 @@ details:
     What have you found in contracts? Have you ever caught something in a contract?: A clause giving away our driveway. It was on page nineteen.
   future_plans:
     Who would be coming up to the lake house?: Arthur, the cat, and any relative who can be persuaded.
+    How is retirement? Are you enjoying retirement?: Nobody rises when I enter. One adjusts.
   bad_experience:
     What did they say about property lines? What did the agents do?: One had moved a fence by forty feet, on paper.
     What would earn your trust? How can I earn your trust?: Say only what you can document.
     Would you like a survey? Do you want to see the survey?: I should insist upon it.
   too_expensive:
     What evidence would support the price? What evidence do you need?: Comparable sales, and some reason this house is not like the rest.
+  outdoor_space:
+    What do you like about the porch? What merit does the porch have?: It appears to be a place where one could finish a book.

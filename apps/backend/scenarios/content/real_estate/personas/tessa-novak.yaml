@@ -191,3 +191,5 @@ details:
     What could you manage in February? How much could you manage in a slow month?: Maybe $1,800, with everything in it.
   need_to_think:
     How long did the couch take? How long did you think about the couch?: Five months. It's a really good couch.
+  condition:
+    How do you click by accident? Was the click really an accident?: I was looking for a lamp. One thing led to another.

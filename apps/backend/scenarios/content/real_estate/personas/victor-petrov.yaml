@@ -142,12 +142,10 @@ details:
   needs:
     What return do you want? What cap rate?: Six percent, after everything.
     Would you live in it?: No. Both floors are for rent.
-    What return do you need? What yield are you after? What numbers do you need?: Six percent, after everything.
     What makes it an investment? What makes a good investment?: It pays me every month, even when something breaks.
     What makes it a hobby? What do you mean by hobby?: A hobby is something you pay for. An investment pays you.
-    What made you buy the one? How do you pick the one out of fifty?: The numbers were boring, and they were true.
+    What made you buy the one?: The numbers were boring, and they were true.
     Why do you pass on so many? What makes you pass on a building?: The seller is in love, or the roof is.
-    Do tenants call often? What do tenants call about?: Toilets. Always on a holiday.
   alternatives:
     How much is it?: The best one is asking $510,000.
     What are the three on your desk? What are the other three?: A triplex, a four unit, and a mistake.
@@ -160,7 +158,7 @@ details:
     Can you get an extension?: From the tax office? You're a funny person.
   impression:
     What made you call anyway? What caught your eye about Mercer?: It's brick, and it's on my way. Don't get excited.
-    Have you driven past it? Have you been by the property?: I walked around it Tuesday. I looked at your gutters.
+    Have you driven past it?: I walked around it Tuesday. I looked at your gutters.
     Have you run the numbers? Did you do the math?: On a napkin. The napkin was not impressed.
   past_experience:
     What about the other two? What went wrong with the two? Which two buildings were the bad ideas?: Twice I believed what I was told. It was expensive.
@@ -197,6 +195,9 @@ details:
   rental_income:
     What would you charge for the downstairs? How much rent would you ask?: Same as upstairs, if the market agrees.
     Do you take students?: With a parent's signature, I love them.
+    What return do you need? What yield are you after? What numbers do you need?: Six percent, after everything.
+    Do tenants call often? What do tenants call about?: Toilets. Always on a holiday.
+    What cap rate do you want? What cap rate?: Six. Seven, and I might smile.
   cheaper_elsewhere:
     How much is the triplex? What are they asking on Canal Street?: They're asking $510,000, and they're nervous.
     What work does it need? Does the triplex have new wiring?: Roof, wiring, probably the boiler. I'm still counting.

@@ -122,11 +122,11 @@ details:
     How often do you see them? How often does Janet visit?: Every Sunday, and whenever she thinks I sound funny.
     What do you do with your grandsons? What sports are the boys into playing?: Baseball. I'm teaching them cribbage, and they're humoring me.
     Would you move in with Janet?: She's offered. I'm too fond of her to do it.
-    What is your daughter worried about? What worries Janet?: Oh, me on my own in that big house.
+    What is your daughter worried will happen? What worries Janet?: Oh, me on my own in that big house.
+    What does your daughter say? What did you promise your daughter? What made her ask you to call?: Only that I'd call. She's hoping I'll get carried away.
   motivation:
     When was that?: Helen passed three years ago.
     Why does your daughter want you to move? What makes your daughter want you to downsize? Why does she think you should downsize?: She thinks I rattle around in here. She's not altogether wrong.
-    What does your daughter say? What did you promise your daughter? What made her ask you to call?: Only that I'd call. She's hoping I'll get carried away.
     Is downsizing your idea? How do you feel about downsizing yourself?: Some days I do. Then I look at the pencil marks on the door frame.
     What are the brochures for? What is in the brochures?: Gray haired people laughing at salad, mostly.
     What was Helen like?: Quick, and kind, and always right. I miss being corrected.

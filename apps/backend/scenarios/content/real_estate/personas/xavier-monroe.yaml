@@ -142,6 +142,7 @@ details:
     What does a producer do?: I know when it's done. That's the whole job.
     Have you won any awards?: A few. They make good doorstops.
     How late do sessions usually run? What hours do you keep?: Noon till it's right.
+    What are you working on these days? What music are you working on?: A soul record, with a young singer. We're on the ninth mix.
   family:
     What is the name?: I keep her name out of things.
     How old is your daughter?: She's twelve, going on forty.
@@ -154,7 +155,7 @@ details:
     How many penthouses have you seen?: Five or six this year. They blur.
     What would be different? What would make this one worth seeing?: Tell me something I can't see in the pictures.
     What is wrong with the white couch? What have you got against white couches?: Nobody's ever sat on one.
-    Were any close? Which was the best one?: One had a good echo in the stairwell. That's about it.
+    Were any close?: One had a good echo in the stairwell. That's about it.
   hidden_fact:
     How big is it?: Some are six feet across.
     What kind? What did she paint?: Oils. Mostly people from our block.
@@ -166,7 +167,6 @@ details:
     Would you ever sell them?: No. Next question.
   impression:
     What did your assistant tell you? What did your assistant say about it?: She wrote, penthouse, be nice. That's the whole note.
-    Did your assistant pick it? Who picked it?: She did. She's usually right, which is annoying.
     What is your assistant's name?: Her name's Renee. She runs my life.
     Have you seen the listing photos?: I scrolled. There was a lot of sky.
     Do you mind heights? Do you like being high up?: High's good. The city sounds better from far away.
@@ -181,6 +181,7 @@ details:
     Who advises you? Who are the people who advise?: A manager, a lawyer, and a twelve year old.
     Why four in the morning?: That's when the phone stops.
     Does your daughter get a vote?: She gets a review. They're harsh.
+    Did your assistant pick it? Who picked it?: She did. She's usually right, which is annoying.
   motivation:
     What makes you restless? Why do you get restless?: I finish a record and the walls look used.
     What would make you settle down?: A place with some of me in it. Haven't had that.
