@@ -19,6 +19,7 @@ from engine.product import Limitation, Product, ProductFact
 PLACEHOLDER_PATTERN = re.compile(r"\\\{\w+\\\}")
 BID_INTENTS = {
     "first_bid",
+    "first_bid_after_rival",
     "raised_bid",
     "highest_bid",
     "same_bid",

@@ -17,7 +17,7 @@ from engine.scenario import Scenario
 
 GREETING = "Hi, thanks for calling. How are you today?"
 LIFE_TOPICS = (Topic.TIMELINE, Topic.MOTIVATION, Topic.FAMILY, Topic.FUTURE_PLANS, Topic.WORK)
-NO_CONCERN_INTENTS = {"no_concerns", "only_price", "guarded", "same_concern"}
+NO_CONCERN_INTENTS = {"no_concerns", "only_price", "guarded", "withheld_concern", "same_concern"}
 
 
 def address_next_concern(seller: Seller, question: str, reflects: bool, attempt_count: int) -> bool:

@@ -6,6 +6,12 @@ from enum import IntEnum
 
 from engine.labels import Mood, Outcome
 
+FALLBACK_INTENTS = {
+    *("acknowledge", "clarify", "go_on", "off_topic", "puzzled", "small_talk", "vague_claim"),
+    *("guarded", "nothing_to_add", "skip_detail", "unknown_open_question", "unknown_question"),
+    *("unknown_reason", "vague_trade"),
+}
+
 
 @dataclass(frozen=True)
 class SharedLine:
@@ -40,7 +46,13 @@ class BuyerAction:
     agreed_price: int | None = None
     notice: str | None = None
     walkout_reason: str | None = None
-    is_fallback: bool = False
+
+    @property
+    def is_fallback(self) -> bool:
+        """Whether the response to the seller's line only asks to rephrase or would fit any line."""
+        lines = (self.disclosure, self.answer, self.reaction, *self.move)
+        response = next((line for line in lines if line is not None), None)
+        return isinstance(response, SharedLine) and response.intent in FALLBACK_INTENTS
 
     @property
     def has_content(self) -> bool:

@@ -13,6 +13,7 @@ from engine.buyer.tuning import INITIAL_SHARE_BY_DIFFICULTY, TACTICS
 from engine.buyer.turn import BuyerTurn
 from engine.buyer.understanding.final_question import add_final_question
 from engine.buyer.understanding.refinement import refine_utterance
+from engine.buyer.understanding.topic_cues import apply_topic_cue
 from engine.buyer.understanding.utterance import Utterance
 from engine.labels import DialogueAct, Mood
 from engine.nlu.analysis import AnalysisContext, UtteranceAnalysis
@@ -97,7 +98,7 @@ def analyze_line(scenario: Scenario, state: BuyerState, text: str) -> Utterance:
         product=scenario.product,
     )
     utterance = add_final_question(Utterance(analyze_utterance(text, analysis_context)))
-    return refine_utterance(utterance, scenario, state)
+    return apply_topic_cue(refine_utterance(utterance, scenario, state))
 
 
 def is_repeat_request(utterance: Utterance) -> bool:

@@ -1,9 +1,8 @@
 """Updates the buyer's state for one seller line and picks the reply."""
 
 from engine.buyer.answering.discovery import answer_question
-from engine.buyer.answering.unscripted import accept_proposal
 from engine.buyer.bargaining.bidding import withdraw_excess_bid
-from engine.buyer.bargaining.closing import handle_confirmation
+from engine.buyer.bargaining.closing import handle_confirmation, handle_go_ahead
 from engine.buyer.bargaining.concessions import assess_add_ons
 from engine.buyer.bargaining.finance import check_quoted_figures, react_to_financing
 from engine.buyer.bargaining.negotiation import negotiate_price
@@ -24,6 +23,7 @@ from engine.buyer.dialogue.product_questions import (
     notice_ignored_question,
     repeat_pending_question,
 )
+from engine.buyer.dialogue.remarks import accept_proposal
 from engine.buyer.dialogue.social import (
     acknowledge_remark,
     answer_routine_question,
@@ -32,7 +32,7 @@ from engine.buyer.dialogue.social import (
 from engine.buyer.state import LASTING_FOCUS_KINDS, FocusKind
 
 # The first of these that returns True is the only rule that runs.
-EXCLUSIVE_RULES = (handle_misconduct, handle_confirmation, handle_farewell)
+EXCLUSIVE_RULES = (handle_misconduct, handle_confirmation, handle_go_ahead, handle_farewell)
 
 # Claims are assessed before questions, so one line cannot both uncover a concern and address it.
 # Penalties come before the negotiation, so the buyer never accepts a price and then drops below it.
@@ -79,4 +79,6 @@ def select_buyer_action(context: TurnContext) -> None:
     announce_time_limit(state, action, context.elapsed_sec)
     is_bid_open = context.was_focus(FocusKind.BID) and not context.effects
     if state.focus is None and (is_bid_open or context.was_focus(*LASTING_FOCUS_KINDS)):
-        state.focus = context.previous_focus
+        state.focus = context.previous_focus and context.previous_focus.model_copy(
+            update={"recalled_fact_id": None}
+        )

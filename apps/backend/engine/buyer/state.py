@@ -72,6 +72,8 @@ class Focus(MutableModel):
 
     kind: FocusKind
     subject: str = ""
+    # A fact, pitched before the concern came out, that the buyer has asked about.
+    recalled_fact_id: str | None = None
 
 
 class BuyerState(MutableModel):

@@ -26,6 +26,7 @@ def disclose_concern(context: TurnContext, concern: Concern) -> None:
     weight = context.get_concern_weight(concern.id)
     context.apply_effect(EffectKind.CONCERN_DISCLOSED, concern.id, weight)
     context.action.disclosure = concern.disclosure
+    recall_earlier_fact(context, concern)
 
 
 def volunteer_concern(context: TurnContext, lead_in_intent: str) -> None:
@@ -34,6 +35,16 @@ def volunteer_concern(context: TurnContext, lead_in_intent: str) -> None:
     mark_disclosed(context, concern)
     context.state.concerns[concern.id].is_volunteered = True
     context.action.move += [SharedLine(lead_in_intent), concern.disclosure]
+    recall_earlier_fact(context, concern)
+
+
+def recall_earlier_fact(context: TurnContext, concern: Concern) -> None:
+    """Ask about a fact that was pitched before `concern` came out, so as not to seem deaf to it."""
+    cited_ids = set(concern.fact_ids) & set(context.state.cited_fact_ids)
+    fact = next((item for item in context.product.facts if item.id in cited_ids), None)
+    if fact is not None and context.state.focus is not None:
+        context.action.move.append(SharedLine("recall_fact", {"label": fact.label}))
+        context.state.focus.recalled_fact_id = fact.id
 
 
 def mark_disclosed(context: TurnContext, concern: Concern) -> None:

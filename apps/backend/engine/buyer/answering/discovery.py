@@ -20,6 +20,7 @@ from engine.buyer.answering.hidden_fact import (
     asks_about_hidden_fact,
     restate_hidden_fact,
 )
+from engine.buyer.answering.question_kinds import asks_about_relative, find_question_kind
 from engine.buyer.answering.topic_questions import (
     answer_general_question,
     answer_topic_question,
@@ -31,15 +32,15 @@ from engine.buyer.answering.topics import (
     find_topic_by_words,
     get_question_topics,
 )
-from engine.buyer.answering.unscripted import (
-    RIVAL_PRODUCT_PATTERN,
+from engine.buyer.answering.unscripted_answers import (
     answer_by_form,
     answer_problem_question,
+    asks_about_rival_feature,
 )
 from engine.buyer.context import TurnContext
 from engine.buyer.effects import EffectKind
 from engine.buyer.state import ConcernStatus, FocusKind
-from engine.buyer.understanding.question_forms import FACTUAL_FORMS
+from engine.buyer.understanding.question_forms import FACTUAL_FORMS, QuestionForm
 from engine.labels import DialogueAct, Topic
 
 DISLIKE_PATTERN = re.compile(
@@ -47,7 +48,8 @@ DISLIKE_PATTERN = re.compile(
 )
 PROBLEM_PATTERN = re.compile(
     r"\b(?:(?:hardest|toughest|worst) (?:part|thing)|(?:goes|gets) wrong|pain point|headache"
-    r"|biggest (?:challenge|frustration|problem)|not working|falls? short|give you pause)\b"
+    r"|biggest (?:challenge|frustration|problem|bottleneck)|not working"
+    r"|falls? short|give you pause)\b"
 )
 PLAN_CHECK_PATTERN = re.compile(r"\b(?:make sense|sound (?:good|fair|okay)|is that (?:okay|fair))$")
 DEAL_BREAKER_PATTERN = re.compile(
@@ -55,6 +57,11 @@ DEAL_BREAKER_PATTERN = re.compile(
     r"|(?:is|would|will) that (?:be )?(?:a problem|an issue|important|okay))"
 )
 WORRY_PATTERN = re.compile(r"\b(?:problem|issue|worr\w+|concern\w*|hesitat\w+)\b")
+THIRD_PARTY_SUBJECT_PATTERN = re.compile(
+    r"^(?:(?:what|where|how)(?: \w+)? )?(?:does (?!it|that|this|your (?:work|job|day|week)|the)"
+    r"|is (?:he|she)\b)"
+)
+FIRST_PERSON_TOPICS = (Topic.HOBBIES, Topic.WORK, Topic.COMMUTE)
 MAX_QUESTION_COUNT = 3
 MIN_SHARED_STEM_COUNT = 2
 
@@ -99,6 +106,8 @@ def answer_by_topic(context: TurnContext, topics: list[Topic]) -> None:
         answer_unclassified_question(context)
     elif topics[0] == Topic.FOLLOW_UP or is_about_last_remark(context):
         answer_follow_up(context)
+    elif topics[0] == Topic.IMPRESSION and find_question_kind(context) is not None:
+        answer_by_form(context)
     elif topics[0] == Topic.IMPRESSION:
         give_impression(context)
     else:
@@ -114,10 +123,13 @@ def is_about_last_remark(context: TurnContext) -> bool:
 
 def is_problem_question(context: TurnContext, topics: list[Topic]) -> bool:
     """Whether the seller asks what goes wrong, on a topic that leads to no concern by itself."""
+    names_problem = PROBLEM_PATTERN.search(context.utterance.question.text) is not None
+    return names_problem and not leads_to_concern(context, topics)
+
+
+def leads_to_concern(context: TurnContext, topics: list[Topic]) -> bool:
     concerns = get_concerns(context, ConcernStatus.UNDISCLOSED)
-    return PROBLEM_PATTERN.search(context.utterance.question.text) is not None and not any(
-        topic in concern.topics for concern in concerns for topic in topics[:1]
-    )
+    return any(topic in concern.topics for concern in concerns for topic in topics[:1])
 
 
 def is_general_question(context: TurnContext, topic: Topic) -> bool:
@@ -157,25 +169,60 @@ def uncover_concern_by_wording(context: TurnContext, topics: list[Topic]) -> boo
     return False
 
 
+def disclose_named_concern(context: TurnContext) -> bool:
+    """Return True when a question on no particular fact has a keyword of an undisclosed concern."""
+    utterance = context.utterance
+    if not is_willing_to_disclose(context) or asks_about_rival_feature(context):
+        return False
+    if utterance.question.form in FACTUAL_FORMS - {QuestionForm.LOCATION}:
+        return False
+    for concern in get_concerns(context, ConcernStatus.UNDISCLOSED):
+        if utterance.asks_about(concern.keywords):
+            disclose_concern(context, concern)
+            return True
+    return False
+
+
+def is_outside_topics(context: TurnContext, topics: list[Topic]) -> bool:
+    """The persona's answers are about the buyer, so they fit no question about anyone else."""
+    utterance = context.utterance
+    is_hypothetical = utterance.question.form == QuestionForm.HYPOTHETICAL
+    is_about_third_party = (
+        bool(topics)
+        and topics[0] in FIRST_PERSON_TOPICS
+        and THIRD_PARTY_SUBJECT_PATTERN.search(utterance.question.text) is not None
+    )
+    return (
+        asks_about_rival_feature(context)
+        or is_about_third_party
+        or (asks_about_relative(context) and topics[:1] != [Topic.DECISION_MAKERS])
+        or (is_hypothetical and not context.action.has_content)
+        or (utterance.is_tag_question and not leads_to_concern(context, topics))
+    )
+
+
 def answer_detail_question(context: TurnContext, topics: list[Topic]) -> bool:
     """Return True for a question about a particular, which a topic's next line would not fit."""
-    if context.repeated_turn_number is not None:
+    if context.repeated_turn_number is not None or topics[:1] == [Topic.CONCERNS]:
         return False
     if (detail := find_written_detail(context, topics)) is not None:
         give_detail(context, detail)
         if topics and topics[0] == detail.subject:
             disclose_on_topic(context, topics)
         return True
-    if context.utterance.matches(RIVAL_PRODUCT_PATTERN):
+    if disclose_named_concern(context):
+        return True
+    if is_outside_topics(context, topics):
         answer_by_form(context)
         return True
     is_new_topic = bool(topics) and not (
         topics[0] in context.state.answer_counts or topics[0] in GENERAL_TOPICS
     )
-    if is_new_topic and not context.utterance.refers_back:
-        return False
-    if answer_problem_question(context):
+    opens_topic = is_new_topic and not context.utterance.refers_back
+    if not (opens_topic and leads_to_concern(context, topics)) and answer_problem_question(context):
         return True
+    if opens_topic:
+        return False
     if context.utterance.question.form not in FACTUAL_FORMS or context.was_focus(FocusKind.BID):
         return False
     if (detail := find_factual_line(context, topics)) is not None:

@@ -3,6 +3,7 @@
 from engine.buyer.action import Priority, SharedLine
 from engine.buyer.answering.details import MAX_SUBJECT_AGE_TURN_COUNT, get_subject_lines
 from engine.buyer.answering.disclosure import give_concern_detail
+from engine.buyer.answering.question_kinds import prefers_short_answer
 from engine.buyer.answering.topic_questions import (
     answer_general_question,
     answer_topic_question,
@@ -11,8 +12,9 @@ from engine.buyer.answering.topic_questions import (
 from engine.buyer.answering.topics import find_topic_by_words, is_exhausted
 from engine.buyer.context import TurnContext
 from engine.buyer.dialogue.product_questions import was_question_just_asked
+from engine.buyer.effects import EffectKind
 from engine.buyer.state import ConcernStatus, FocusKind
-from engine.buyer.understanding.question_forms import QuestionForm
+from engine.buyer.understanding.question_forms import QuestionForm, has_question_syntax
 from engine.labels import Topic
 
 MAX_FOLLOW_UP_STEM_COUNT = 2
@@ -32,7 +34,8 @@ def has_detail(context: TurnContext) -> bool:
 def answer_follow_up(context: TurnContext) -> None:
     state, action, focus = context.state, context.action, context.previous_focus
     is_specific = bool(context.utterance.content_stems)
-    if was_question_just_asked(context) and context.utterance.has_keyword(["why"]):
+    asks_why = context.utterance.has_keyword(["why"]) and len(context.utterance.question.stems) <= 1
+    if was_question_just_asked(context) and asks_why:
         action.answer = SharedLine("question_reason")
     elif is_specific and not has_detail(context) and (topic := find_topic_by_words(context)):
         answer_topic_question(context, [topic])
@@ -53,16 +56,25 @@ def answer_follow_up(context: TurnContext) -> None:
             answer_unscripted_question(context)
     elif focus.kind == FocusKind.HINT and not state.is_hidden_fact_found:
         action.answer = SharedLine("private_matter")
-    elif focus.kind == FocusKind.BID:
+    elif focus.kind == FocusKind.BID and is_about_bid(context):
         action.answer = SharedLine("bid_reason")
     else:
         answer_unscripted_question(context)
 
 
+def is_about_bid(context: TurnContext) -> bool:
+    question = context.utterance.question
+    return (
+        question.form == QuestionForm.REASON
+        or len(question.stems) <= MAX_FOLLOW_UP_STEM_COUNT
+        or context.utterance.asks_about(["number", "price", "offer", "figure"])
+    )
+
+
 def explain_opening(context: TurnContext) -> None:
     if context.utterance.question.form != QuestionForm.REASON:
         answer_topic_question(context, [Topic.NEEDS])
-    elif context.persona.opening_refuses_price:
+    elif context.persona.opening_refuses_price and context.state.turn_number == 1:
         context.action.answer = SharedLine("price_doubt_reason")
     else:
         answer_topic_question(context, [Topic.MOTIVATION])
@@ -80,9 +92,11 @@ def is_continuation(context: TurnContext) -> bool:
     utterance, focus = context.utterance, context.previous_focus
     if focus is None or focus.kind not in (FocusKind.TOPIC, FocusKind.CONCERN):
         return True
+    subject_text = " ".join(get_subject_lines(context).get(focus.subject, ()))
+    if prefers_short_answer(context, subject_text):
+        return False
     if focus.subject in context.state.get_concern_ids(ConcernStatus.ADDRESSED):
         return utterance.question.form != QuestionForm.YES_NO
-    subject_text = " ".join(get_subject_lines(context).get(focus.subject, ()))
     return (
         (focus.kind == FocusKind.CONCERN and is_latest_subject(context, focus.subject))
         or (len(utterance.question.stems) <= 1 and not utterance.has_keyword(["about the"]))
@@ -94,7 +108,11 @@ def is_continuation(context: TurnContext) -> bool:
 def answer_unclassified_question(context: TurnContext) -> None:
     utterance, action = context.utterance, context.action
     is_open = utterance.question.form != QuestionForm.YES_NO
-    if action.has_content or (action.reaction_priority >= Priority.MAJOR and not is_open):
+    is_separate = is_open or (
+        context.has_effect(EffectKind.LIMITATION_ADMITTED)
+        and has_question_syntax(utterance.question.text)
+    )
+    if action.has_content or (action.reaction_priority >= Priority.MAJOR and not is_separate):
         return
     last_reply = " ".join(context.state.last_sentences)
     is_on_subject = context.previous_focus is not None and (

@@ -6,7 +6,7 @@ from engine.buyer.answering.disclosure import is_willing_to_disclose
 from engine.buyer.context import TurnContext
 from engine.buyer.rendering.sentences import split_sentences
 from engine.buyer.state import FocusKind, HiddenFactStatus
-from engine.buyer.tuning import MIN_TRUST_TO_EXPLAIN_HINT
+from engine.buyer.tuning import MIN_CONFIDENT_PROBABILITY, MIN_TRUST_TO_EXPLAIN_HINT
 from engine.buyer.understanding.utterance import get_content_stems
 from engine.labels import DialogueAct, Topic
 
@@ -34,7 +34,8 @@ def asks_about_hidden_fact(context: TurnContext) -> bool:
         return utterance.count_shared_stems(hidden_fact.hint) > 0 or (
             is_trusted and (not topics or Topic.FOLLOW_UP in topics)
         )
-    return has_cue and is_on_topic
+    is_topic_unsure = utterance.analysis.question_topic_probability < MIN_CONFIDENT_PROBABILITY
+    return (has_cue and is_on_topic) or (is_topic_unsure and utterance.asks_about(hidden_fact.cues))
 
 
 def restate_hidden_fact(context: TurnContext, topics: list[Topic]) -> bool:

@@ -10,12 +10,13 @@ from engine.buyer.answering.disclosure import (
     give_hint,
     is_willing_to_disclose,
 )
+from engine.buyer.answering.question_kinds import prefers_short_answer
 from engine.buyer.answering.topics import answer_topic, is_exhausted
-from engine.buyer.answering.unscripted import answer_by_form
+from engine.buyer.answering.unscripted_answers import answer_by_form
 from engine.buyer.context import TurnContext
 from engine.buyer.effects import EffectKind
 from engine.buyer.state import ConcernStatus, FocusKind, HiddenFactStatus
-from engine.buyer.tuning import MIN_TRUST_FOR_GENERAL_QUESTION
+from engine.buyer.tuning import MIN_CONFIDENT_PROBABILITY, MIN_TRUST_FOR_GENERAL_QUESTION
 from engine.buyer.understanding.question_forms import QuestionForm
 from engine.buyer.understanding.utterance import get_content_stems
 from engine.labels import Topic
@@ -28,13 +29,28 @@ def answer_topic_question(context: TurnContext, topics: list[Topic]) -> None:
         is_about_concern = topic in concern.topics and (
             topic in context.state.answer_counts or context.utterance.has_keyword(concern.keywords)
         )
-        if is_about_concern and give_concern_detail(context, concern):
+        is_quoting = context.offer_price is not None
+        fits_detail = not is_quoting and not prefers_short_answer(context, concern.detail)
+        if is_about_concern and fits_detail and give_concern_detail(context, concern):
             return
     if is_exhausted(context, topic) and is_new_question(context, topic):
         answer_unscripted_question(context)
+    elif is_off_script(context, topic):
+        answer_by_form(context)
     else:
         answer_topic(context, topic)
     disclose_on_topic(context, topics)
+
+
+def is_off_script(context: TurnContext, topic: Topic) -> bool:
+    """A topic's first line answers its usual questions, but a later line answers few."""
+    lines = context.persona.answers.get(topic, ())
+    is_topic_unsure = (
+        context.utterance.analysis.question_topic_probability < MIN_CONFIDENT_PROBABILITY
+    )
+    if topic in context.state.answer_counts and lines:
+        return prefers_short_answer(context, lines[-1])
+    return is_topic_unsure and prefers_short_answer(context, " ".join((topic, *lines)))
 
 
 def is_new_question(context: TurnContext, topic: Topic) -> bool:
@@ -96,7 +112,7 @@ def answer_general_question(context: TurnContext) -> None:
 def answer_guardedly(context: TurnContext) -> None:
     """A buyer who withholds a concern still says what matters in general. It earns nothing."""
     if Topic.PRIORITIES in context.state.answer_counts:
-        context.action.answer = SharedLine("guarded")
+        context.action.answer = SharedLine("withheld_concern")
         return
     context.can_earn = False
     context.action.react(SharedLine("introduce_priorities"), Priority.MAJOR)

@@ -24,6 +24,8 @@ MIN_OPENING_TOPIC_PROBABILITY = 0.15
 MIN_TOPIC_PROBABILITY = 0.25
 # A question on the story that the buyer is telling rarely changes the subject.
 MIN_SUBJECT_CHANGE_PROBABILITY = 0.6
+# A topic's general answer rarely fits a question with this many words that it lacks.
+MIN_NARROW_QUESTION_STEM_COUNT = 3
 PAST_TENSE_PATTERN = re.compile(r"\b(?:did|was|were|have you tried)\b")
 GENERAL_TOPICS = (Topic.FOLLOW_UP, Topic.CONCERNS, Topic.IMPRESSION)
 # The classifier knows no sector, so a topic of the other sector maps to its nearest equivalent.
@@ -100,7 +102,10 @@ def is_topic_doubtful(context: TurnContext) -> bool:
     is_about_story = context.was_focus(FocusKind.CONCERN, FocusKind.HIDDEN_FACT) and (
         utterance.refers_back or PAST_TENSE_PATTERN.search(utterance.question.text) is not None
     )
-    min_probability = MIN_SUBJECT_CHANGE_PROBABILITY if is_about_story else MIN_TOPIC_PROBABILITY
+    is_narrow = len(utterance.question.stems) >= MIN_NARROW_QUESTION_STEM_COUNT
+    min_probability = (
+        MIN_SUBJECT_CHANGE_PROBABILITY if is_about_story or is_narrow else MIN_TOPIC_PROBABILITY
+    )
     if not 0 < analysis.question_topic_probability < min_probability:
         return False
     topic = analysis.question_topics[0]

@@ -3,6 +3,7 @@
 from engine.buyer.action import SharedLine
 from engine.buyer.context import TurnContext, get_margin_amount, get_price_step
 from engine.buyer.state import FocusKind
+from engine.persona import ObjectionKind
 
 AGREEMENT_EVENT = "agreement"
 # Within this share of the reservation price, the buyer goes straight to the last bid.
@@ -44,7 +45,8 @@ def make_bid(context: TurnContext) -> None:
     previous_bid = context.state.buyer_offer
     bid = calculate_next_bid(context)
     if previous_bid is None:
-        intent = "first_bid"
+        has_rival_offer = ObjectionKind.CHEAPER_ELSEWHERE in context.state.objections
+        intent = "first_bid_after_rival" if has_rival_offer else "first_bid"
     elif bid < previous_bid:
         intent = "lowered_bid"
     elif bid == previous_bid:

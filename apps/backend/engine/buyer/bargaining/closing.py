@@ -20,12 +20,23 @@ SHORT_CONSENT_PATTERN = re.compile(
     r"^(?:(?:okay|all right|great|perfect|awesome|wonderful|excellent|good|fine|sounds good|done"
     r"|deal|sold|correct|right|exactly|that is it|thank you|thanks|congratulations) ?)+$"
 )
+# These say yes to a price that was read back, although they have no yes or even have a "not".
+CONFIRMATION_PATTERN = re.compile(
+    r"\bnot a (?:dollar|penny|cent|dime) (?:more|over|less)|\bon the (?:nose|dot)\b"
+    r"|\byou have my word|^(?:it is|we are|we do|that is the (?:number|price|one))(?: indeed)?$"
+)
+PROCEED_PATTERN = re.compile(
+    r"\blet us (?:get|go|do|make)\b|\bi will (?:send|get|start|draw)\b.* (?:agreement|paper\w*)"
+    r"|\bwhen (?:\w+ ){2,4}pick it up"
+)
 MAX_PLAIN_YES_WORD_COUNT = 6
 
 
 def is_consent(context: TurnContext) -> bool:
     """Whether the line says yes to the price that the buyer has just named."""
     utterance, analysis = context.utterance, context.utterance.analysis
+    if context.was_focus(FocusKind.CONFIRMATION) and utterance.matches(CONFIRMATION_PATTERN):
+        return True
     if analysis.yes_no_answer is False or utterance.matches(BACKCHANNEL_PATTERN):
         return False
     if utterance.has_act(DialogueAct.ACCEPT_OFFER):
@@ -36,6 +47,8 @@ def is_consent(context: TurnContext) -> bool:
             analysis.yes_no_answer is True
             or utterance.matches(SHORT_CONSENT_PATTERN)
             or utterance.is_close_attempt
+            or utterance.has_confident_act(DialogueAct.AFFIRM)
+            or utterance.matches(PROCEED_PATTERN)
         )
     return analysis.yes_no_answer is True and analysis.word_count <= MAX_PLAIN_YES_WORD_COUNT
 
@@ -60,6 +73,21 @@ def handle_confirmation(context: TurnContext) -> bool:
     action.move.append(SharedLine("deal", {"price": price}))
     action.mood, action.outcome, action.agreed_price = Mood.PLEASED, Outcome.DEAL, price
     return True
+
+
+def handle_go_ahead(context: TurnContext) -> bool:
+    """Return True when the seller takes a buying signal as agreement. The price is read back."""
+    utterance = context.utterance
+    is_go_ahead = (
+        context.was_focus(FocusKind.BUYING_SIGNAL)
+        and context.is_price_acceptable
+        and (utterance.matches(SHORT_CONSENT_PATTERN) or utterance.matches(PROCEED_PATTERN))
+        and not (utterance.is_close_attempt or utterance.analysis.amounts)
+        and not (utterance.analysis.add_on_ids or utterance.analysis.contradicted_ids)
+    )
+    if is_go_ahead:
+        request_confirmation(context)
+    return is_go_ahead
 
 
 def record_timely_close(context: TurnContext) -> None:

@@ -4,11 +4,15 @@ import re
 
 from engine.buyer.action import Priority, SharedLine
 from engine.buyer.context import TurnContext
+from engine.buyer.state import FocusKind
 from engine.labels import DialogueAct, Mood, Topic
 from engine.nlu.analysis import AmountRole
 from engine.product import Product
 
 TRADE_IN_PATTERN = re.compile(r"\bgive you .+ for (?:the|your)\b")
+SAVINGS_PATTERN = re.compile(
+    r"\b(?:sav(?:e|es|ing|ings)|(?:stop|quit|already|no more) (?:\w+ )?(?:pay|spend)\w*)\b"
+)
 LOAN_TERMS_PATTERN = re.compile(r"\b(?:apr|interest rate|financ\w+|loan|lender|\w+ months)\b")
 # A quote under this fraction of the lowest payment that the fact sheet allows is not believed.
 MIN_PLAUSIBLE_PAYMENT_RATIO = 0.6
@@ -25,7 +29,10 @@ def calculate_monthly_payment(product: Product, price: int) -> int:
 def find_trade_in_quote(context: TurnContext) -> int | None:
     utterance = context.utterance
     amount = utterance.get_amount(AmountRole.TRADE_IN)
-    if amount is None and context.offer_price is None and utterance.matches(TRADE_IN_PATTERN):
+    is_about_trade = utterance.matches(TRADE_IN_PATTERN) or (
+        context.get_focus_subject(FocusKind.TOPIC) == Topic.TRADE_IN
+    )
+    if amount is None and context.offer_price is None and is_about_trade:
         return utterance.get_amount(AmountRole.OTHER_MONEY)
     return amount
 
@@ -50,7 +57,7 @@ def check_quoted_figures(context: TurnContext) -> None:
         return
     payment = utterance.get_amount(AmountRole.MONTHLY_PAYMENT)
     trade_in_value = find_trade_in_quote(context)
-    is_about_savings = bool(
+    is_about_savings = utterance.matches(SAVINGS_PATTERN) or bool(
         {Topic.FUEL_ECONOMY, Topic.RUNNING_COSTS} & set(utterance.analysis.statement_topics)
     )
     if payment is not None and not is_about_savings:
@@ -80,7 +87,9 @@ def react_to_financing(context: TurnContext) -> None:
         return
     if utterance.analysis.cited_fact_ids or utterance.has_act(DialogueAct.REFLECTION):
         return
-    if explains_financing(context) and not utterance.has_act(DialogueAct.PRESSURE):
+    if utterance.matches(SAVINGS_PATTERN) and context.has_price_been_named:
+        action.react(SharedLine("savings_noted"), Priority.MAJOR)
+    elif explains_financing(context) and not utterance.has_act(DialogueAct.PRESSURE):
         action.react(SharedLine("financing_noted"), Priority.MAJOR)
     elif Topic.TRADE_IN in topics and context.product.trade_in_value is not None:
         action.react(SharedLine("trade_in_noted"), Priority.MAJOR)

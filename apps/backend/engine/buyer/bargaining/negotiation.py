@@ -19,6 +19,7 @@ from engine.buyer.bargaining.pressure import count_hard_pushes, is_hard_push
 from engine.buyer.context import TurnContext
 from engine.buyer.effects import EffectKind
 from engine.buyer.state import FocusKind
+from engine.buyer.understanding.refinement import BID_REQUEST_PATTERN
 from engine.labels import DialogueAct, Mood, Topic
 from engine.money import format_dollars
 from engine.nlu.analysis import AmountRole
@@ -56,6 +57,7 @@ def negotiate_price(context: TurnContext) -> None:
 
     is_holding = repeats_price or (
         utterance.has_act(DialogueAct.PRICE_HOLD)
+        and utterance.analysis.question_topics[:1] != (Topic.CONCERNS,)
         and (context.has_price_been_named or not utterance.analysis.cited_fact_ids)
     )
     is_closing = is_close_attempt(context)
@@ -131,9 +133,11 @@ def is_bid_request(context: TurnContext) -> bool:
         return False
     if context.has_price_been_named or not topics:
         return True
+    if not utterance.is_question:
+        return True
     if Topic.BUDGET in topics:
         return Topic.BUDGET in state.answer_counts
-    return topics[0] in GENERAL_TOPICS or not utterance.is_question
+    return topics[0] in GENERAL_TOPICS or utterance.matches(BID_REQUEST_PATTERN)
 
 
 def is_separate_question(context: TurnContext) -> bool:
@@ -227,7 +231,8 @@ def refuse_price(context: TurnContext, new_price: int | None, is_closing: bool) 
     if is_bid_requested and context.can_earn and state.is_ready_to_buy:
         request_count = state.count_event("bid_request")
         state.has_reason_to_concede |= request_count <= MAX_PERSUASIVE_REQUEST_COUNT
-    if context.has_effect(EffectKind.UNEARNED_DISCOUNT):
+    is_first_discount = state.event_counts.get(EffectKind.UNEARNED_DISCOUNT) == 1
+    if context.has_effect(EffectKind.UNEARNED_DISCOUNT) and is_first_discount:
         echo_price(context, new_price, "echo_quick_discount")
     else:
         is_discount = new_price is not None and new_price < context.product.list_price

@@ -7,13 +7,13 @@ from engine.buyer.action import Priority, SharedLine
 from engine.buyer.answering.details import find_written_detail
 from engine.buyer.answering.disclosure import get_concerns
 from engine.buyer.answering.topics import GENERAL_TOPICS
-from engine.buyer.answering.unscripted import PROPOSAL_PATTERNS, find_intent
 from engine.buyer.bargaining.finance import explains_financing
 from engine.buyer.context import TurnContext
+from engine.buyer.dialogue.remarks import PROPOSAL_PATTERNS, find_intent
 from engine.buyer.effects import EffectKind
 from engine.buyer.state import ConcernStatus, FocusKind, ObjectionStatus
 from engine.buyer.understanding.question_forms import FACTUAL_FORMS, QuestionForm, fits_form
-from engine.buyer.understanding.refinement import REFLECTION_PATTERN
+from engine.buyer.understanding.refinement import BID_REQUEST_PATTERN, REFLECTION_PATTERN
 from engine.labels import DialogueAct, Mood, Topic
 from engine.persona import Objection, ObjectionKind
 
@@ -32,7 +32,9 @@ EXPLORING_TOPICS = {
     ObjectionKind.NEED_TO_THINK: (Topic.TIMELINE, Topic.IMPRESSION),
     ObjectionKind.BAD_EXPERIENCE: (Topic.PAST_EXPERIENCE,),
 }
-RIVAL_PATTERN = re.compile(r"\b(?:other|they|their|theirs|that one|same|who|where|compar\w+)\b")
+RIVAL_PATTERN = re.compile(
+    r"\b(?:other|they|their|theirs|that one|same|who|where|compar\w+|why .* (?:call|buy)\w*)\b"
+)
 UNEXPLORED_RESOLUTION_WEIGHT = 0.6
 # The buyer stops raising an objection after this many user turns that do not deal with it.
 MAX_UNANSWERED_TURN_COUNT = 3
@@ -104,6 +106,10 @@ def is_exploration(context: TurnContext, kind: ObjectionKind) -> bool:
     is_response = context.was_focus(FocusKind.OBJECTION)
     if context.offer_price is not None or utterance.is_close_attempt:
         return False
+    if kind == ObjectionKind.TOO_EXPENSIVE and utterance.matches(BID_REQUEST_PATTERN):
+        return False
+    if utterance.question.form == QuestionForm.HYPOTHETICAL:
+        return False
     if find_intent(context, PROPOSAL_PATTERNS) or utterance.has_act(DialogueAct.DEMO_OFFER):
         return False
     if not utterance.is_question:
@@ -135,7 +141,11 @@ def is_resolution(context: TurnContext, kind: ObjectionKind, is_explored: bool) 
         known_concerns = get_concerns(context, ConcernStatus.ADDRESSED)
         shows_value |= any(utterance.has_keyword(concern.keywords) for concern in known_concerns)
     offers_support = utterance.has_act(DialogueAct.DECISION_SUPPORT)
-    offers_proof = offers_support or utterance.has_act(DialogueAct.DEMO_OFFER)
+    offers_proof = (
+        offers_support
+        or utterance.has_act(DialogueAct.DEMO_OFFER)
+        or find_intent(context, PROPOSAL_PATTERNS) == "accept_documents"
+    )
     match kind:
         case ObjectionKind.TOO_EXPENSIVE | ObjectionKind.CHEAPER_ELSEWHERE:
             gives_something = context.offer_price is not None or bool(analysis.add_on_ids)

@@ -8,7 +8,7 @@ from engine.buyer.action import Priority, SharedLine
 from engine.buyer.context import TurnContext
 from engine.buyer.effects import Effect, EffectKind
 from engine.buyer.state import FocusKind
-from engine.labels import DialogueAct, Mood, Outcome
+from engine.labels import DialogueAct, Mood, Outcome, Topic
 
 # A close repeats the refused one when it comes within this many user turns.
 MAX_REPEATED_CLOSE_TURN_COUNT = 2
@@ -23,9 +23,7 @@ NEW_REASON_EFFECTS = (
     EffectKind.HIDDEN_FACT_USED,
     EffectKind.OBJECTION_EXPLORED,
     EffectKind.OBJECTION_RESOLVED,
-    EffectKind.CONCESSION_TRADED,
     EffectKind.UNEARNED_DISCOUNT,
-    EffectKind.NEEDED_CONCESSION,
     EffectKind.REFLECTION,
     EffectKind.QUESTION_ANSWERED,
 )
@@ -36,7 +34,10 @@ def is_hard_push(context: TurnContext, repeats_price: bool) -> bool:
     state, utterance = context.state, context.utterance
     if state.refusal_count == 0 or (state.is_ready_to_buy and context.is_price_acceptable):
         return False
-    if context.new_fact_ids or context.has_effect(EffectKind.CONCESSION_TRADED):
+    is_giving_ground = context.has_effect(
+        EffectKind.CONCESSION_TRADED, EffectKind.NEEDED_CONCESSION
+    )
+    if context.new_fact_ids or is_giving_ground:
         return False
     if utterance.has_confident_act(DialogueAct.PRESSURE):
         return True
@@ -61,7 +62,8 @@ def is_hard_push(context: TurnContext, repeats_price: bool) -> bool:
 
 def has_new_approach(context: TurnContext) -> bool:
     utterance = context.utterance
-    invites_reply = utterance.has_act(
+    asks_about_concerns = Topic.CONCERNS in utterance.analysis.question_topics
+    invites_reply = (utterance.is_question and asks_about_concerns) or utterance.has_act(
         DialogueAct.OPEN_QUESTION,
         DialogueAct.PRICE_REQUEST,
         DialogueAct.DEMO_OFFER,

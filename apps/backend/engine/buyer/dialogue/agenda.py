@@ -5,7 +5,6 @@ from engine.buyer.answering.disclosure import get_concerns, volunteer_concern
 from engine.buyer.answering.topics import answer_topic, is_exhausted
 from engine.buyer.bargaining.bidding import state_bid
 from engine.buyer.bargaining.closing import (
-    SHORT_CONSENT_PATTERN,
     request_confirmation,
     signal_readiness,
 )
@@ -43,10 +42,7 @@ def take_initiative(context: TurnContext) -> None:
         return
     if context.is_proposal_accepted:
         return
-    is_pleased = context.was_focus(FocusKind.BUYING_SIGNAL) and context.utterance.matches(
-        SHORT_CONSENT_PATTERN
-    )
-    if (is_pleased or context.was_focus(FocusKind.CONFIRMATION)) and context.is_price_acceptable:
+    if context.was_focus(FocusKind.CONFIRMATION) and context.is_price_acceptable:
         request_confirmation(context)
         return
     if state.focus is not None and state.focus.kind != FocusKind.TOPIC:
@@ -176,4 +172,3 @@ def fill_empty_reply(context: TurnContext) -> None:
         is_off_topic = len(context.utterance.content_stems) >= 3
         intent = "go_on" if is_backchannel else "off_topic" if is_off_topic else "clarify"
         action.move.append(SharedLine(intent))
-        action.is_fallback = True

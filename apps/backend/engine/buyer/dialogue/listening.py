@@ -10,12 +10,12 @@ from engine.buyer.answering.disclosure import (
     is_willing_to_disclose,
 )
 from engine.buyer.answering.topics import GENERAL_TOPICS
-from engine.buyer.answering.unscripted import (
+from engine.buyer.context import TurnContext
+from engine.buyer.dialogue.remarks import (
     PROPOSAL_PATTERNS,
     find_intent,
     react_to_personal_remark,
 )
-from engine.buyer.context import TurnContext
 from engine.buyer.effects import EffectKind
 from engine.buyer.state import ConcernStatus, FocusKind
 from engine.buyer.understanding.question_forms import QuestionForm
@@ -147,7 +147,9 @@ def acknowledge_empathy(context: TurnContext) -> None:
         return
     if context.state.count_event(f"empathy:{focus.subject}") == 1:
         context.apply_effect(EffectKind.EMPATHY, focus.subject or None)
-    if not context.utterance.is_question and not react_to_personal_remark(context):
+    if context.utterance.is_question or context.is_price_talk:
+        return
+    if not react_to_personal_remark(context):
         context.action.react(SharedLine("thanks_for_empathy"))
 
 

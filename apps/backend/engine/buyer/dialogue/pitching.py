@@ -3,8 +3,8 @@
 from engine.buyer.action import Priority, SharedLine
 from engine.buyer.answering.disclosure import get_concerns
 from engine.buyer.answering.topics import OPINION_TOPICS
-from engine.buyer.answering.unscripted import react_to_personal_remark
 from engine.buyer.context import TurnContext
+from engine.buyer.dialogue.remarks import react_to_personal_remark
 from engine.buyer.effects import EffectKind
 from engine.buyer.state import ConcernStatus, FocusKind, HiddenFactStatus
 from engine.labels import DialogueAct, Mood
@@ -132,7 +132,8 @@ def address_concern(context: TurnContext, concern: Concern) -> None:
         or context.utterance.has_keyword((*concern.keywords, *RECALL_PHRASES))
     )
     weight = context.get_concern_weight(concern.id)
-    if not is_linked or is_purposeful_repeat:
+    is_bare_yes = not context.utterance.content_stems
+    if not is_linked or is_purposeful_repeat or is_bare_yes:
         weight *= UNLINKED_FACT_WEIGHT
     if concern_state.is_volunteered:
         weight *= VOLUNTEERED_CONCERN_WEIGHT

@@ -4,24 +4,24 @@ import re
 
 from engine.buyer.action import Priority, SharedLine
 from engine.buyer.answering.topics import GENERAL_TOPICS
-from engine.buyer.answering.unscripted import react_to_personal_remark
 from engine.buyer.context import TurnContext
 from engine.buyer.dialogue.product_questions import ask_product_question
+from engine.buyer.dialogue.remarks import react_to_personal_remark
 from engine.buyer.effects import EffectKind
 from engine.buyer.state import ConcernStatus
+from engine.buyer.understanding.patterns import compile_patterns, find_first_match
 from engine.labels import DialogueAct, Topic
 
 # Matched against normalized text, in which contractions are expanded.
-ROUTINE_QUESTION_PATTERNS = {
-    intent: re.compile(rf"\b(?:{pattern})\b")
-    for intent, pattern in {
+ROUTINE_QUESTION_PATTERNS = compile_patterns(
+    {
         "give_name": r"(?:is|was|get|have|catch|ask|and) your name\b(?! on)"
         r"|who (?:am i|is this|do i have)|what (?:should|do|can) i call you",
         "too_personal": r"how old are you|how much (?:money )?do you (?:make|earn)|your salary",
         "allow_first_name": r"(?:can|may|if) i call you (?!back|later|tomorrow)\w+",
         "will_hold": r"(?:hold on|hang on|(?:one|just a|give me a) (?:second|moment|sec|minute))"
         r"(?: please)?$",
-        "line_is_clear": r"can you hear me|are you (?:still )?there",
+        "line_is_clear": r"can you hear me|are you (?:still )?there|you still (?:there|with me)",
         "allow_questions": r"(?:can|could|may|if) i (?:just )?ask (?:you )?"
         r"(?:a (?:few|couple|quick|question)|some)"
         r"|(?:have|got) a (?:few )?(?:minute|second|moment)s?|good time",
@@ -34,8 +34,8 @@ ROUTINE_QUESTION_PATTERNS = {
         "next_step": r"what (?:is|would be) (?:the|your|a good) next step|where do we go from here",
         "where_from": r"where (?:are you (?:calling )?from|are you (?:located|based))"
         r"|are you local",
-    }.items()
-}
+    }
+)
 WELLBEING_PATTERN = re.compile(
     r"\bhow (?:are you(?: doing)?(?: today| this \w+)?(?= (?:what|how|i|my|this|thanks|so|and)\b|$)"
     r"|are you doing|you doing|is it going|is your (?:day|morning|week|afternoon)"
@@ -44,7 +44,7 @@ WELLBEING_PATTERN = re.compile(
 QUESTION_INVITATION_PATTERN = re.compile(
     r"\b(?:any (?:other |more )?questions|what questions|what (?:else )?(?:would you like|d\w+ you"
     r" want) to know|(?:can i|i can) (?:tell you$|answer)"
-    r"|anything (?:else )?you (?:want|need|would like) to (?:know|ask))\b"
+    r"|anything (?:else )?you (?:want(?:ed)?|need(?:ed)?|would like) to (?:know|ask))\b"
 )
 THANKS_PATTERN = re.compile(r"\b(?:thanks|thank you|appreciate)\b")
 WEATHER_PATTERN = re.compile(r"\b(?:weather|rain|raining|sunny|cold out|hot out|beautiful day)\b")
@@ -63,9 +63,8 @@ def answer_routine_question(context: TurnContext) -> None:
     if utterance.matches(WELLBEING_PATTERN):
         is_first = context.state.count_event("wellbeing") == 1
         line = context.persona.small_talk if is_first else SharedLine("still_fine")
-    for intent, pattern in ROUTINE_QUESTION_PATTERNS.items():
-        if line is None and utterance.matches(pattern):
-            line = SharedLine(intent)
+    elif intent := find_first_match(ROUTINE_QUESTION_PATTERNS, utterance.normalized_text):
+        line = SharedLine(intent)
     if line is not None:
         action.react(line, Priority.MAJOR)
         context.is_question_handled |= not topics or not has_further_question(context)

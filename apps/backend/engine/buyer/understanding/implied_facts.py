@@ -77,5 +77,12 @@ def find_responsive_fact_ids(
     return []
 
 
+def find_recalled_fact_ids(utterance: Utterance, state: BuyerState) -> list[str]:
+    """A yes to "does that cover it?" cites the fact that the buyer has just recalled."""
+    is_yes = utterance.analysis.yes_no_answer or utterance.has_act(DialogueAct.AFFIRM)
+    recalled_fact_id = state.focus.recalled_fact_id if state.focus is not None else None
+    return [recalled_fact_id] if is_yes and recalled_fact_id is not None else []
+
+
 def get_fact_stems(fact: ProductFact) -> frozenset[str]:
     return get_content_stems(" ".join((fact.sentence, *fact.keywords)))

@@ -18,6 +18,7 @@ class QuestionForm(StrEnum):
     WELLBEING = "wellbeing"  # Whether someone is all right.
     BENEFIT = "benefit"  # What a solution would mean.
     IMPACT = "impact"  # What a problem does or how it feels.
+    HYPOTHETICAL = "hypothetical"  # Whether something that the seller might do would help.
     REASON = "reason"
     KIND = "kind"
     OPEN = "open"
@@ -33,7 +34,8 @@ _WH_QUESTION_PATTERN = re.compile(
     r"|what (?:kind|sort|type|else|brings|brought|matters|makes|made|happen\w*|about|got|goes)"
     rf"|(?:what|how|which(?! is| was| has))"
     rf" (?:(?!you |i |we |it |that |they )\w+ ){{0,2}}{_AUXILIARY}"
-    rf"|(?:why|when|where|who)(?: else| all)? {_AUXILIARY}|(?:tell|walk) me)\b"
+    rf"|(?:why|when|where|who)(?: else| all)? {_AUXILIARY}|(?:tell|walk) me"
+    r"|(?:what|where|how) you (?!\w*thing)\w+ing)\b"
 )
 _INVERSION_PATTERN = re.compile(
     r"(?<!that )(?<!it )(?<!this )(?<!part )(?<!thing )(?<!news )(?<!\bi )(?<!we )\b(?:"
@@ -45,26 +47,28 @@ _INVERSION_PATTERN = re.compile(
     r"|(?:shall|can|could|may|should) (?:i|we)|(?:anybody|anyone|anything) else"
     r"|(?:is|are|was|were) (?:\w+ ){1,2}(?:okay|all right|hurt|a problem|an issue|important))\b"
 )
-_WH_WORD_PATTERN = re.compile(rf"{_NOT_EMBEDDED}(?:how|what|why|which|who)\b")
+WH_WORD_PATTERN = re.compile(rf"{_NOT_EMBEDDED}(?:how|what|why|which|who)\b")
 # An inversion within this many words of a question's start belongs to that question.
 _MAX_INVERSION_OFFSET_WORD_COUNT = 6
 # The first match wins.
 _FORM_PATTERNS = {
     form: re.compile(pattern)
     for form, pattern in {
+        QuestionForm.HYPOTHETICAL: r"^what if\b",
         QuestionForm.AGE: r"^how old|^what (?:year|ages?|grade)\b",
-        QuestionForm.TENURE: r"^how long (?:have|has|had|were|did you (?:have|own|live|work))"
-        r"|^how long you been|^how many years",
+        QuestionForm.TENURE: r"^how long (?:have|has|had|were(?! you (?:out|off|stuck|down))"
+        r"|did you (?:have|own|live|work))|^how long you been|^how many years",
         QuestionForm.TIME: r"^when\b(?! you)|^how (?:soon|long ago|recent)|^what (?:time|day|date)",
         QuestionForm.DURATION: r"^how (?:long|far)\b",
         QuestionForm.FREQUENCY: r"^how (?:often|many (?:times|days a))",
         QuestionForm.COUNT: r"^how many",
         QuestionForm.SIZE: r"^how (?:big|heavy|tall|large|wide)|^what size|^(?:what|how).* weigh",
         QuestionForm.BENEFIT: r"^what (?:would|will) (?:\w+ ){1,6}(?:mean|change|be worth|do for)"
-        r"|^how (?:much )?would (?:it|that) (?:feel|help|change)|^what difference",
+        r"|^how (?:much )?would (?:it|that) (?:feel|help|change)|^what difference"
+        r"|^what .* worth to you$",
         QuestionForm.AMOUNT: r"^how much(?! (?:room|space|time|of|does that (?:matter|worry)))"
         r"|^what (?:\w+ ){1,7}(?:cost\w*|quot\w+|pay(?:ing)?|asking|offering"
-        r"|charg\w+|spending|run you)\b",
+        r"|charg\w+|spending|run you|sell for|approved for)\b",
         QuestionForm.NAME: r"^what (?:\w+ ){1,3}names?\b|^what (?:is|are) \w+ called",
         QuestionForm.LOCATION: r"^where\b(?! (?:would|will) you|.* (?:planning|going to) )"
         r"(?!.* (?:right now|at|stand|from here|head)$)",
@@ -72,7 +76,7 @@ _FORM_PATTERNS = {
         r"|^how (?:is|are) (?:\w+ ){1,2}(?:doing|holding up|coping|feeling)(?: now)?$",
         QuestionForm.IMPACT: r"^(?:how|what) (?:\w+ ){1,5}(?:affect\w*|impact\w*|do(?:ing)? to"
         r"|been like)\b(?! about)|^what (?:is|was) (?:that|it) like"
-        r"|^what (?:would )?happens? if (?:you|it|that|nothing)"
+        r"|^what (?:would )?happens? (?:if|when|to (?:you|your)\b)"
         r"|^how (?:does|did) (?:that|it) (?:make you )?feel",
         QuestionForm.REASON: r"^(?:why|how come|what makes you (?:say|think))\b",
         QuestionForm.KIND: r"^(?:what|which) (?:kind|type|sort|breed)",
@@ -118,7 +122,7 @@ def extract_question(normalized_text: str) -> str:
         is_continuation = len(words) <= _MAX_INVERSION_OFFSET_WORD_COUNT or words[-1] == "or"
         if start is None or not is_continuation:
             start = match.start()
-    if start is None and (wh_word := _WH_WORD_PATTERN.search(normalized_text)):
+    if start is None and (wh_word := WH_WORD_PATTERN.search(normalized_text)):
         start = wh_word.start()
     return normalized_text[start:]
 

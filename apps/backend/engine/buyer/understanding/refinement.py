@@ -3,7 +3,12 @@
 import re
 
 from engine.buyer.state import LASTING_FOCUS_KINDS, BuyerState, FocusKind
-from engine.buyer.understanding.implied_facts import find_implied_fact_ids, find_responsive_fact_ids
+from engine.buyer.understanding.implied_facts import (
+    find_implied_fact_ids,
+    find_recalled_fact_ids,
+    find_responsive_fact_ids,
+)
+from engine.buyer.understanding.patterns import compile_patterns
 from engine.buyer.understanding.question_forms import has_question_syntax
 from engine.buyer.understanding.utterance import Utterance
 from engine.labels import DialogueAct
@@ -12,9 +17,8 @@ from engine.scenario import Scenario
 # Below this probability, an act in SUPPORTING_WORD_PATTERNS also needs one of its words.
 MIN_UNSUPPORTED_PROBABILITY = 0.9
 MONEY_WORDS = r"pay|price|number|offer|spend|budget|figure|dollars|money|cost|sticker|\d+"
-SUPPORTING_WORD_PATTERNS = {
-    act: re.compile(rf"\b(?:{words})\b")
-    for act, words in {
+SUPPORTING_WORD_PATTERNS = compile_patterns(
+    {
         DialogueAct.CLOSE_ATTEMPT: r"deal|sign|write|paper\w*|forward|ahead|buy\w*|take it|offer"
         r"|yours|ready|a yes|good|wrap|shake|today|keys|deposit|close|contract|do (?:it|this)|sold"
         r"|business|agree\w*|home|work for you|you in|you say|official"
@@ -24,10 +28,11 @@ SUPPORTING_WORD_PATTERNS = {
         r"|(?:can|could|would|are) you (?:at|be|do|go)",
         DialogueAct.PRICE_HOLD: rf"{MONEY_WORDS}|low\w*|firm|worth|room|budge|move|best|that|it is"
         r"|down|discount|less|under|negotia\w+|final|priced|margin",
-    }.items()
-}
+    }
+)
 # An elliptical question, such as "new work coming in?", tends to be read as one of these.
 ACTS_OF_MISSED_QUESTIONS = {DialogueAct.OTHER, DialogueAct.VALUE_CLAIM, DialogueAct.EMPATHY}
+ELLIPTICAL_QUESTION_PATTERN = re.compile(r"^(?:so |and )?you (?:\w+ ){1,3}(?:any\w*|ever|much)\b")
 ULTIMATUM_PATTERN = re.compile(
     r"(?<!if )\byou (?:really )?(?:have to|need to|got to|must|better) (?:sign|decide|buy|commit)"
     r"(?: \w+){0,2} (?:now|today|tonight)\b|\btake it or leave it\b|\bnow or never\b"
@@ -49,7 +54,8 @@ DENIED_INSULT_PATTERN = re.compile(
 # These ask about the reason for a bid, or about a sum that is not a bid.
 OTHER_AMOUNT_PATTERN = re.compile(
     r"\b(?:(?:where|how) did you|where is that|based on|pay(?:ing)? (?:right )?now|put down|saved"
-    r"|approved for|what (?:is|are|did) (?:he|she|they|the \w+) (?:offer|ask|quot)\w*)\b"
+    r"|(?:do|did) you (?:\w+ly )?pay|approved for"
+    r"|what (?:is|are|did) (?:he|she|they|the \w+) (?:offer|ask|quot)\w*)\b"
 )
 COMPROMISE_PATTERN = re.compile(r"\b(?:split the difference|in the middle$|you (?:to )?come up)\b")
 ACTS_OF_MISSED_LISTENING = {DialogueAct.OTHER, DialogueAct.VALUE_CLAIM, DialogueAct.SMALL_TALK}
@@ -67,14 +73,15 @@ SYMPATHY_PATTERN = re.compile(
 )
 VISIT_PATTERN = re.compile(
     r"\b(?:want|like|care) to (?:come (?:\w+ ){0,2})?"
-    r"(?:see|look at|walk|tour|drive|test drive) it\b"
+    r"(?:see|look at|walk|tour|drive|test drive) it\b|\bme to bring it (?:by|over|out)\b"
     r"|\b(?:book|schedule|set up) (?:\w+ ){1,4}(?:demo|tour|showing|viewing|drive|walkthrough)\b"
 )
 ACTS_OF_MISSED_VISIT = (DialogueAct.OTHER, DialogueAct.OPEN_QUESTION, DialogueAct.CLOSED_QUESTION)
 BID_REQUEST_PATTERN = re.compile(
     r"\b(?:what|how much) (?:\w+ ){1,5}(?:to pay|you pay|you offer|offering|your number)\b(?! for)"
     r"|\b(?:okay|comfortable|happy) paying$|\bwhat (?:\w+ ){3}(?:it|this) is worth$"
-    r"|\bwhere do you (?:need|want) to be\b"
+    r"|\bwhere do (?:you|we) (?:need|want) to be\b|\bwhat (?:\w+ ){2,4}(?:consider|call|be) fair$"
+    r"|\bwhat (?:do|would) you (?:have|put|value) it at$|\bwhat is your (?:number|offer)$"
 )
 
 
@@ -92,7 +99,13 @@ def refine_utterance(utterance: Utterance, scenario: Scenario, state: BuyerState
     if utterance.matches(VISIT_PATTERN) and DialogueAct.DEMO_OFFER not in acts:
         acts = [*(act for act in acts if act not in ACTS_OF_MISSED_VISIT), DialogueAct.DEMO_OFFER]
     fact_ids = [*analysis.cited_fact_ids, *find_implied_fact_ids(utterance, scenario.product)]
-    if not fact_ids and analysis.text.endswith("?") and set(acts) <= ACTS_OF_MISSED_QUESTIONS:
+    fact_ids = fact_ids or find_recalled_fact_ids(utterance, state)
+    is_marked_question = (
+        analysis.text.endswith("?")
+        or utterance.is_tag_question
+        or (acts == [DialogueAct.OTHER] and utterance.matches(ELLIPTICAL_QUESTION_PATTERN))
+    )
+    if not fact_ids and is_marked_question and set(acts) <= ACTS_OF_MISSED_QUESTIONS:
         acts = [DialogueAct.CLOSED_QUESTION, *(act for act in acts if act == DialogueAct.EMPATHY)]
     elif not fact_ids:
         fact_ids = find_responsive_fact_ids(utterance, scenario, state)
@@ -125,6 +138,8 @@ def fits_context(utterance: Utterance, act: DialogueAct, state: BuyerState) -> b
         return False
     if act in (DialogueAct.PRICE_HOLD, DialogueAct.PRICE_REQUEST):
         return is_haggling or utterance.matches(PRICE_WORD_PATTERN)
+    if act == DialogueAct.ACCEPT_OFFER:
+        return is_haggling
     if act == DialogueAct.INSULT:
         return not utterance.matches(DENIED_INSULT_PATTERN)
     if act in (DialogueAct.OPEN_QUESTION, DialogueAct.CLOSED_QUESTION):

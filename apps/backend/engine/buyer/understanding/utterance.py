@@ -9,6 +9,7 @@ from sklearn.feature_extraction.text import ENGLISH_STOP_WORDS
 
 from engine.buyer.tuning import MIN_CONFIDENT_PROBABILITY
 from engine.buyer.understanding.question_forms import (
+    WH_WORD_PATTERN,
     QuestionForm,
     detect_question_form,
     extract_question,
@@ -48,6 +49,11 @@ TEMPERATURE_CHECK_PATTERN = re.compile(
     r"|feel (?:any )?better|how (?:are|do) you feel(?:ing)? (?:so far|about (?:that|it|this))"
     r"|(?:that|this|it) (?:would|will) (?:work for you|do the (?:job|trick))$|where is your head)\b"
 )
+MIN_TAGGED_STATEMENT_WORD_COUNT = 4
+TAG_QUESTION_PATTERN = re.compile(
+    r"\b(?:huh|(?:is|was|does|can|will|would) (?:not )?(?:it|that)(?: not)?"
+    r"|(?:are|do|can|will) (?:not )?(?:they|you)(?: not)?)$"
+)
 CONDITION_PATTERN = re.compile(
     r"\b(?:(?:if|provided|as long as) (?:you|we)|in (?:exchange|return)|instead)\b"
 )
@@ -56,6 +62,15 @@ CONDITION_PATTERN = re.compile(
 def normalize_text(text: str) -> str:
     """Return lower-case words separated by spaces, with contractions expanded."""
     return " ".join(remove_punctuation(tokenize_text(text)))
+
+
+def stem_text(normalized_text: str) -> str:
+    """Return the stems with a space around each, so that a search matches whole words."""
+    return f" {' '.join(map(stem_word, normalized_text.split()))} "
+
+
+def contains_keyword(stemmed_text: str, keywords: Iterable[str]) -> bool:
+    return any(f" {' '.join(stem_phrase(item))} " in stemmed_text for item in keywords)
 
 
 def stem_content_words(normalized_text: str) -> frozenset[str]:
@@ -91,7 +106,7 @@ class Utterance:
 
     @cached_property
     def stemmed_text(self) -> str:
-        return f" {' '.join(map(stem_word, self.normalized_text.split()))} "
+        return stem_text(self.normalized_text)
 
     @cached_property
     def question(self) -> Question:
@@ -108,6 +123,15 @@ class Utterance:
     @property
     def is_question(self) -> bool:
         return self.has_act(DialogueAct.OPEN_QUESTION, DialogueAct.CLOSED_QUESTION)
+
+    @property
+    def is_tag_question(self) -> bool:
+        """Whether a statement ends by asking for agreement: "that must be loud, huh"."""
+        tag = TAG_QUESTION_PATTERN.search(self.normalized_text)
+        statement = self.normalized_text[: tag.start()] if tag else ""
+        return len(statement.split()) >= MIN_TAGGED_STATEMENT_WORD_COUNT and not (
+            has_question_syntax(statement) or WH_WORD_PATTERN.search(statement)
+        )
 
     @property
     def is_close_attempt(self) -> bool:
@@ -156,7 +180,11 @@ class Utterance:
         return self.has_act(act) and probability >= MIN_CONFIDENT_PROBABILITY
 
     def has_keyword(self, keywords: Iterable[str]) -> bool:
-        return any(f" {' '.join(stem_phrase(item))} " in self.stemmed_text for item in keywords)
+        return contains_keyword(self.stemmed_text, keywords)
+
+    def asks_about(self, keywords: Iterable[str]) -> bool:
+        """Like `has_keyword`, but for the last question alone."""
+        return contains_keyword(stem_text(self.question.text), keywords)
 
     def matches(self, pattern: re.Pattern[str]) -> bool:
         return pattern.search(self.normalized_text) is not None

@@ -73,7 +73,7 @@ not_said:
   any: ["I don't think I said that.", "Not exactly.", "I wouldn't put it that way."]
 thanks_for_empathy:
   warm: ["Thank you for saying that.", "That's kind of you."]
-  skeptical: ["Yeah, well, it is what it is.", "I appreciate that."]
+  skeptical: ["I'm glad you understand.", "I appreciate that."]
   aloof: ["It is what it is, but thanks.", "That's nice of you to say."]
   any: ["Thanks.", "I'm glad you see it.", "It helps to hear that."]
 ignored_concern:
@@ -102,3 +102,11 @@ private_matter:
 skip_detail:
   any: ["Oh, I won't bore you with the details.", "I'd rather not get sidetracked on that.",
     "That's a story for another day.", "I don't think the details matter much here."]
+withheld_concern:
+  any: ["Mostly that I don't know yet if it suits the way I live.",
+    "A couple of things, but you'd have to ask about my situation first.",
+    "I'm not convinced it fits me, and we've hardly talked about that."]
+recall_fact:
+  any: ["{label}, you said, so does that really cover it?",
+    "{label}, you told me, but would that take care of it?",
+    "{label}, you mentioned, so is that the answer?"]

@@ -40,6 +40,10 @@ first_bid:
   warm: ["I was hoping for something like {bid}.", "Could you do {bid}?"]
   skeptical: ["I'll give you {bid}.", "My number is {bid}."]
   aloof: ["I might consider it at {bid}.", "I was thinking {bid}, if anything."]
+# A first bid is lower than the rival's price, so it says why.
+first_bid_after_rival:
+  any: ["I wouldn't pay what they're asking either, so my number is {bid}.",
+    "I'd talk them down too, so I'm offering {bid}."]
 raised_bid:
   warm: ["I could come up to {bid}.", "What if I did {bid}?"]
   skeptical: ["I'll go to {bid}.", "Make it {bid}."]
@@ -90,8 +94,8 @@ valued_add_on:
   skeptical: ["Now that I can use.", "That's worth something to me."]
   aloof: ["I could use that, actually.", "I wouldn't refuse that."]
 minor_add_on:
-  any: ["I'll take it, though it's not a big deal to me.",
-    "That's a nice extra, but it doesn't change much.", "That's fine, but it's not what I'm after."]
+  any: ["The extra is a nice touch.", "Thanks for throwing that in.",
+    "I won't say no to the extra."]
 known_add_on:
   any: ["You already included that.", "Yes, I'm counting on that.", "That's already part of it."]
 excess_promise:

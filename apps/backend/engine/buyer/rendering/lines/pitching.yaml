@@ -65,13 +65,16 @@ monthly_quote:
   any: ["About {amount} a month, okay.", "So that's {amount} a month.",
     "I'll write down {amount} a month."]
 trade_in_quote:
-  any: ["So {amount} for the trade, okay.", "I'll note {amount} for the trade."]
+  any: ["{amount} for the trade is fair, but let's keep it separate from the price.",
+    "I'd take {amount} for the trade, once we agree on the price."]
 implausible_figure:
   any: ["I don't see how {amount} adds up.", "{amount} sounds too good to be true.",
     "I'd never get {amount} in writing, would I?"]
 financing_noted:
   any: ["Okay, but the total price is what I'm watching.", "Good to know the terms.",
     "I'd look over the terms once we have a price."]
+savings_noted:
+  any: ["That's true, I'd save there.", "I hadn't counted what I'd save."]
 trade_in_noted:
   any: ["We can sort out a trade after the price.", "I'd rather keep the trade separate."]
 redirect_pitch:

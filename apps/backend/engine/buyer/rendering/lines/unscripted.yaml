@@ -1,4 +1,4 @@
-# Replies by the kind of question or remark. None may state a fact about the persona.
+# Replies by the kind of question or remark. None may state a particular of a persona's life.
 unknown_age:
   any: ["Old enough, let's put it that way.", "I'd have to stop and count the years."]
 unknown_tenure:
@@ -34,8 +34,8 @@ confirm_worry:
 answer_wellbeing:
   any: ["Getting by, thanks for asking.", "All right for now, but it's on my mind."]
 answer_impact:
-  any: ["It's not good, and I think about it more than I'd like.",
-    "It would keep wearing on me, so I want it settled.", "It's a real strain, honestly."]
+  any: ["It throws everything off, and I'm the one who pays for it.",
+    "It costs me time and money that I can't spare.", "It's a real strain, and I end up scrambling."]
 answer_benefit:
   any: ["It would take a real load off my mind.", "It would mean one big thing less to worry about.",
     "That would make a real difference to me."]
@@ -52,8 +52,7 @@ choose_day:
 suggest_time:
   any: ["Late morning is usually best.", "Early afternoon could work too."]
 unknown_rival_feature:
-  any: ["I'm not sure the other one does, I'd have to check.",
-    "I haven't compared them that closely."]
+  any: ["Not that they mentioned, no.", "They didn't say so, and I think they would have."]
 allow_explanation:
   any: ["Sure, go ahead.", "Yes, I'm happy to listen.", "Please do."]
 shared_experience:
@@ -84,3 +83,41 @@ price_doubt_reason:
   any: ["From what I've seen out there, the price just looks high."]
 credentials_noted:
   any: ["Then you should know your stuff.", "Good, then I'll expect straight answers."]
+answer_both:
+  any: ["A bit of both, it depends on the day.", "Sometimes one, sometimes the other."]
+answer_habit:
+  any: ["Now and then, yes.", "Sometimes I do.", "Once in a while, yes."]
+answer_past_thought:
+  any: ["It has crossed my mind.", "Not seriously, but I wouldn't rule it out."]
+answer_hypothetical:
+  any: ["That could change things, if you can really do it.", "That might help, so tell me how it would work."]
+concede_point:
+  any: ["You're not wrong about that.", "I can't argue with you there.", "You've got a point."]
+answer_relative_feeling:
+  any: ["More than they let on, I think.", "A little, yes, though it depends on the day."]
+answer_relative_habit:
+  any: ["Now and then, yes, when they get the chance.", "Sometimes they do."]
+answer_relative_interest:
+  any: ["A bit of everything, and it changes all the time."]
+answer_feeling:
+  any: ["Most days, I do.", "I do, more often than not."]
+answer_readiness:
+  any: ["I'm getting there.", "Some days more than others."]
+answer_attempt:
+  any: ["I've tried a few things, and nothing has really worked.", "Not seriously, no."]
+answer_experience:
+  any: ["Not that I can remember, no.", "No, I can't say I have."]
+answer_plan:
+  any: ["Maybe down the line, but not right away.", "I might, though I haven't decided."]
+answer_self_reliance:
+  any: ["Mostly myself, yes.", "As much as I can, yes."]
+answer_open_plan:
+  any: ["I haven't worked that part out yet.", "I'd figure that out once I've decided."]
+answer_superlative:
+  any: ["It's hard to pick just one.", "There are a few, and I couldn't choose between them."]
+answer_coping:
+  any: ["I manage, but only just.", "Not very well, some days."]
+answer_chore:
+  any: ["That's mostly me.", "It usually falls to me."]
+confirm_event:
+  any: ["I did, yes.", "Yes, I'm afraid I did."]

@@ -1,22 +1,15 @@
-"""Replies to questions and remarks that the persona has no line for, chosen by their kind."""
+"""Replies to the seller's proposals and personal remarks, chosen by their kind."""
 
 import re
 
 from engine.buyer.action import Priority, SharedLine
-from engine.buyer.answering.disclosure import give_concern_detail
 from engine.buyer.context import TurnContext
-from engine.buyer.state import FocusKind
-from engine.buyer.understanding.question_forms import FACTUAL_FORMS, QuestionForm
-from engine.buyer.understanding.utterance import get_content_stems
+from engine.buyer.understanding.patterns import compile_patterns, find_first_match
 from engine.labels import DialogueAct
 
 APPOINTMENT_TIME = (
     r"(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|tomorrow|this (?:weekend|afternoon)|o ?clock)"
 )
-
-
-def compile_patterns(patterns: dict[str, str]) -> dict[str, re.Pattern[str]]:
-    return {intent: re.compile(rf"\b(?:{pattern})\b") for intent, pattern in patterns.items()}
 
 
 # Both tables are matched against normalized text, in order. The keys are intents.
@@ -30,7 +23,7 @@ PROPOSAL_PATTERNS = compile_patterns(
         r"|(?:works?|good|best|suits?)(?: best)?(?: for)?(?: you| her| him)?$)",
         "accept_documents": r"(?:i|me|we)(?: \w+){0,2} (?:send|email|text|print|forward)"
         r"(?! (?:\w+ ){0,2}(?:contract|paperwork|papers))"
-        r"|(?:put|get you) (?:\w+ ){1,3}in writing",
+        r"|(?:put|get you) (?:\w+ ){1,3}in (?:writing|the contract)",
         "allow_explanation": r"(?:can|may|could|let|mind if) (?:i|me) (?:just )?(?:be (?:honest"
         r"|straight|blunt)|make a suggestion|explain|suggest|(?:show|tell) you (?:something|what)"
         r"|(?:walk|run) you through)(?: \w+){0,3}$|(?:want|like) (?:me to (?:explain|go over|run"
@@ -58,22 +51,10 @@ REMARK_PATTERNS = compile_patterns(
         "credentials_noted": r"(?:i|we) have been (?:doing|selling|here|in)|family owned",
     }
 )
-PREFERENCE_PATTERN = re.compile(
-    r"\b(?:want|need|prefer|care|interested|important|matter|looking for|would you like"
-    r"|must have|deal ?breaker)\b"
-)
-WILLINGNESS_PATTERN = re.compile(r"^(?:would|could|can|will) you\b|\b(?:open|willing) to\b")
-WORRY_PATTERN = re.compile(
-    r"\b(?:worr\w+|bother\w*|stress\w*|scar\w+|frustrat\w+|hard|tough|big deal|main|biggest)\b"
-)
-RIVAL_PRODUCT_PATTERN = re.compile(
-    r"\b(?:does|is|did) (?:theirs|his|hers|that one|the other \w+|the (?:\w+ ){1,2}one)\b"
-)
-PROBLEM_FOCUS_KINDS = (FocusKind.CONCERN, FocusKind.HIDDEN_FACT, FocusKind.OBJECTION)
 
 
 def find_intent(context: TurnContext, patterns: dict[str, re.Pattern[str]]) -> str | None:
-    return next((key for key, item in patterns.items() if context.utterance.matches(item)), None)
+    return find_first_match(patterns, context.utterance.normalized_text)
 
 
 def accept_proposal(context: TurnContext) -> None:
@@ -100,50 +81,3 @@ def react_to_personal_remark(context: TurnContext) -> bool:
     if intent is not None:
         context.action.react(SharedLine(intent))
     return intent is not None
-
-
-def answer_problem_question(context: TurnContext) -> bool:
-    """Return True for a question on how a problem affects the buyer, or what a fix would mean."""
-    form = context.utterance.question.form
-    if form not in (QuestionForm.WELLBEING, QuestionForm.IMPACT, QuestionForm.BENEFIT):
-        return False
-    if not context.was_focus(*PROBLEM_FOCUS_KINDS):
-        return False
-    concern_id = context.get_focus_subject(FocusKind.CONCERN)
-    concern = context.persona.get_concern(concern_id) if concern_id else None
-    if not (concern and form != QuestionForm.BENEFIT and give_concern_detail(context, concern)):
-        context.action.answer = SharedLine(f"answer_{form}")
-    return True
-
-
-def restates_last_reply(context: TurnContext) -> bool:
-    """Whether the question only checks what the buyer has just said: "an hour each way?"."""
-    stems = context.utterance.question.stems
-    last_reply = " ".join(context.state.last_sentences)
-    is_negated = re.search(r"n't\b|\b(?:no|not|never)\b", last_reply, re.IGNORECASE) is not None
-    return bool(stems) and not is_negated and stems <= get_content_stems(last_reply)
-
-
-def answer_by_form(context: TurnContext) -> None:
-    """Answer without inventing a fact about the persona."""
-    utterance, action = context.utterance, context.action
-    form = utterance.question.form
-    if utterance.matches(RIVAL_PRODUCT_PATTERN) and form == QuestionForm.YES_NO:
-        intent = "unknown_rival_feature"
-    elif form in FACTUAL_FORMS or form in (QuestionForm.CHOICE, QuestionForm.REASON):
-        intent = f"unknown_{form}"
-    elif form != QuestionForm.YES_NO:
-        is_about_subject = context.previous_focus is not None and utterance.refers_back
-        intent = "skip_detail" if is_about_subject else "unknown_open_question"
-    elif restates_last_reply(context):
-        intent = "agreed"
-    elif context.was_focus(*PROBLEM_FOCUS_KINDS) and utterance.matches(WORRY_PATTERN):
-        intent = "confirm_worry"
-    elif utterance.matches(PREFERENCE_PATTERN):
-        intent = "unknown_preference"
-    elif WILLINGNESS_PATTERN.search(utterance.question.text):
-        intent = "unknown_willingness"
-    else:
-        intent = "unknown_question"
-    action.answer = SharedLine(intent)
-    action.is_fallback = intent in ("unknown_question", "unknown_open_question", "skip_detail")
