@@ -109,7 +109,6 @@ details:
     How much is the rent? How much do you pay?: We pay $1,500 a month.
     When is your lease up?: Our lease runs until June.
     Are the stairs hard? How are the three flights?: Forty two steps, with groceries. I've counted.
-    What is your landlord like to deal with? Does your landlord treat you well?: He's fond of rules. I'll say that much.
   work:
     How long has it been?: Seventeen years, and a lot of tater tots.
     What did you feed them? What was for lunch today? What was on the menu?: Chicken and rice. They traded most of it.
