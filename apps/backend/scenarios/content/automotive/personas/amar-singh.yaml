@@ -96,13 +96,13 @@ details:
   hybrid-battery:
     When was that?: That was last winter.
     How old?: His was about eight years old.
-    What happened to your friend? What did your friend do?: Every light came on, with a passenger inside. He had to borrow for the repair.
-    Did he have a warranty? Was it covered?: No warranty at all. The seller stopped answering his phone.
+    What did your friend do?: Every light came on, with a passenger inside. He had to borrow for the repair.
+    Did he have a warranty? Was your friend covered?: No warranty at all. The seller stopped answering his phone.
     How much was the battery? What did it cost him?: It was $3,500, plus the two weeks.
     Is he driving again? Is he back on the road?: He's back, and he tells the story to everyone.
     What proof do you need? What would reassure you?: Paper, boss. Something that says how old that battery is.
   fuel:
-    What mileage does it get?: About twenty-four to the gallon, in the city.
+    What mileage does it get?: About twenty-five to the gallon, in the city.
     How much a month? How much a week? How much is that a year?: About $240 a week, so a thousand a month. I try not to multiply further.
     How often do you fill up?: Every single morning.
     What would you do with the savings? What would you do with the extra money?: It goes in the tin for my driving school.
@@ -116,7 +116,7 @@ details:
     How long has it been?: Seven years behind the wheel.
     How many hours do you drive? How many days a week?: Ten hours a day, six days a week.
     What do your passengers say? What do passengers tell you?: That the picture is always ten years younger than the car.
-    Why not trust the advertisement? Why don't you trust ads?: Every advertisement says like new. I'm also like new, boss.
+    Why not trust the advertisement? Why not trust the ad?: Every advertisement says like new. I'm also like new, boss.
     Which app do you drive for? Which company?: Both of the big ones. Whichever beeps first.
     How many rides a day? How many trips do you do?: About twenty, if the airport is kind.
     What is your rating?: Four point nine six. I remember every one who gave me four.
@@ -161,6 +161,7 @@ details:
     Why a driving school?: I'd be home for dinner, and somebody else would do the driving.
   impression:
     What do the other drivers say? Do the drivers like it?: They don't complain about it, and they complain about everything.
+    Why not trust the ad? Why do they say not to trust the advertisement?: Every advertisement says like new. I'm also like new, boss.
   trade_in:
     What is a fair number? What is it worth?: You say first, boss. I'll try not to laugh.
   cheaper_elsewhere:

@@ -18,7 +18,7 @@ concerns:
     question: What is it like loading the kids in a parking lot?
     disclosure: In parking lots, my three-year-old bolts while I'm wrestling with the door.
     detail: Last week he got as far as the cart lane. A truck stopped just in time.
-    keywords: [bolts, runs off, parking lot, wrestling, hands full, your son, loading]
+    keywords: [bolts, runs off, parking lot, wrestling, hands full, your son, loading, in and out, runs away]
     fact_ids: [sliding-doors]
     reaction: So I never have to let go of his hand. Oh, I love that.
   - id: carsick
@@ -95,9 +95,17 @@ details:
   parking-lots:
     Is everyone okay?: He was fine. I shook for an hour.
     How often?: He tries it almost every day.
+    How close did the truck get? Did the truck driver see him?: I let go for one second to hold the door. The driver saw him, thank God.
+    Why does he run? Why does he bolt?: He's three. He thinks it's a game.
+    Are you alone with both kids? Do you have help? Are you on your own?: On weekdays it's just me, with two hands and three jobs for them.
+    What is wrong with the doors? Are the doors heavy?: They swing shut on me, so I need a hand to hold them.
+    What have you tried? Have you tried anything?: Bribes, mostly. And a little backpack with a leash, which he escaped.
   carsick:
     How often?: About every other long drive.
     How much is it?: Each cleaning was about $200.
+    Have you tried anything? Does anything help? Have you tried medicine?: Ginger candy and an open window. It buys us ten minutes.
+    Are the seats cloth? Are they fabric seats?: Pale gray cloth. I was so young.
+    Who cleans it up?: I do, on the shoulder of the highway.
   current_vehicle:
     How old?: The sedan is nine years old.
     How long have you had it?: I've had it nine years.
@@ -105,13 +113,62 @@ details:
   family:
     How old?: Layla is five and Sami is three.
     How many car seats? Are they in car seats?: They're both in car seats.
+    What are their names?: Layla and Sami.
+    Who put the waffle in your purse?: Sami. He said it was for later.
+    What makes Sami a stunt man? What does Sami get up to?: He climbs anything. Last week it was the refrigerator.
+    Is Layla in school? Has Layla started kindergarten?: She's in kindergarten, and I believe she runs it.
+    What does Kareem do for work? What does your husband do for a living?: He's a civil engineer. He inspects bridges, and receipts.
   work:
     How long has it been?: I've been in practice for ten years.
+    Do you have your own practice? Do you own the practice?: I share a little practice with one partner.
+    Do you enjoy it? Do you like your job?: I love it when a child puts on glasses and sees leaves.
+    What are your hours? Do you work full time?: Four days a week, nine to five.
   decision_makers:
     What matters to him? What does he think?: Kareem mostly cares about the total.
+    What does Kareem think? What does your husband think? How does Kareem feel?: He's in the denial stage. He keeps sending me pictures of wagons.
+    Will Kareem drive it? Will your husband drive it?: On weekends, probably in sunglasses.
+    Who is Kareem?: Kareem's my husband.
   alternatives:
     How much is it?: The crossover was about $39,000.
+    What was wrong with the crossover? Why not the crossover?: The third row was a shelf, and the stroller didn't fit behind it.
   hidden_fact:
     When was that?: They're due in June.
     Is everyone okay?: Tired, but very happy, thank you.
     Boys or girls?: We don't know yet.
+    How far along are you?: Just far enough to be sure there are two.
+    How did Kareem take it? How did your husband react?: He sat down on the floor of the clinic. Then he asked about the total.
+    When will you tell your mother?: This weekend. She'll start cooking at once.
+    Do twins run in the family? Was it a surprise?: A complete surprise. I made them count again.
+  motivation:
+    What finally tipped you over? What was the last straw? What changed your mind?: I rode home with a watermelon on my lap, and I gave up.
+    Why did you swear off minivans? Why never a minivan?: My mother drove one. I thought I'd turn out more mysterious.
+    What is wrong with minivans? What did you have against minivans?: Nothing, and that's what's so annoying. They just make sense.
+    How have you outgrown it? What doesn't fit?: It's the stroller or the groceries. We can't bring both.
+  priorities:
+    What are your mornings like? Walk me through a typical morning.: Two breakfasts, one lost shoe, and everybody buckled by half past seven.
+    What slows you down in the morning? Why are you late?: Shoes, then buckles, then somebody needs the bathroom.
+  commute:
+    Who does the drop offs? Who handles pickup?: I do the mornings, and Kareem does Fridays.
+    How long is the school line?: Fifteen minutes, and I've aged in it.
+    How many miles a day?: About thirty, all in little circles.
+  hobbies:
+    Where do your parents live?: Two hours south, in the house I grew up in.
+    What food does your mother send? What does your mom cook?: Rice and lamb, enough for a wedding.
+  past_experience:
+    What took five hours? Why did it take five hours?: Mostly waiting for a man to ask another man.
+  impression:
+    How many cup holders?: I lost count at fourteen, and I was thrilled.
+  technology:
+    Which song? What song do they play?: The one about the shark. Please don't hum it.
+  pets:
+    What pet do the kids want? What are they lobbying for?: Layla wants a pony. She'd settle for a hamster.
+  monthly_payment:
+    What is on the spreadsheet? How is it color coded?: Green is fine, yellow is careful, and red is daycare.
+    How much is daycare? What does daycare cost?: About $1,900 a month, with after school care.
+  trade_in:
+    What shape is the sedan in? What condition is it in?: It runs beautifully. Just don't look under the seats.
+    Is it paid off? Do you owe anything?: It's been paid off for years.
+  partner:
+    Why does he want a wagon?: He thinks a wagon means he's still young.
+    What would convince him? What does Kareem need to hear?: One thing a wagon can't do, and a total that doesn't make him sit down.
+    Can we call him? Could Kareem join us? Can you bring him in?: He's on a bridge somewhere. I'd rather bring him a good case tonight.

@@ -18,7 +18,7 @@ concerns:
     question: How do the flowers hold up on deliveries?
     disclosure: In the summer my flowers cook before they get there.
     detail: I handed a bride brown roses once. I refunded $3,000 and cried in the car.
-    keywords: [wilt, wilting, cook, heat, summer, roses, fresh, bride]
+    keywords: [wilt, wilting, cook, heat, summer, roses, fresh, bride, too hot, wilted]
     fact_ids: [cooled-cargo]
     reaction: They'd arrive as fresh as they left. Oh, that's beautiful.
   - id: alleys
@@ -96,20 +96,75 @@ details:
     When was that?: That was last July.
     How often?: I lose something every hot week.
     Does it have air conditioning?: Only in the front, and the flowers ride in back.
+    What do you do when they wilt? Do you eat the cost? Do you have to refund?: I replace them or I refund them. Either way it's my pocket.
+    How much do you lose? What does that cost you?: Maybe $400 a week in the summer, straight in the trash.
+    What did the bride say? How did the bride react?: She said it was fine, and her chin was shaking. That was worse.
+    How hot does it get?: Over a hundred in the back. It's an oven with a radio.
+    What have you tried? Have you tried ice?: Ice, wet sheets and prayer. The ice melts first.
+    Did it hurt your reputation? Did you get a bad review?: Her mother wrote a review, with photographs.
   alleys:
     Is everyone okay?: Nobody was hurt, only my pride.
+    What did the bishop say? Was the bishop angry?: He forgave me. He more or less has to.
+    How narrow are the alleys? How tight is it?: They were built for a horse, and a thin one.
+    Does anyone guide you? Do you have a camera?: I have a girl who stands behind me and screams.
+    How much was the mirror?: It was $400, and free lilies at Easter.
   current_vehicle:
     How old?: It is about thirteen years old now.
     How many miles are on it?: It has about a hundred and ninety thousand miles.
     How long have you had it?: Since the boys were in school.
+    What are you using for deliveries? What do you deliver in?: Our old family minivan, with the seats taken out.
+    Where did the seats go?: My husband put them somewhere safe. That was eight years ago.
   work:
     How long has it been?: Twenty years, my dear.
     How is business? Is business good? Are you busy?: The orders keep coming, thank God.
     How many people work for you?: Two girls in the shop, and my sister.
     Who does the driving?: I do the driving myself.
+    What is the shop called? What is the name of your shop?: It's Flowers by Carmen. I wasn't feeling modest.
+    How did you get started? Tell me about the bucket.: I sold carnations to men who were late getting home. It was a wonderful business.
+    What is your favorite flower? Which flowers do you love?: Peonies. They have no self control.
+    What flowers do you sell? What sells best?: Roses pay the rent, my dear. The rest is for my soul.
+    Where do you get your flowers?: From the wholesale market, at five in the morning.
+    Why are you up at four? Why so early?: The market opens at five, and the good roses are gone by six.
+    Who are your customers?: Brides, hotels, and husbands who are sorry.
   commute:
     How many miles is it?: Maybe sixty miles a day.
   alternatives:
     How much is it?: My cousin's man wants about $30,500.
+    What caught fire? What happened with the fire? What was the bargain?: A used freezer. Imagine, a freezer on fire.
   hidden_fact:
     When was that?: The money starts coming in April.
+    How much does a wedding pay? What does a wedding bring in?: About $3,000 each, once they pay.
+    Do you take deposits? Don't they pay a deposit?: A little one, and I spent it on the heating.
+    Would it help to pay later? Would a delay help?: If I could wait until spring, I'd sleep like a baby.
+  needs:
+    Walk me through your deliveries. What is your delivery workflow? What is a typical day?: We load at eight, I drive until two, and I come back twice for more.
+    How many weddings do you do?: One or two most Saturdays, in the warm months.
+    How many deliveries a day?: About twenty, and sixty on Valentine's Day.
+  motivation:
+    What do the extra trips cost you? How much time do you lose?: Two hours a day, when I should be in the shop.
+    Why three trips?: Only a third of it fits. The arch goes by itself, like a queen.
+    Have you turned down orders? Do you turn away work?: Two big parties last year. It broke my heart.
+  storage:
+    How big is the arch? How tall is the arch?: Seven feet, and it comes apart in two pieces.
+  decision_makers:
+    What does your sister think? Does your sister get a say?: My sister thinks it should be pink. That's why she's not a partner.
+    Does your sister work in the shop?: She answers the phone and gives away my ribbon.
+    What does your husband think?: He asks only if he'll have to carry it.
+  family:
+    What are their names?: Rafael, Luis and Tony. My husband is Ernesto.
+    Do your sons help? Do the boys work in the shop?: On Mother's Day they deliver, out of guilt.
+    Do you have grandchildren? Any grandkids?: Four, and they all get flowers at school.
+  hobbies:
+    What do you cook? What is your specialty?: Chicken and rice, in a pot you could bathe in.
+    What do you dance? Do you dance salsa?: Salsa, with my husband. He counts out loud.
+  future_plans:
+    Where would the second shop be?: By the hospital. People there always need flowers.
+  pets:
+    What is the name? What is the cat's name?: He's called Don Pedro. He sleeps in the ferns.
+  impression:
+    Would you put your logo on it? Do you want your name on the side?: My name in gold, and peonies as big as tires.
+  cheaper_elsewhere:
+    Have you seen the fish van? Does it smell?: I smelled it before I saw it.
+    Does it have a warranty? Is it refrigerated?: My cousin says not to ask so many questions.
+  monthly_payment:
+    Which months are slow? What are the toast months?: January is terrible. Nobody falls in love in January.

@@ -28,7 +28,7 @@ concerns:
     question: Who helps you hitch up the trailer?
     disclosure: I hitch up alone in the dark, and it takes me a dozen tries.
     detail: In and out, in and out, on a knee that's been kicked twice.
-    keywords: [hitch up, hitching, alone, in the dark, dozen tries, your knee, line up]
+    keywords: [hitch up, hitching, alone, in the dark, dozen tries, your knee, line up, by yourself, hook up, hooking up]
     fact_ids: [hitch-camera]
     reaction: First try? The horses will miss the swearing.
   - id: mud
@@ -110,24 +110,80 @@ details:
     Is everyone okay?: We all walked away, but I didn't stop shaking till supper.
     When was that?: That was last fall.
     What caused it?: A big rig blew past, and the tail started wagging.
+    What is the mare's name?: That's Duchess, my best one.
+    How fast were you going?: Sixty, and it felt like a hundred.
+    How did you stop it? How did you get it under control?: I came off the gas and talked to the Lord.
+    Has it cost you shows? Have you missed shows? Can the mare compete?: She's missed five shows. A horse that won't load can't earn.
+    Has it happened again? Has it happened since?: A wiggle or two. I drive fifty now, with my heart in my mouth.
   hitching:
     How long does it take?: Twenty minutes, on a good morning.
+    Does anyone help you? Can your sister help? Do you have help?: Maureen doesn't rise before seven for anybody.
+    How did you hurt the knee? Who kicked you?: A colt, and then the same colt.
+    Why in the dark?: Classes start at eight, so I'm rolling by four.
   mud:
     How often?: Three or four times a season.
+    Who is your rival? Whose tractor was it?: Darlene Pike. We've been smiling at each other for thirty years.
+    Does your old truck spin its wheels?: Two wheels, and both of them spinning.
   current_vehicle:
     How old?: The pickup is sixteen years old.
     How many miles are on it?: Two hundred and twenty thousand, and every one earned.
     How long have you had it?: Sixteen years, honey.
+    What is wrong with the pickup? Why is the rig done?: She groans on hills and drinks oil. It'd be a kindness.
   towing:
     How big is it?: About seven thousand pounds, with both horses.
     How often?: Most weekends, spring through fall.
     Is it a bumper pull or a gooseneck?: It's a bumper pull.
+    What are the horses worth? How much are the two worth?: On paper, about $40,000. To me, there isn't a number.
+    Which horses do you haul?: Duchess and Whiskey, most weekends.
   pets:
     What kind?: Quarter horses, mostly, and one opinionated pony.
+    What are their names? What are the horses called?: The two that travel are Duchess and Whiskey.
+    How many horses do you have?: Fourteen, and six of those are boarders.
+    What does the goat do? Tell me about the goat.: He keeps the mare company and eats my mail.
+    Do you have a favorite horse? Which is your favorite?: Duchess, my gray mare. Don't tell the others.
   work:
     How is business? Is business good?: The barn's full, so I can't complain.
+    How did you get into horses? How did you get started?: Daddy put me on a pony at three, and sold it out from under me at four.
+    What do you train them for? Which discipline? Do you ride western?: Western, mostly. Barrels and reining.
+    How many students do you teach?: About twenty, and their mothers.
+    Which bones did you break? How did you break them?: Ribs, mostly, and one collarbone three times. Never the horse's fault.
+    Who stepped on you? Which horse stepped on you?: The pony. He aims.
+    How big is the farm? How many acres?: Sixty acres, and every fence needs mending.
   alternatives:
     How much is it?: The best of them is at about $50,500.
+    Who else are you talking to? Who are the fellows?: One's in the next county and one's in town. Both very attentive.
   hidden_fact:
     When was that?: They want me in the fall.
     How old?: They're all teenagers, heaven help me.
+    Which academy? Which school is it?: Saint Brigid's, the girls' school up the road.
+    How much does it pay? What are they offering?: About $2,000 a month, all through the school year.
+    Have you said yes? Have you accepted?: I told them I'd think. I've already bought the whistle.
+    Does the school have a bus? Can't the parents drive?: No bus, and the parents all work. It's me or nobody.
+  past_experience:
+    What is the secret to horse trading? What is your trick?: Admire the animal, honey, and then look sad about the price.
+    What was your best trade? What was your best deal?: A lame gelding for a good tractor. He wasn't lame when I'd finished, either.
+    Have you never paid asking? Have you ever paid full price?: Once, for a wedding dress. Look how that went.
+  decision_makers:
+    What does Maureen think? What does your sister think?: Maureen thinks the old truck has another year in it. She doesn't drive it.
+    Does Maureen ride? Does your sister ride?: Not since she discovered arithmetic.
+  family:
+    Where is your son stationed?: Out of Norfolk, as far from hay as he could get.
+    What is your son's name?: That's my Patrick.
+  priorities:
+    What happened to the husbands? What did your husbands say?: Each one said it's me or the horses. I do miss the second one.
+  timeline:
+    When does show season start?: The first big one's in April.
+    Did you get the pony? What happened with the pony?: I got him for half. He's the one who steps on me.
+  hobbies:
+    Where are the shows?: Fairgrounds, mostly, across three states.
+    Do you win? Do you compete yourself?: I've a tack room full of ribbons, and not one pays for hay.
+  cheaper_elsewhere:
+    What kind of pie? Was the pie good?: Peach, and it was very persuasive.
+    What is he selling? What is his truck like?: A plain pickup with one bench seat.
+    Why haven't you bought his?: I like to see the whole herd before I bid.
+  too_expensive:
+    How much is hay? What does hay cost?: It's $12 a bale, and they don't eat less out of sympathy.
+    How much is a good horse? What does a horse cost?: About $17,000, if somebody else is buying.
+  partner:
+    What would convince Maureen? What does earning its feed mean?: It has to bring in money or save some. Pretty doesn't count.
+    Can we call Maureen? Could your sister join us?: Oh, you don't want that, honey. I'm the nice one.

@@ -105,10 +105,23 @@ details:
     What did the mechanic say? What was wrong with it? Was it the engine or the transmission?: The engine seized. The shop said it wasn't worth fixing.
     Did anybody come to help? Who did you call?: Just the tow truck, in the end. Nobody else stopped.
     Were you alone? Was your son with you?: I was all alone out there.
+    Where did it happen?: Out on the highway, miles from any exit.
+    Was there any warning? Were there any signs?: A little knocking that week. I turned up the radio.
+    How did you get home?: The tow truck driver dropped me off. He was very kind.
+    Why were you driving at three?: They'd sent me home early, for once. Lucky me.
+    How much was the repair? What did the shop quote?: They wanted $5,000 for an engine.
+    How much was the tow?: The tow was $240.
+    What scared you most? What was going through your mind?: The trucks going by so close. I kept thinking about Theo.
+    Did you miss work? Did you miss a shift?: I missed one shift, and I felt awful about it.
   fuel-cost:
     What mileage did it get?: The old car got about twenty-two to the gallon.
+    How much is a fill up? What does a tank cost?: About $40 each time.
+    What would you do with the savings? What would you do with the extra money?: Theo wants to go to soccer camp. That would about cover it.
   icy-roads:
     Is everyone okay?: I didn't hit anything, thank goodness.
+    How did you slide through the red light? Did you hit anything?: I hit the brakes and nothing happened. Luckily nobody was coming.
+    Did the old car have snow tires?: No, just regular tires and front wheel drive.
+    Can you stay home when it snows? Can you call out?: Snow days are our busiest nights. I have to go.
   current_vehicle:
     How old?: It was fourteen years old.
     How many miles are on it?: It had about two hundred thousand miles.
@@ -116,13 +129,52 @@ details:
   work:
     Where is that? Which hospital?: I'm at County General, in the emergency room.
     What shifts do you work? What are your hours?: Seven at night to seven in the morning.
+    Do you like nights? Why do you work nights?: It pays a bit more, and I'm home to get Theo off to school.
+    How was your shift? Was it a busy night?: Busy. I ate my dinner at five in the morning.
+    When do you sleep?: From nine to about two, if the neighbors allow.
+    What made you become a nurse? How did you get into nursing?: My mom was one. I never really considered anything else.
+    What do you love about nursing? Do you enjoy it?: People come in on their worst night, and I get to make it better.
+    What happens if you are late? What happens if you miss a shift?: Somebody who's been up twelve hours has to stay. I hate doing that.
   commute:
     How many miles is it? How far is it?: It's about fifty miles each way.
     How often? Is that every day?: It's four nights a week, sometimes five.
+    Why so far? Why not move closer?: Theo's school and my mom are both here. So I drive.
+    Is there traffic? How is the traffic?: Hardly any. It's just me and the trucks.
+    Do you get tired? Are you sleepy after a shift?: Some mornings. I keep the window cracked and a podcast on.
+    What time do you leave?: I leave about a quarter to six in the evening.
+    How many miles a week? How many miles a year?: About four hundred a week, so twenty thousand a year.
   family:
     How old?: My son Theo is nine.
+    What is your son's name?: His name's Theo.
+    What is Theo into? What does your son like?: Soccer and sharks. He knows a lot about sharks.
+    What grade is he in?: He's in fourth grade.
+    Who watches Theo? Who looks after your son?: My mom sleeps over on my work nights.
+    Does your mom live nearby? Does your mom live with you?: She's ten minutes away. I'd be lost without her.
+    What does Theo think? Is your son excited?: He's only asked if it has cup holders in the back.
   alternatives:
     How much is it?: The sedan was about $19,000.
+    Why not the sedan?: All those miles made me nervous.
+    Did you drive the sedan? Did you see it in person?: I only saw the pictures.
   hidden_fact:
     How much is it?: The rental is $55 a day.
     Can you extend it?: I can't afford another week of it.
+    Can you borrow a car? Could your mom drive you?: My mom doesn't drive anymore, and my brother needs his.
+    Is there a bus? Could you take a cab?: No bus goes that far, and a cab would cost more than I make.
+    When is your next shift?: Saturday night, so I'm cutting it close.
+  hobbies:
+    What position does he play? Is he good at soccer?: He's the goalie. I watch through my fingers.
+    Which lake? What do you do at the lake?: Silver Lake. We rent a canoe and mostly go in circles.
+    Do you drive the team? Do you carpool?: Now and then I take a couple of his friends.
+  decision_makers:
+    What does your brother think? What does your brother say?: He says to buy a truck. He says that about everything.
+    Does your brother know cars? Is your brother a mechanic?: He watches videos about them. It's not the same.
+  technology:
+    Which podcasts? What podcasts do you listen to?: Cooking shows, mostly. Nothing medical.
+  priorities:
+    What counts as dependable? How do you define dependable?: I turn the key and it goes, and I never think about it.
+  past_experience:
+    How did it go with the neighbor? Was the neighbor's car good?: It was fine for years. She threw in a snow brush.
+  financing:
+    What is your credit score?: Around seven forty, last I looked.
+  monthly_payment:
+    How much did the rent go up?: It went up $150 a month.

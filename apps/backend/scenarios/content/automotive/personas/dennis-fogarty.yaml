@@ -94,7 +94,7 @@ answers:
 details:
   too-much-car:
     Have you driven a sports car?: Never. The fastest thing I've driven is a golf cart.
-    What happened in the video? Did he crash?: He pressed the pedal and spun like a top. I've watched it nine times.
+    What was in the video? Did he crash?: He pressed the pedal and spun like a top. I've watched it nine times.
     Was he okay?: He was fine. The tree was fine, too.
     What scares you most? Is it the speed or the power?: That I'll sneeze, and be doing ninety.
     Have you had lessons? Would lessons help? Would some training help?: Not since I was sixteen. I'd love somebody to show me how.
@@ -112,7 +112,7 @@ details:
     What is wrong with the minivan? Any problems with the minivan?: Not a thing, and that's the tragedy. It will never die.
   family:
     How old?: The kids are all in their twenties.
-    What are their names? What are your kids called?: Emily, Kate and Ben.
+    What are their names? What are they called?: Emily, Kate and Ben.
     What do your kids think? What will the kids say?: They've started a group chat about it. I'm not in it.
     Where do your kids live?: Two are in Chicago, and one's just across town.
     Do you have grandchildren? Any grandkids?: Not yet, so I'd better be quick about this.
@@ -126,6 +126,8 @@ details:
     Who is Carol?: Carol's my wife, and the brains of the outfit.
   needs:
     Is it a daily driver or a weekend car?: I'd drive it any day the sun is out.
+    What have you always dreamed about? What is your dream?: Something low and green, with two seats. I had the poster.
+    Do you drive a stick? Can you drive a manual?: Not since my father's pickup. I'm hoping it comes back to me.
   alternatives:
     How much is it?: The roadster was about $41,000.
     What was wrong with the roadster? Did you like the roadster?: It was darling, but I wore it more than sat in it.
@@ -140,10 +142,10 @@ details:
   motivation:
     How old are you? What age are you?: I'm fifty-eight, and I've been fifty-eight since I was thirty.
     Is it a midlife crisis? Is this a crisis?: I prefer to call it a late bloom.
-    What did you always dream of driving? What is your dream car?: Something low and loud, with two seats. This, more or less.
+    What did you always dream of driving? What is your dream?: Something low and loud, with two seats. This, more or less.
     Have you always wanted a sports car? Is it a dream?: Ever since a neighbor gave me a ride in one, when I was twelve.
     What did your youngest study? Which college?: Ben studied accounting, at State. He takes after me, poor boy.
-    What does sensible look like? What made you so sensible?: Three children and three tuitions. I have no regrets, just beige.
+    What made you so sensible?: Three children and three tuitions. I have no regrets, just beige.
     Is this a reward? Are you treating yourself? Are you celebrating?: I suppose it's my graduation present, too.
   work:
     Do you own the practice? Is it your own practice?: It's all mine. Three chairs and a fish tank.
@@ -158,14 +160,14 @@ details:
   commute:
     Which corner? Tell me about the corner.: It's a long left by the reservoir. The minivan leans like a sailboat.
   performance:
-    Can you drive a stick? Can you drive a manual? Do you know how to use a clutch?: I learned on my father's pickup. I'm hoping it comes back to me.
+    Can you handle a stick shift? Can you work a manual? Do you know how to use a clutch?: I learned on my father's pickup. I'm hoping it comes back to me.
     Have you driven a sports car? Have you owned a sports car?: Never. I've only admired them at stop lights.
   pets:
     What is the name? What is your dog's name?: His name is Floss.
   style:
     What do you like about the green? Why green?: Well, for one thing, it isn't beige.
   partner:
-    What would she call foolish? What does foolish mean?: Buying it on looks alone, without asking one sensible question.
+    What would she call foolish? What counts as foolish?: Buying it on looks alone, without asking one sensible question.
     What will Carol ask? What would she want to know?: Whether I'll be safe, and whether I've thought it through.
     Can we call Carol? Could she join us? Can you bring her in?: I'd like to have my story straight first.
   too_expensive:

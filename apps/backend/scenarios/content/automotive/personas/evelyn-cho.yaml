@@ -95,9 +95,20 @@ details:
   no-time:
     How long does it take?: Each visit takes half a day.
     What is the light for? What is wrong with it?: I have no idea. That is the point.
+    Why did you cancel? Why five appointments?: Each time, someone's heart took priority.
+    Can someone take it in? Could your assistant take it? Could your husband take it?: My husband doesn't drive, and my assistant isn't a chauffeur.
+    What does half a day cost you? How much is your time worth?: One operation. Somebody waits another week for it.
+    Does the dealer offer a loaner? Do they pick it up?: They offer a shuttle, and a muffin.
+    Is it safe to drive? Are you worried about the light?: I'd scold a patient for it. I'm aware of the irony.
+    What would ideal service look like?: It happens, and I'm not there.
   back-pain:
     How long has it been?: About five years, and it's getting worse.
     How often?: After every long case.
+    Have you seen a doctor? Have you had treatment? Have you tried therapy?: A colleague prescribed rest. We both laughed.
+    Does your seat make it worse? Does the seat have support?: The seat is a plank. It doesn't help.
+    What helps the pain? Does heat help?: Heat and pressure, on the lower spine.
+    How long do you sit in the garage?: Ten minutes, sometimes. My husband thinks I'm on a call.
+    Does it affect your surgery? Could it affect your career?: Not yet. I intend to keep it that way.
   current_vehicle:
     How many miles are on it?: About a hundred thousand miles.
     How long have you had it?: Nine years.
@@ -106,6 +117,62 @@ details:
     How long has it been?: Twenty-two years.
     Where is that? Which hospital?: At University Hospital.
     What are your hours?: Seventy hours a week, plus call.
+    What is your next case? What surgery is next?: A valve repair. They're preparing him now.
+    How much time do you have? How long do you have?: Ten minutes, unless I'm paged.
+    How long is an operation? How long does a surgery take?: Four hours, typically. Sometimes far longer.
+    What operations do you do? What is your specialty?: Valves, bypasses and transplants.
+    Why did you choose surgery? Why hearts?: The results are unambiguous.
+    Do you enjoy it? Do you like your work?: In the operating room, yes. The rest is meetings.
+    How often are you on call?: Every third night.
   hidden_fact:
     Is everyone okay?: I was unhurt. I was also lucky.
     When was that?: Three weeks ago.
+    How long had you been awake?: Twenty-six hours.
+    Has it happened before? Has it happened since? Was that the first time?: Once is the number I'm admitting to.
+    Does your husband know? Why haven't you told anyone?: He'd worry, and the hospital would form a committee.
+    Could you take a cab? Could you sleep at the hospital?: I could. I know myself, and I won't.
+    Did it scare you? Were you frightened?: My hands shook. They don't do that.
+  needs:
+    Why the airport? Why do you fly?: Conferences. I speak and I leave.
+  priorities:
+    What creates work for you? What counts as work?: Forms, phone calls, and anything with a password.
+    What makes a good sedan?: It starts, it's quiet, and I never think about it.
+  timeline:
+    Which afternoon is free?: Thursday, after two.
+    When is your free afternoon?: Thursday, after two o'clock.
+  budget:
+    What counts as ceremony?: Chrome, gift baskets, and a bow on the hood.
+    What counts as function? Which functions matter?: Anything that saves me time or keeps me working.
+  alternatives:
+    Which make? Which brand did your colleague recommend?: Something German. I didn't retain it.
+    How long were you on hold?: Six minutes. I gave them five more than they deserved.
+  past_experience:
+    What took four hours? Why did it take four hours?: A man kept leaving to consult his manager. I never saw the manager.
+  family:
+    What did your husband teach? What was he a professor of?: Medieval history. He's never been in a hurry since.
+    What does he read? What is he reading?: At present, nine volumes on the Crusades.
+    What is your husband's name?: His name is Martin.
+    Do you have children? Any kids?: No children. I have residents.
+    Why doesn't he drive?: He tried once. He found it distracting.
+  decision_makers:
+    What does your husband think? Does your husband get a say?: He'll notice it in a month or so.
+  hobbies:
+    How long have you played the cello?: Since I was seven.
+    What music do you play? Which composer?: Bach. Slowly, and with the door closed.
+    Do you carry the cello? Does the cello travel?: It hasn't left the house in ten years.
+  future_plans:
+    What will you do when you retire? What comes after surgery?: Teach, I expect. And practice the cello.
+  commute:
+    Is there traffic? How is the parkway?: At my hours, it's empty.
+    How many miles is it?: Twenty-four miles each way.
+  style:
+    Which color? Black or gray?: Black or gray. Choose one.
+  trade_in:
+    What is it worth? How much do you want for it?: Whatever is fair. I'll check the figure once.
+    Where would we collect it?: The physicians' garage. My assistant has the key.
+  need_to_think:
+    What risks do you see? Which risks?: That it wastes my time, or fails when I'm paged.
+    What should I send? What information do you need?: One page. What it does for me, and what it costs.
+    Will you read it? Will you have time to look?: Candidly, no.
+  too_expensive:
+    What would make it worth it? What would justify the price?: A function I'd use daily. Name one.

@@ -19,7 +19,7 @@ concerns:
     question: How important is safety for her?
     disclosure: I see what happens to small cars in a wreck, and I picture her in every one.
     detail: Last week I wrote off a hatchback with a backpack still on the seat.
-    keywords: [wreck, crash, accident, protect, protected, keep her safe, small cars]
+    keywords: [wreck, crash, accident, protect, protected, keep her safe, small cars, collision, gets hit]
     fact_ids: [airbags]
     reaction: That's the equipment I see in the ones people walk away from.
   - id: washed-title
@@ -97,11 +97,11 @@ details:
   crash:
     How often?: I see one most days.
     Is everyone okay?: I don't get told how those end.
-    What happened to the hatchback? What happened in that crash? Whose backpack?: A pickup hit it from the side. The driver was seventeen.
-    What safety features do you want? What do you look for? What makes the difference?: Side airbags and a strong cabin. That's what decides it.
+    What hit the hatchback? Whose backpack?: A pickup hit it from the side. The driver was seventeen.
+    What safety features do you want? Which safety equipment counts?: Side airbags and a strong cabin. That's what decides it.
     Why not a bigger car?: Bigger cars carry more friends, and they roll over.
   washed-title:
-    How can you tell? What do you look for?: Silt under the carpet, and rust on the seat bolts.
+    How can you tell? What are the signs?: Silt under the carpet, and rust on the seat bolts.
     What did the seller say? Did you confront them? Did you report it?: He said it was coffee. I reported him on Monday.
     Where was that?: At a lot out on the county road.
     What proof do you need? What would reassure you?: A written inspection, and a history I can check.
@@ -137,13 +137,15 @@ details:
     What are the conditions? What are the rules?: No friends, no highway, and I get to see her speed.
     How did you find out? How did you react?: The trooper called me. I know that tone, so I sat down first.
   budget:
-    What makes you say it is priced high? Why is it high? Why do you think it is overpriced?: I ran it through our valuation guide, and it came out lower.
+    What makes you say it is priced high? What makes you think it is priced high? Why do you think it is overpriced?: I ran it through our valuation guide, and it came out lower.
     How did you get that number? How did you value it? What is that based on?: Year, miles and local sales. The same way I do it all day.
     What evidence do you need? What counts as evidence?: Anything on paper, with a signature. Not adjectives.
     Which book? What does the book say?: The valuation guide we use for claims. It says about $12,000.
+    What do you have it at? What do you value it at? What is it worth?: I have it at about twelve thousand.
   hobbies:
     What does she swim? What stroke? Which event?: The butterfly. She was third in the county.
     Is she a good swimmer? Is she on the swim team?: She's varsity, and there's talk of a scholarship.
+    Do you finish the crosswords? Why in pen?: Every day. I don't write anything down until I'm sure.
   motivation:
     How far is the pool?: Fifteen minutes each way, in the dark.
     How often is practice?: Six mornings a week.
@@ -157,10 +159,10 @@ details:
     Do you enjoy it? Do you like your job?: I like being right. The job offers plenty of that.
   commute:
     Which left turn? What is wrong with the turn? Tell me about the turn.: It's across four lanes, by the school, with no arrow.
-    Will she be on the highway? Any highway driving?: Not until I say so.
-    Will she drive at night? Will she drive in the dark?: To morning practice, yes. Otherwise she's home by nine.
+    Will she be on the highway?: Not until I say so.
+    Will she be out at night? Will she be out after dark?: To morning practice, yes. Otherwise she's home by nine.
   condition:
-    Do you want to inspect it? Would you like to check it yourself?: I intend to. I'll bring my own flashlight.
+    Will you inspect it? Would you like to check it yourself?: I intend to. I'll bring my own flashlight.
   financing:
     Where does she lifeguard?: At the town pool, on weekends.
     Is she chipping in? Is she paying for part? Will she contribute?: She pays back a third. People look after what they pay for.

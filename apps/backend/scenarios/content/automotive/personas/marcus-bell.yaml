@@ -104,12 +104,26 @@ details:
     How much is it?: About $2,000 for every day it sits.
     What was wrong with it? What broke?: First the fuel pump, then the transmission.
     How often?: Three times this year.
+    How long were you out of work? How long was it in the shop?: Nine days, all told.
+    How many days did you lose?: Nine days this year.
+    How much was the job worth? What did that job cost you?: That was a $14,000 roof.
+    Did they give you a loaner? Did you rent a truck?: No loaner. And nobody rents you a truck for shingles.
+    What does your crew do? Do you still pay the guys?: They go home. Do that enough and they find another boss.
+    Did the customer come back? What did the customer say?: Said he couldn't wait with rain coming. I'd have done the same.
+    Why did it take so long?: Waiting on parts. Always waiting on parts.
   trailer:
     How big is it?: Eight thousand pounds, loaded.
     How often?: Just about every day.
     How much is it?: That transmission ran me $4,200.
+    What is your truck rated for? What can yours tow?: About seven thousand. So I'm over every time.
+    How did you cook the transmission?: Halfway up the landfill hill, it started smoking. That was that.
+    Does the trailer have brakes?: It's got its own brakes. Stopping's not the problem.
+    Do you make extra trips? Do you haul half loads?: I run half loads now. Twice the trips, twice the dump fees.
   surprise-fees:
-    When was that?: That was three years ago.
+    When was that?: That was twelve years ago, and I'm still sore.
+    What were the fees for? Which fees?: Prep, etching, and something called protection.
+    Did you get it back? Did you complain? Did you go back?: I called. They read me my own signature.
+    How can I earn your trust? What do you need to see?: One number, on paper, and it doesn't move.
   current_vehicle:
     How long have you had it?: Bought it new, twelve years ago.
     What truck do you have now?: A twelve-year-old half-ton.
@@ -117,14 +131,59 @@ details:
     How is business? Is business good? Are you busy?: Can't complain. Roofs keep leaking.
     Residential or commercial?: Mostly houses.
     How many guys are on your crew?: Four guys, plus me.
+    What is the company called? What is your company's name?: Bell Roofing. It's on the door.
+    What is the crew working on? What job are you on today?: A tear off on a two story. Three layers of old shingle.
+    How did you get started? How did you get into roofing?: Carried shingles for my uncle one summer. Never came down.
+    Do you still get on the roof? Do you still climb?: Every day. I just get down slower.
+    How long has your crew been with you?: Two of them since the start.
+    When is your busy season?: April to November, and after any hail.
+    How much is a typical job? What does a roof bring in?: About $12,000 for a house. Most of that's not mine.
+    Do you do metal roofs? Shingle or metal?: Shingle, mostly. Some metal, some flat.
   alternatives:
     How much is it?: They quoted me $36,500.
     Is it the same engine? Is it the same trim?: Looked the same to me. I didn't go line by line.
     How many miles are on it?: Theirs has more miles on it.
+    Which lot? Which dealer is it?: The big one by the overpass, with the flags.
+    Why haven't you bought theirs? Why are you calling me?: Wanted to see if you'd do better.
   cheaper_elsewhere:
     How much is it?: They quoted me $36,500.
     Does it have a warranty? Does it include the tow package? Is it the same trim?: They were vague about that.
     Do you have it in writing?: Not in writing, no.
+    Why are you calling me? Why haven't you bought it?: To see if you'll beat it.
+    How many miles does theirs have?: About fifteen thousand more than yours.
+    Do they offer a loaner? Do they charge fees?: They didn't say, and I noticed that.
   hidden_fact:
     How many roofs? How many schools?: It's the roofs on six different schools.
     How big is it? How much is it?: It's the biggest job I've ever landed.
+    When does it start?: Two weeks from Monday.
+    Are you hiring? Do you need a second crew?: Three more guys. They need something to ride in.
+    How did you win it?: I wasn't the cheapest. I was the one who showed up.
+    Is there a penalty? What happens if you start late?: It goes to the next bidder. It's right there in the contract.
+    Could you rent one?: Not with a hitch, not for that long. I checked.
+  budget:
+    Why not sticker? Why won't you pay sticker?: Nobody pays my first number either.
+    How does a truck earn it? What would earn it?: Show me it makes money or saves money. That's it.
+  needs:
+    Who drives it? Who will be driving the truck?: Me, mostly. My foreman, when I let him.
+  motivation:
+    Why did you put it off? Why wait a year?: No time. And I don't enjoy talking to you people.
+  financing:
+    What rate do you get? What is the credit union's rate?: A little under seven percent.
+  decision_makers:
+    What does your wife think? What does your wife say?: Denise says get it and quit complaining. She'll still read the invoice.
+  family:
+    What are their names?: Maya and Nicole. My wife's Denise.
+    How old are your girls?: Seventeen and fifteen.
+    Will she get the old truck? Is your daughter getting the truck?: Not while it can still carry a ladder.
+    Do the girls help out? Do your daughters work with you?: The older one picks up nails, for ten bucks an hour.
+  hobbies:
+    Where do you fish?: Out on the reservoir, where the phone doesn't work.
+    What do you catch? What is your biggest bass?: Bass, on a good day. Best was seven pounds.
+    Will you tow the boat? How heavy is the boat?: The boat weighs nothing. Anything can pull that.
+  pets:
+    What is the name? What is your dog's name?: That's Duke. He's the only one who's never late.
+  terrain:
+    Do you get stuck? Have you been stuck in the mud?: Couple times a spring. Then five men push.
+  need_to_think:
+    When were you rushed?: Last truck. Signed in an hour, regretted it ever since.
+    What would a second call change? What will you know tomorrow?: Maybe nothing. I like to see if the story stays the same.

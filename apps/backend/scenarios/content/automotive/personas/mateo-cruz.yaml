@@ -104,24 +104,86 @@ details:
   no-credit:
     Do you have a credit card?: Just a debit card.
     When was that?: That was like a month ago.
+    What did the bank say? Why did they turn you down?: They said I have no history. Like, I'm trying to start one.
+    Could your uncle cosign? Can your mom sign? Could your family help?: My mom's stretched, and my uncle's credit is worse than none.
+    Do you have pay stubs? Is your income steady?: Two years of pay stubs, in a shoe box.
+    Do you pay rent on time? Do you have any debt?: No debt, and I've never been late on rent.
+    Have you tried anywhere else? Did you try a credit union?: No, once was enough for me.
   insurance:
     Have you gotten a quote?: Not yet. I'm kind of scared to look.
     Any tickets or accidents?: No tickets, no nothing.
+    What was your buddy's rig? Why does he pay so much?: An old muscle car. And he has hit some stuff.
+    How much insurance can you afford?: Like $150 a month, I could live with.
+    Can you go on your mom's policy?: She doesn't have a car, so no.
   lemon:
     What was wrong with it? What happened to it?: The engine stopped working one day.
+    Where did your cousin buy it?: One of those lots with the wavy balloon guy.
+    Did he have a warranty? Did he get it inspected?: Nope. He checked that the radio worked.
+    How much does he owe?: Like $6,000, on a thing that holds up a tarp.
+    What would reassure you? What proof would help?: If somebody who isn't selling it said it was okay.
   current_vehicle:
     How long does it take?: The bus takes an hour each way.
     Do you have your license? Can you drive?: Yeah, I've had my license two years.
   financing:
     How much have you saved? How much can you put down?: I've got $1,500 saved.
+    How long did it take to save?: Since last spring. It lived in a coffee can.
   budget:
     How much have you saved?: I've got $1,500 saved.
   work:
     What kind? What food do you cook?: Steaks, mostly. I'm on the grill.
     What are your hours? What shifts do you work?: Afternoons until close, five nights a week.
+    What is the best thing on the menu? What should I order?: The ribeye, medium rare. Tell them Mateo sent you.
+    What is the restaurant called? What is the name of the place?: It's called the Iron Rail.
+    Do you like cooking? Do you enjoy it?: I love it. Saturday night's like a sport.
+    How did you get off dishes? How did you move up?: The grill guy quit in the middle of a Friday. I just stepped over.
+    Why do you smell like onions?: I just cut fifty pounds of them.
+    Have you been late? Has the bus made you late?: Twice already. So, yeah, I'm sweating.
   hobbies:
     What kind? What music do you play?: It's kind of garage rock.
+    What is the band called? What is the band's name?: We're called Grease Fire.
+    Which instrument? What do you play in the band?: I'm the drummer.
+    Where do you practice?: In our bass player's garage, until his neighbor calls.
   hidden_fact:
     When was that?: The first one's in three weeks.
     How big is it? How many drums?: It's a five piece kit, plus cymbals.
     How much is it?: It's $100 each, every Saturday.
+    Where is the gig?: A bar called the Basement. It's upstairs, actually.
+    Can the guys drive you? Does anyone else have a car?: One's got a scooter, and the other car's full of amps.
+    How do you move the drums now?: I don't. I tried the bus once, and the driver just shut the door.
+    Would they really replace you?: They don't want to. But there's a guy with a van.
+  past_experience:
+    Do you know how it works? Want me to walk you through it? Should I explain the process?: Yes, please. Like I'm five.
+    Are you nervous? Are you excited?: Both. I practiced this call in the freezer at work.
+  impression:
+    Where did you see it?: On your website, on the bus. I've looked at it like forty times.
+    Why a toaster?: It's square and shiny, and it looks glad to see you.
+  motivation:
+    What happens when you get off late? What happens when you miss the bus? How do you get home?: I bike it, or I blow two hours of pay on a ride.
+    How much do you spend on rides? What do the rides cost?: Like $20 a pop, a couple times a week.
+  commute:
+    What happens when you get off late? How do you get home at night?: I miss the last bus. Then it's the bike, or paying for a ride.
+    Which buses? Do you have to transfer?: The twelve, then the forty. They hate each other.
+  needs:
+    Where would you go first?: My mom's. I'd honk until everybody came outside.
+  decision_makers:
+    What does your uncle say? What does your uncle think? What is his advice?: Never take the first price, and never look happy. I'm already failing.
+    Does your uncle know cars? Is your uncle a mechanic?: He's had a lot of them break. He counts that.
+  family:
+    How old are your sisters?: They're nine and twelve.
+    What are their names?: Sofia and Lucy.
+    What does your mom think? Does your mom know?: She's proud, and she already bought a saint for the dashboard.
+    How many roommates?: Three, and one bathroom.
+  future_plans:
+    Which cooking school? What would you study?: The community college has a program. I want to learn sauces.
+    Do you want your own restaurant? Do you want to be a chef?: Someday. A little place with my mom's recipes.
+  alternatives:
+    How much was the wagon?: He wanted $4,000, cash only.
+    Did you go see the wagon? Did you meet him?: No way. I like having kidneys.
+  pets:
+    What is the name? What is the lizard's name?: His name's Gordon. He just stares.
+  monthly_payment:
+    How much is your rent?: About $1,000 a month, with the bills.
+    How much do you make? How much do you take home?: I clear about $500 a week.
+  partner:
+    What will your uncle ask? What would he want to know?: If anybody checked it, and if I got ripped off.
+    Can we call your uncle? Could your uncle join us?: You really don't want that. He has one volume.

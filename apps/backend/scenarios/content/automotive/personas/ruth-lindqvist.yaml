@@ -94,21 +94,85 @@ details:
     Is everyone okay?: Only my dignity was hurt.
     How long has it been?: It's been troubling me for two years.
     Is getting in or getting out harder?: Getting out is much the worse.
+    Which hip? Left or right?: The left one.
+    Will you have surgery? What does the doctor say? Will it be replaced?: He'd like to replace it. I've told him it isn't a convenient time.
+    What happened in the parking lot? Did you fall?: I didn't fall. I simply couldn't rise, and there I sat.
+    Who helped you? Was the stranger kind?: A young man with a ring in his nose. He was perfectly lovely.
+    Do you use a cane?: I own one. It's usually in the umbrella stand.
+    Does it keep you home? Do you go out less?: I've begun skipping errands, and I don't like that in myself.
+    Would a higher seat help?: I should think so. I manage a dining chair perfectly well.
   touchscreens:
     Do you prefer buttons or knobs?: Give me a knob that I can find by feel.
+    Did you find the defroster? Where was the defroster?: Three menus down, under a picture of a fan.
+    Which car was it? Which car did you try?: A silver thing, with a television where the dashboard should be.
+    Do you use a smartphone? Do you use a computer?: I put a whole library on computer. I just don't do it at forty miles an hour.
+    Which controls do you use?: The heat, the wipers and the classical station.
   current_vehicle:
     How many miles are on it?: Only about seventy thousand miles.
     How long have you had it?: We bought it new, fifteen years ago.
   family:
     Do you have grandchildren?: Two, both nearly grown.
+    How did you meet?: He returned a book eleven months late. I made an example of him.
+    What is the secret to fifty-one years? What is your secret?: Separate reading lamps.
+    What is your daughter's name?: Her name is Karin.
   pets:
     What is the name?: His name is Dewey.
+    How old is your dachshund?: He's fourteen, and quite deaf.
+    Does the dachshund ride along? Does Dewey come in the car?: Only to the vet, under protest.
   work:
     When was that?: I retired nine years ago.
+    Do you miss the library?: The books, yes. Not the budget meetings.
+    What do you read at story hour? Tell me about story hour.: Anything with a badly behaved animal. I do the voices.
+    How old are the children at story hour?: Three to five, and sticky.
+    Which library?: The one on Elm Street, with the stone lions.
   hobbies:
     What do you read? What books do you like?: Murder mysteries, mostly.
+    What do you grow? What is in your garden?: Dahlias, chiefly, and some ungrateful tomatoes.
+    How many dahlias?: Forty varieties. It got away from me.
+    Do you show your dahlias? Have you won prizes?: Second at the county fair, three years running. I have views on the judge.
+    Who is your favorite author? Which mystery writer?: Dorothy Sayers. She assumes one is paying attention.
+    Which book are you reading? What are you reading now?: A vicar has been poisoned. I suspect the organist.
+    Do you guess the ending? Do you solve the mysteries?: By chapter four, as a rule.
   hidden_fact:
     Is everyone okay?: He's improving, slowly. Thank you for asking.
     How big is it?: The chair weighs about thirty-five pounds.
     Does it fold?: It folds, though not willingly.
     Do you have help?: Our daughter comes when she can.
+    When was the stroke? When did it happen?: Three months ago, at the breakfast table.
+    Where is he now? Where is Arne staying?: At the rehabilitation center. I go every afternoon.
+    Can he stand? Can he get into the car? Will he walk again?: He can stand and turn, with my arm. Beyond that, they won't promise.
+    Can you lift it? Have you tried lifting the chair?: I tried it with the sedan. I got it as far as my knees.
+    How are you coping? How are you holding up?: One makes lists. Thank you for asking.
+    Where would you take him?: To the lake, to look at the boats. He's asked twice.
+  impression:
+    Where did you see it advertised? Where did you see the ad?: In the Sunday paper. I'm the one who still takes it.
+    What did the reviews say? Which reviews did you read?: That it's dull and well made. I took that as a recommendation.
+  needs:
+    What would you like to inquire about? What inquiries do you have?: Whether it would suit me, chiefly. You may ask me things.
+    Which appointments? What are the appointments for?: Doctors, for the most part. It's the social life of my age group.
+    Which church do you attend?: First Lutheran. Third pew, on the left.
+  priorities:
+    What counts as easy? What makes a car easy to live with?: That I needn't fight with it, or study for it.
+    What counts as sensible?: Nothing I won't use, and nothing that shows off.
+  decision_makers:
+    What does Karin think? What does your daughter think?: She thinks I should have done this a year ago, and that I shouldn't do it alone.
+    What does Karin do for work?: She's a school principal. It shows.
+    Does Karin visit? Do you see her often?: Every other weekend, with a list.
+  past_experience:
+    How does it feel doing it alone? Is it daunting?: Rather like the first day of school. I've done the reading.
+  style:
+    Why not red?: I should feel obliged to live up to it.
+    Which color would you like?: A quiet blue, or gray.
+  parking:
+    How narrow is the garage? How wide is the garage?: About nine feet. It was built for a smaller age.
+  commute:
+    Why do you avoid the highway?: Everyone on it appears to be fleeing something.
+  trade_in:
+    What is it worth? How much do you want for the sedan?: I looked it up. I'd like to hear your figure first.
+  bad_experience:
+    What did you say to him? What did you tell him? Did you walk out?: I said there was, but he'd need it explained more slowly. Then I left.
+    How would you like to be treated? What can I do differently?: Answer what I ask, and assume I understood.
+  partner:
+    What would Karin want to know? What would reassure Karin?: That it's safe, that the price is fair, and that I wasn't hurried.
+    Can we call Karin? Could your daughter join us?: She's at school until five. I can report to her myself.
+    Has anyone taken advantage of you?: A man tried, about the gutters. He did not succeed.

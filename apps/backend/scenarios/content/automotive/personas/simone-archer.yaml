@@ -94,17 +94,40 @@ answers:
   performance: Speed alone is rather dull.
 details:
   numb-driving:
-    Do you want a manual? Do you drive a stick?: Three pedals, or I'm not interested.
+    Does it have to be a manual? Do you drive a stick?: Three pedals, or I'm not interested.
     What have you driven? Which ones did you try?: Four very fast cars, all automatics.
+    When did you last drive a manual?: Too long ago. My left foot is wasting away.
+    What do you like about shifting? Why a manual?: If I get it wrong, it tells me. I find that restful.
+    Do you care about horsepower?: Past a point, it's just a number for men to say.
+    What was the email about?: Billing. At ninety miles an hour.
+    What about paddles? Would paddle shifters do?: Paddles are a plea bargain.
   harsh-ride:
     How often?: Every working day.
+    What did your colleague buy? Does he still have it?: Something low and yellow. He takes the train now.
+    How bad are the streets? Are there potholes?: There's a pothole on Court Street old enough to vote.
+    Would you use it daily? Would you take it to court?: Every day. I don't keep things for best.
+    Can you take another route?: There's one way to the courthouse. I've looked for precedent.
   current_vehicle:
     How old?: It's three years old.
     How many miles are on it?: Thirty thousand forgettable miles.
+    What is wrong with the sedan?: Nothing whatever. I can't recall a single thing about it.
+    Do you own it? Does the firm own it?: They chose it, and I paid for it. A poor negotiation.
   work:
     How long has it been?: Eighteen years at the bar.
+    What is the jury deciding? What is the trial about?: Whether my client was cheated. He was.
+    Will you win? How do you think the jury will go?: They asked for a calculator. That's generally good for me.
+    How long has the jury been out?: Since ten this morning.
+    How do you spot a bluff? How can you tell when people are bluffing?: They explain too much. Do go on.
+    Am I bluffing? Do you think I'm bluffing?: You haven't said enough yet. Give it time.
+    Are you a partner? Is it your own firm?: I'm a partner. My name is second on the door, for now.
+    Do you enjoy it? Do you like trial work?: Cross examination, yes. The rest is carrying boxes.
+    Any negotiating tips? How do you negotiate?: I say a number, and then I stop talking.
   motivation:
     What kind? What was the case about?: A contract dispute. The other side blinked.
+    How much did you win? How big was the verdict?: Enough that the other side has changed lawyers.
+    Have you celebrated? How did you celebrate?: I slept for eleven hours. It seemed insufficient.
+    Is this a reward? Is it a trophy?: Call it an exhibit.
+    Why do you want this car?: I won a long case, and I'd like something to show for it.
   alternatives:
     How much is it?: The best figure so far is $45,000.
   hidden_fact:
@@ -113,3 +136,42 @@ details:
     Were you close? What was he like?: We were very close. He was the patient one.
     How old?: I was fifteen when he taught me.
     Is everyone okay?: I manage, thank you.
+    What happened to the coupe? Do you still have his car?: He sold it to pay for my law school. He never mentioned it.
+    Where did he teach you?: On the river road, on Sunday mornings.
+    What was his name? What was your father's name?: His name was Raymond.
+    What would he think? What would your father say?: He'd tell me I was riding the clutch.
+    What did your father do for work?: He carried the mail, for thirty-five years.
+  impression:
+    What did you notice? What caught your eye?: It had the decency to look like a car and not an appliance.
+  needs:
+    Why might you want one? Why a sports car?: Because everything else I own is useful.
+    Which way do you take? Which route is the long way?: The river road. It adds forty minutes and improves my character.
+  priorities:
+    What holds your interest? What does interest you?: Things that can be done badly. They're the only ones worth doing well.
+  budget:
+    What is your number? What do you want to pay? What will you pay?: The low forties. Your witness.
+    Why not the asking price?: An asking price is an opening statement. Nobody's under oath.
+  past_experience:
+    What did the intern do? What happened with the intern?: He was offered a test drive. He doesn't have a license.
+    Did you buy from them? Did you walk out?: I let them finish, and then I bought elsewhere.
+  hobbies:
+    Where does the river road go?: North, along the bluffs. Thirty miles without a traffic light.
+    Why no passengers? Why no phone?: It's the one hour in which nobody wants my opinion.
+    How early do you go? What time do you leave?: By six. The cyclists wake at seven.
+  family:
+    What does your brother do for work?: He's a pediatrician. He's the likable one.
+    Does your mother live nearby? Do you see your mother?: Across town. We have lunch on Sundays, and she cross examines me.
+    Are you married? Do you have children?: Neither. I've been busy.
+  trade_in:
+    Why separately? Why treat it separately?: Because two numbers in one sentence is how people get robbed.
+  pets:
+    How is the orchid? Is the orchid alive?: Thriving on neglect. We understand each other.
+  cheaper_elsewhere:
+    Is it a manual? Is theirs a stick? Does it have a clutch?: An automatic, I believe. I was hoping you wouldn't ask.
+    What color is it? Is it green?: That one is silver.
+    Do you have it in writing? Can I see the offer?: I have it on good authority. Mine.
+    Why haven't you bought it? Why are you calling me?: I like to hear from both sides.
+    How far is the dealer?: Three hours north.
+  need_to_think:
+    What evidence is missing? What do you need to rule?: A reason to prefer this one to every other. Briefly.
+    When will you rule? When will you decide?: When you've rested your case.

@@ -95,25 +95,87 @@ details:
   highway-noise:
     What kind?: His has a soft top and mud tires.
     How long does it take?: It's about an hour each way.
+    What did your buddy have? What was your buddy's rig?: An old soft top on mud tires. Like riding in a tent in a hurricane.
+    Is it the noise or the ride? Was it the noise or the bouncing?: Both. And it wandered, so I never got to relax.
+    How often do you make the drive?: Two or three round trips a week.
+    Do you drive home tired? Are you tired after a shift?: After twenty-four hours, I've got nothing left to wrestle a truck with.
   rust:
     When was that?: That was last month.
     Can it be fixed? Can you weld it?: There's nothing left to weld to.
+    What did the inspector say?: He handed me a piece of it and said sorry.
+    Do they salt the roads? Is there a lot of salt?: November to April, like it's a pretzel.
+    Did you wash it? Did you have undercoating?: Paid for undercoating and hosed it all winter. Didn't matter.
+    Is the frame safe? Are you still using it?: I'm driving it gently. I'd yell at anybody else who did.
   current_vehicle:
     How many miles are on it?: About a hundred and sixty thousand miles.
     How long have you had it?: I've had it ten years.
+    What did you love about the truck?: It never quit, and I never had to wash it.
   work:
     What shifts do you work? What is your schedule?: One day on, two days off.
+    How was your shift? Was it a quiet shift?: Two false alarms and a guy stuck in a recliner.
+    What do you cook? What is your specialty?: Chili. Nobody's died, and we'd know what to do.
+    Why are you the cook?: I complained about the food once.
+    What made you become a firefighter? How did you get into it?: My dad was one. I grew up washing the truck.
+    Which station are you at?: Station Twelve, in the city.
+    What do you do on the ladder truck?: Roofs and rescues. I'm the one who breaks things.
+    Do you get overtime? Is there much overtime?: All I want. Somebody's always out.
   hobbies:
     What trails do you ride?: Rocky forest trails, mostly. Nothing crazy.
     How often?: A couple of times a month.
+    Do you go out alone? Who comes along? Who goes with you?: Jess and the dog, usually. Sometimes just me.
+    Where do you camp? Where do you ride?: Up in the national forest, past the last campground.
+    What do you hunt?: Deer, in theory. Mostly I sit in a tree.
+    Have you been stuck? Do you ever get stuck?: Couple times. The guys have pictures.
+    Do you sleep in a tent? Do you sleep in the truck?: A tent. The dog gets the truck.
   family:
     When is the wedding?: The wedding's next fall.
+    How did you meet?: Her smoke alarm went off. She says it was an accident.
+    Where is the wedding?: In a barn, which somehow costs more than a hotel.
+    How big is the wedding? How many guests?: A hundred and twenty, and half of them are firefighters.
   pets:
     What is the name?: His name's Chief.
+    How old is your dog?: He's four, going on one.
+    Does the lab come along? Does he ride with you?: Everywhere. He thinks it's his truck.
   alternatives:
     How much is it?: The closest one was about $42,000.
+    What do the guys at the station say? What do the guys recommend?: Six guys, seven opinions.
   hidden_fact:
     Is everyone okay?: She's okay now. It scared us both.
     How deep does it get?: About two feet, at the worst of it.
     How long does it take?: She's forty minutes out.
     How old?: She's seventy-four.
+    How did you get to her? What did you do when she fell?: I waded it on foot, with a rope. Took me most of an hour.
+    Was she hurt? Did she break anything?: Broke her wrist. She was on the floor the whole time.
+    Is there another road? Is there another way in?: One road, one creek.
+    Why won't she move?: Dad built the house. That's the end of that talk.
+    Does she live alone?: Just her and the chickens.
+  priorities:
+    What makes it the real deal? What does the real deal mean?: Low range, real locking axles, and steel where it counts.
+    What counts as decorated? What is just for show?: Big tires and stickers on a grocery getter.
+    Where did you see plastic tow hooks?: On a showroom floor. Painted red and everything.
+  needs:
+    Where are you planning on taking it? Where would you take it?: Up in the national forest, as far as the trail goes.
+    Do you go out alone? Do you ever go by yourself?: Jess and the dog come, usually. Sometimes it's just me.
+  decision_makers:
+    What does Jess think? What does your fiancee think?: She likes it fine. She likes the wedding fund more.
+    Who is Jess?: Jess is my fiancee.
+    What does Jess do for work?: She's a paralegal. That's why she reads things.
+    Will Jess drive it?: She will, and better than me.
+  timeline:
+    When does the sticker run out?: End of next month.
+  past_experience:
+    What happened with the undercoating? Did the undercoating work?: I paid $800 for what turned out to be black paint.
+  impression:
+    What about your cousin? Is your cousin tough?: Big beard, neck tattoo. Faints at needles.
+    What would you look for underneath? What do you check underneath?: Skid plates, welds, and anything hanging low.
+  towing:
+    What is on the trailer? What do you haul?: Firewood and mulch. Maybe a thousand pounds.
+  cheaper_elsewhere:
+    What year was his? How old is his?: A couple years older, I think.
+    Does his have a winch? Did it have the winch?: No winch on his, now that you mention it.
+    Have you seen his paperwork? Do you believe him?: He also says he benches four hundred.
+    Where did he buy it?: Some place out of state.
+  partner:
+    What would convince Jess? What would Jess want to know?: That it does something we need, besides make me happy.
+    How much is the wedding? What does the wedding cost?: About $20,000, and climbing.
+    Can we call Jess? Could Jess join us?: She's at work. Give me something good to tell her.

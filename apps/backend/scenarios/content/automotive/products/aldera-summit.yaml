@@ -7,7 +7,7 @@ facts:
     label: Trailer sway control
     sentence: Sway control brakes each wheel to keep a trailer straight.
     topics: [towing, safety]
-    keywords: [sway control, anti sway, trailer stability, stability control, trailer straight, brake controller]
+    keywords: [sway control, anti sway, trailer stability, stability control, trailer straight, brake controller, trailer sway, stops the sway, trailer steady, trailer from swaying]
   - id: towing
     label: Tows 8,400 lb
     sentence: It tows 8,400 pounds.
@@ -18,12 +18,12 @@ facts:
     label: Hitch camera
     sentence: A hitch camera guides you right onto the ball.
     topics: [parking, technology]
-    keywords: [hitch camera, backup camera, back up camera, rear camera, camera, hitch assist, guide lines]
+    keywords: [hitch camera, backup camera, back up camera, rear camera, camera, hitch assist, guide lines, see the hitch, lines up the hitch]
   - id: third-row
     label: Seats 8 in three rows
     sentence: It seats eight, with a full-size third row.
     topics: [seating]
-    keywords: [seats eight, eight seats, eight people, eight passengers, third row, three rows]
+    keywords: [seats eight, eight seats, eight people, eight passengers, third row, three rows, room for eight, fits eight, holds eight]
   - id: four-wheel-drive
     label: Four-wheel drive
     sentence: It has four-wheel drive with a mud setting.

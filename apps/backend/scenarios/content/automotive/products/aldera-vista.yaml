@@ -7,12 +7,12 @@ facts:
     label: Hip-height seats
     sentence: The seats are at hip height and the doors open wide, so it is easy to get in and out.
     topics: [accessibility, comfort, seating]
-    keywords: [hip height, seat height, doors open wide, wide doors, easy to get in, slide right in, sits higher]
+    keywords: [hip height, seat height, doors open wide, wide doors, easy to get in, slide right in, sits higher, hip level, higher seat, seat is higher, chair height, easy to get out]
   - id: buttons
     label: Real knobs and buttons
     sentence: The heat and the radio use real knobs and buttons.
     topics: [technology]
-    keywords: [knobs, buttons, physical controls, simple controls, dials]
+    keywords: [knobs, buttons, physical controls, simple controls, dials, real switches, knob]
   - id: blind-spot
     label: Blind-spot warning
     sentence: It has blind-spot warning and a backup camera.
@@ -22,7 +22,7 @@ facts:
     label: Power liftgate, low floor
     sentence: It has a power liftgate and a low, flat cargo floor.
     topics: [storage, accessibility]
-    keywords: [liftgate, lift gate, power tailgate, cargo floor, low floor, load floor, flat floor]
+    keywords: [liftgate, lift gate, power tailgate, cargo floor, low floor, load floor, flat floor, tailgate opens, power hatch, low loading]
   - id: warranty
     label: 6-year warranty
     sentence: It has a six-year warranty.

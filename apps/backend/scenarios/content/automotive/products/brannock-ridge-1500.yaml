@@ -19,17 +19,17 @@ facts:
     label: Loaner during repairs
     sentence: You get a loaner truck whenever it is in our shop.
     topics: [maintenance, reliability]
-    keywords: [loaner, loan you a truck, courtesy truck, replacement truck]
+    keywords: [loaner, loan you a truck, courtesy truck, replacement truck, lend you a truck, loan truck, truck to use]
   - id: no-fees
     label: No dealer fees
     sentence: There are no dealer fees, and the price goes in writing.
     topics: [running_costs, past_experience]
-    keywords: [no dealer fees, no fees, no hidden fees, no extra fees, in writing, no surprises]
+    keywords: [no dealer fees, no fees, no hidden fees, no extra fees, in writing, no surprises, no added fees, zero fees, no junk fees, no doc fee]
   - id: crew-cab
     label: Crew cab, seats 5
     sentence: It is a crew cab that seats five adults.
     topics: [seating]
-    keywords: [crew cab, seats five, five adults, four doors, four door]
+    keywords: [crew cab, seats five, five adults, four doors, four door, room for five, fits five]
   - id: four-wheel-drive
     label: Four-wheel drive
     sentence: It has four-wheel drive with a locking rear axle.

@@ -13,7 +13,7 @@ facts:
     label: New hybrid battery
     sentence: The hybrid battery was replaced with a new one last month.
     topics: [reliability, condition]
-    keywords: [battery was replaced, new battery, new hybrid battery, replaced the battery, battery is new, battery is brand new, fresh battery]
+    keywords: [battery was replaced, new battery, new hybrid battery, replaced the battery, battery is new, battery is brand new, fresh battery, battery has been replaced, battery was just replaced, put in a battery]
   - id: warranty
     label: 3-year warranty
     sentence: It has a three-year warranty with no deductible.
@@ -24,12 +24,12 @@ facts:
     label: Rate locked at signing
     sentence: The rate is locked before you sign, and it never changes.
     topics: [financing, past_experience]
-    keywords: [rate is locked, locked rate, lock the rate, locked in, fixed rate, rate is fixed, loan is final, financing is final, in writing]
+    keywords: [rate is locked, locked rate, lock the rate, locked in, fixed rate, rate is fixed, loan is final, financing is final, in writing, rate cannot change, rate will not change, rate never changes, rate is final]
   - id: rideshare
     label: Rideshare certified
     sentence: It is rideshare certified, so every driving app accepts it.
     topics: [work]
-    keywords: [rideshare certified, ride share certified, certified, approved for rideshare, qualifies for rideshare, app accepts, apps accept, rideshare approved]
+    keywords: [rideshare certified, ride share certified, certified, approved for rideshare, qualifies for rideshare, app accepts, apps accept, rideshare approved, approved for the app, qualifies for the app]
   - id: back-seat
     label: Roomy back seat
     sentence: The back seat has legroom for three adults.

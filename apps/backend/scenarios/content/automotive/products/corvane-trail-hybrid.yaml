@@ -18,7 +18,7 @@ facts:
     label: Top safety rating
     sentence: It has the top safety rating, with automatic braking and lane keeping.
     topics: [safety]
-    keywords: [safety rating, top safety, crash test, safety pick, automatic braking, lane keeping, lane assist]
+    keywords: [safety rating, top safety, crash test, safety pick, automatic braking, lane keeping, lane assist, five star, emergency braking]
   - id: warranty
     label: 5-year warranty
     sentence: It has a five-year warranty with roadside assistance, day and night.
@@ -45,7 +45,7 @@ facts:
     label: Ready today
     sentence: It is inspected and ready to drive home today.
     topics: [timeline]
-    keywords: [ready today, ready to go, ready to drive, in stock, same day, on the lot]
+    keywords: [ready today, ready to go, ready to drive, in stock, same day, on the lot, available today]
 limitations:
   - {id: sunroof, label: No sunroof, topics: [style, comfort], keywords: [sunroof, moonroof, panoramic roof]}
   - {id: remote-start, label: No remote start, topics: [technology, comfort], keywords: [remote start, remote starter]}

@@ -7,7 +7,7 @@ facts:
     label: Power sliding doors
     sentence: Both power sliding doors open with a wave of your foot.
     topics: [parking, accessibility]
-    keywords: [sliding doors, sliding door, doors slide, power doors, hands free, wave of your foot, automatic doors]
+    keywords: [sliding doors, sliding door, doors slide, power doors, hands free, wave of your foot, automatic doors, wave your foot, doors open themselves, doors open by themselves]
   - id: child-seats
     label: Seats 8, fits 5 child seats
     sentence: It seats eight and has anchors for five child seats.
@@ -17,17 +17,17 @@ facts:
     label: Wipe-clean seats, vacuum
     sentence: The upholstery wipes clean, and there is a built-in vacuum.
     topics: [comfort, maintenance, pets]
-    keywords: [wipes clean, wipe clean, wipe down, wipes off, washable, stain resistant, stain proof, easy to clean, vacuum]
+    keywords: [wipes clean, wipe clean, wipe down, wipes off, washable, stain resistant, stain proof, easy to clean, vacuum, wipe right off, wipes right off, wipe right down]
   - id: rear-climate
     label: Rear air conditioning
     sentence: The back has its own air conditioning, with vents in every row.
     topics: [comfort, pets]
-    keywords: [air conditioning, rear air, rear ac, own ac, own a c, own air, cold air, stay cool, keeps them cool, rear climate, climate control, vents, own thermostat, three zone]
+    keywords: [air conditioning, rear air, rear ac, own ac, own a c, own air, cold air, stay cool, keeps them cool, rear climate, climate control, vents, own thermostat, three zone, a c in the back, ac in the back, air in the back, cool in the back]
   - id: stowing-seats
     label: Seats fold into the floor
     sentence: The rear seats fold into the floor and leave a flat cargo bay.
     topics: [storage]
-    keywords: [fold into the floor, fold flat, seats fold, fold down, stow, cargo bay, flat floor, cargo space, cargo room]
+    keywords: [fold into the floor, fold flat, seats fold, fold down, stow, cargo bay, flat floor, cargo space, cargo room, seats disappear, seats drop into]
   - id: safety-rating
     label: Top safety rating
     sentence: It has the top safety rating and automatic braking.

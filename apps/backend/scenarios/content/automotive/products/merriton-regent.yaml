@@ -7,7 +7,7 @@ facts:
     label: Soundproofed cabin
     sentence: Double glass and noise canceling make the cabin nearly silent.
     topics: [comfort]
-    keywords: [double glass, double pane, acoustic glass, noise canceling, noise cancellation, soundproof, soundproofed, silent, quiet, quietest]
+    keywords: [double glass, double pane, acoustic glass, noise canceling, noise cancellation, soundproof, soundproofed, silent, quiet, quietest, double glazed, sound insulation]
   - id: legroom
     label: 44 inches of rear legroom
     sentence: The back seat has 44 inches of legroom.
@@ -23,12 +23,12 @@ facts:
     label: Service pickup with loaner
     sentence: For service, a valet collects the car and leaves you a loaner.
     topics: [maintenance]
-    keywords: [valet, loaner, pick it up, pick up the car, collects the car, service pickup, concierge, we come to you]
+    keywords: [valet, loaner, pick it up, pick up the car, collects the car, service pickup, concierge, we come to you, pick the car up, collect the car, we collect it, come and get it]
   - id: alertness
     label: Drowsiness monitor
     sentence: A drowsiness monitor wakes a tired driver and holds the car in its lane.
     topics: [safety, technology]
-    keywords: [drowsiness, fatigue monitor, driver monitor, attention monitor, alertness, wakes you, lane keeping, lane assist, in its lane, watches your eyes]
+    keywords: [drowsiness, fatigue monitor, driver monitor, attention monitor, alertness, wakes you, lane keeping, lane assist, in its lane, watches your eyes, drowsy, wake you up, holds the lane]
   - id: warranty
     label: 4-year warranty, any mileage
     sentence: The four-year warranty has no mileage limit and covers commercial use.
@@ -39,7 +39,7 @@ facts:
     label: Guaranteed buyback
     sentence: We guarantee to buy it back for half its price after three years.
     topics: [resale_value]
-    keywords: [buy it back, buyback, buy back, guaranteed value, guaranteed resale, holds its value, half its price]
+    keywords: [buy it back, buyback, buy back, guaranteed value, guaranteed resale, holds its value, half its price, buy the car back]
   - id: all-wheel-drive
     label: All-wheel drive
     sentence: It has all-wheel drive.

@@ -12,18 +12,18 @@ facts:
     label: Wades 32 inches of water
     sentence: With its raised air intake, it wades through 32 inches of water.
     topics: [terrain]
-    keywords: [wades, wade, wading, inches of water, feet of water, deep water, through water, air intake, snorkel, fording, water crossing, ground clearance]
+    keywords: [wades, wade, wading, inches of water, feet of water, deep water, through water, air intake, snorkel, fording, water crossing, ground clearance, drive through a creek, cross a creek]
     quantity: {value: 32, units: [inches of water]}
   - id: satellite
     label: Satellite emergency button
     sentence: A satellite emergency button works where phones have no signal.
     topics: [safety, technology]
-    keywords: [satellite, emergency button, sos, emergency beacon, call for help]
+    keywords: [satellite, emergency button, sos, emergency beacon, call for help, s o s, panic button]
   - id: sleeping-deck
     label: Flat 7-foot sleeping deck
     sentence: The back folds into a flat sleeping deck, seven feet long.
     topics: [storage, comfort]
-    keywords: [sleeping deck, sleeping platform, folds flat, fold flat, seats fold, sleep in the back, flat deck, seven feet long, mattress]
+    keywords: [sleeping deck, sleeping platform, folds flat, fold flat, seats fold, sleep in the back, flat deck, seven feet long, mattress, sleep in it, into a bed, flat bed]
   - id: highway-ride
     label: Quiet on the highway
     sentence: A hard top and independent suspension keep it quiet and steady on pavement.
@@ -33,7 +33,7 @@ facts:
     label: Galvanized frame
     sentence: The frame is galvanized, so it resists rust.
     topics: [condition, reliability]
-    keywords: [galvanized, rustproof, rust proof, resists rust, rust resistant, rust protection, corrosion, zinc]
+    keywords: [galvanized, rustproof, rust proof, resists rust, rust resistant, rust protection, corrosion, zinc, will not rust, does not rust, rustproofing]
   - id: warranty
     label: 4-year off-road warranty
     sentence: It has a four-year warranty that still applies off road.

@@ -13,7 +13,7 @@ facts:
     label: 20-minute fast charging
     sentence: It fast charges in twenty minutes at any public station.
     topics: [fuel_economy, parking]
-    keywords: [fast charges, fast charge, fast charging, fast charger, quick charge, charges in, public station, public charger, charging stations]
+    keywords: [fast charges, fast charge, fast charging, fast charger, quick charge, charges in, public station, public charger, charging stations, rapid charger, rapid charging, quick charging]
   - id: warranty
     label: 10-year battery warranty
     sentence: The battery has a ten-year warranty, and we replace it if it fades.
@@ -29,17 +29,17 @@ facts:
     label: Driving data stays private
     sentence: A privacy switch keeps your driving data in the car.
     topics: [technology]
-    keywords: [privacy switch, privacy mode, stays private, data stays, data in the car, never sold, no tracking, turn off tracking, data sharing, sell your data, opt out]
+    keywords: [privacy switch, privacy mode, stays private, data stays, data in the car, never sold, no tracking, turn off tracking, data sharing, sell your data, opt out, does not track, never leaves the car]
   - id: backup-power
     label: Powers a home for 3 days
     sentence: It works as backup power and can run a house for three days.
     topics: [technology, safety]
-    keywords: [backup power, back up power, run a house, run the house, run your house, power a home, power your home, power the house, power your house, generator]
+    keywords: [backup power, back up power, run a house, run the house, run your house, power a home, power your home, power the house, power your house, generator, power the whole house, run the whole house, keep the lights on]
   - id: carpool
     label: Carpool lane sticker
     sentence: It comes with a sticker for the carpool lane, even when you drive alone.
     topics: [commute]
-    keywords: [carpool, car pool, hov, express lane, lane sticker]
+    keywords: [carpool, car pool, hov, express lane, lane sticker, diamond lane]
   - id: low-maintenance
     label: Almost no maintenance
     sentence: With no engine to service, it needs almost no maintenance.

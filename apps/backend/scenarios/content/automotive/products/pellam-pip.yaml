@@ -18,7 +18,7 @@ facts:
     label: Inspected, clean title
     sentence: It has a clean title, and it passed an independent inspection.
     topics: [condition, reliability]
-    keywords: [clean title, inspection, inspected, no accidents, clean history, history report, never been wrecked, never flooded]
+    keywords: [clean title, inspection, inspected, no accidents, clean history, history report, never been wrecked, never flooded, independent mechanic, never been in an accident]
   - id: warranty
     label: 2-year warranty
     sentence: It comes with a two-year warranty.
@@ -29,12 +29,12 @@ facts:
     label: No cosigner needed
     sentence: Our first-time buyer program needs no credit history and no cosigner.
     topics: [financing]
-    keywords: [first time buyer, buyer program, no cosigner, no co signer, without a cosigner, need a cosigner, no credit history, no credit needed, build your credit]
+    keywords: [first time buyer, buyer program, no cosigner, no co signer, without a cosigner, need a cosigner, no credit history, no credit needed, build your credit, first time buyers, nobody has to cosign]
   - id: teen-mode
     label: Teen mode limits speed
     sentence: Teen mode caps the top speed and sends a driving report to your phone.
     topics: [technology, safety]
-    keywords: [teen mode, teen driver, speed limiter, caps the top speed, limits the speed, limit the speed, speed cap, driving report]
+    keywords: [teen mode, teen driver, speed limiter, caps the top speed, limits the speed, limit the speed, speed cap, driving report, cap the speed, cap her speed, limit her speed, parental controls]
   - id: hatchback
     label: Fold-flat hatchback
     sentence: It is a hatchback, and the back seats fold flat.

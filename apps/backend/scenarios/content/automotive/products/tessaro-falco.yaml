@@ -18,12 +18,12 @@ facts:
     label: Adjustable suspension
     sentence: The adjustable suspension has a comfort mode for rough streets.
     topics: [comfort, commute, terrain]
-    keywords: [suspension, comfort mode, dampers, adjustable ride, softens, smooth ride]
+    keywords: [suspension, comfort mode, dampers, adjustable ride, softens, smooth ride, soft setting, comfort setting]
   - id: driving-school
     label: Driving school included
     sentence: It comes with a day of driving school with an instructor.
     topics: [safety, performance]
-    keywords: [driving school, instructor, driving course, driving class, driving lesson, track day, day of training]
+    keywords: [driving school, instructor, driving course, driving class, driving lesson, track day, day of training, professional driver, driver training, driving coach]
   - id: maintenance
     label: 3 years of maintenance
     sentence: Scheduled maintenance is included for three years.
@@ -33,7 +33,7 @@ facts:
     label: Trunk fits 2 suitcases
     sentence: The trunk holds two full-size suitcases.
     topics: [storage]
-    keywords: [trunk holds, trunk fits, big trunk, trunk space, real trunk, suitcases, room for luggage]
+    keywords: [trunk holds, trunk fits, big trunk, trunk space, real trunk, suitcases, room for luggage, golf bags, fits the luggage]
   - id: green-paint
     label: Racing green, tan leather
     sentence: It is painted racing green, a limited color, with tan leather.
