@@ -133,8 +133,8 @@ details:
     How big is it?: About seven thousand pounds, with both horses.
     How often?: Most weekends, spring through fall.
     Is it a bumper pull or a gooseneck?: It's a bumper pull.
-    What are the horses worth? How much are the two worth?: On paper, about $40,000. To me, there isn't a number.
-    Which horses do you haul?: Duchess and Whiskey, most weekends.
+    What are the two worth? How much are the two worth?: On paper, about $40,000. To me, there isn't a number.
+    Which two do you haul?: Duchess and Whiskey, most weekends.
   pets:
     What kind?: Quarter horses, mostly, and one opinionated pony.
     What are their names? What are the horses called?: The two that travel are Duchess and Whiskey.
