@@ -5,7 +5,7 @@ The call is half-duplex, so ending a turn too early loses the words that follow.
 
 import re
 
-SHORT_SILENCE_TIMEOUT_MS = 260
+SHORT_SILENCE_TIMEOUT_MS = 220
 STATEMENT_SILENCE_TIMEOUT_MS = 570
 UNCERTAIN_SILENCE_TIMEOUT_MS = 800
 LONG_SILENCE_TIMEOUT_MS = 1400

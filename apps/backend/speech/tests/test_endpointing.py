@@ -8,7 +8,7 @@ from speech.endpointing import choose_silence_timeout_ms
     ["What are you looking for?", "Do you like this one?", "Deal.", "Yes, it does.", "No, thanks."],
 )
 def test_question_or_direct_answer_gets_short_timeout(text):
-    assert choose_silence_timeout_ms(text) == 260
+    assert choose_silence_timeout_ms(text) == 220
 
 
 @pytest.mark.parametrize("text", ["This car has a long warranty.", "No,"])
