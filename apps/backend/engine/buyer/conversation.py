@@ -3,6 +3,7 @@
 import re
 
 from engine.buyer.action import BuyerAction, SharedLine
+from engine.buyer.bargaining.closing import CONFIRMATION_PATTERN
 from engine.buyer.context import TurnContext, get_margin_amount
 from engine.buyer.dialogue.agenda import announce_time_limit
 from engine.buyer.effects import Effect, EffectKind
@@ -113,6 +114,8 @@ def is_repeat_request(utterance: Utterance) -> bool:
 def is_correction(state: BuyerState, utterance: Utterance) -> bool:
     """Whether the line says that the buyer misheard the price in the previous one."""
     analysis = utterance.analysis
+    if analysis.offer_price is None and utterance.matches(CONFIRMATION_PATTERN):
+        return False
     is_explicit = utterance.matches(CORRECTION_PATTERN)
     # After a bid, "no, thirty-six" turns the bid down and names a lower price.
     is_counteroffer = state.focus == Focus(kind=FocusKind.BID) and 0 < (

@@ -88,6 +88,8 @@ APOLOGY_TRUST_CHANGE = 0.15
 MIN_TRUST_TO_SKIP_OBJECTION = 0.8
 
 MIN_CONFIDENT_PROBABILITY = 0.6
+# Two texts with this many content words in common are about the same thing.
+MIN_SHARED_STEM_COUNT = 2
 MAX_TURN_WORD_COUNT = 75
 # Elapsed times at which the buyer says that the call must end soon.
 WRAP_UP_TIMES_SEC = (390, 445)

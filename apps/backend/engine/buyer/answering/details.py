@@ -12,6 +12,7 @@ from engine.buyer.context import TurnContext
 from engine.buyer.effects import EffectKind
 from engine.buyer.rendering.sentences import is_line_spoken, split_sentences
 from engine.buyer.state import ConcernStatus, FocusKind
+from engine.buyer.tuning import MIN_SHARED_STEM_COUNT
 from engine.buyer.understanding.question_forms import FACTUAL_FORMS, QuestionForm, fits_form
 from engine.buyer.understanding.utterance import (
     Question,
@@ -24,13 +25,22 @@ from engine.persona import HIDDEN_FACT_SUBJECT
 
 # A pronoun can refer to a subject for this many user turns.
 MAX_SUBJECT_AGE_TURN_COUNT = 3
-MIN_SHARED_STEM_COUNT = 2
 # A question of one of these forms needs no word in common with the written question.
 SELF_SUFFICIENT_FORMS = FACTUAL_FORMS | {
     QuestionForm.WELLBEING,
     QuestionForm.REASON,
     QuestionForm.KIND,
 }
+# A question of one of these forms matches only a written question of the same form.
+EXCLUSIVE_FORMS = FACTUAL_FORMS | {
+    QuestionForm.REASON,
+    QuestionForm.HYPOTHETICAL,
+    QuestionForm.WELLBEING,
+}
+COMMON_QUESTION_WORDS = (
+    "car truck van house home place drive work think want need use look come happen mean"
+)
+WH_WORDS = {"what", "how", "who"}
 
 
 class Relevance(IntEnum):
@@ -110,8 +120,13 @@ def find_written_detail(context: TurnContext, topics: Sequence[Topic]) -> Detail
         if subject in subject_lines
         for questions, line in entries.items()
         if not is_opening_question(context, subject)
+        or count_shared_question_stems(context, questions) >= MIN_SHARED_STEM_COUNT
     }
     return select_best_detail(scores)
+
+
+def count_shared_question_stems(context: TurnContext, written_questions: str) -> int:
+    return len(context.utterance.question.stems & get_content_stems(written_questions))
 
 
 def is_opening_question(context: TurnContext, subject: str) -> bool:
@@ -139,7 +154,9 @@ def score_question(
     if asked.form in (QuestionForm.AMOUNT, QuestionForm.COUNT) and written.stems:
         # A subject has several sums, so the question must say which one.
         is_self_sufficient &= shared_count > 0
-    if not is_same_form and not FACTUAL_FORMS.isdisjoint((asked.form, written.form)):
+    is_other_form = not is_same_form and not EXCLUSIVE_FORMS.isdisjoint((asked.form, written.form))
+    is_weak_overlap = shared_count == 1 and not is_self_sufficient
+    if is_other_form or (is_weak_overlap and is_chance_overlap(asked, written)):
         is_match = False
     elif relevance == Relevance.NONE:
         is_match = is_same_form and shared_count >= MIN_SHARED_STEM_COUNT > foreign_count
@@ -153,6 +170,15 @@ def score_question(
         covers_written = 2 * shared_count >= len(written.stems)
         is_match = shared_count > 0 and covers_written and foreign_count <= shared_count
     return 2 * shared_count + is_same_form + relevance if is_match else 0
+
+
+def is_chance_overlap(asked: Question, written: Question) -> bool:
+    """Whether two questions with one content word in common still ask different things."""
+    first_words = {item.text.partition(" ")[0] for item in (asked, written)}
+    if len(first_words & WH_WORDS) > 1:
+        return True
+    is_common_word = asked.stems & written.stems <= get_content_stems(COMMON_QUESTION_WORDS)
+    return is_common_word and (asked.form, asked.stems) != (written.form, written.stems)
 
 
 def find_factual_line(context: TurnContext, topics: Sequence[Topic]) -> Detail | None:

@@ -5,7 +5,7 @@ from engine.buyer.context import TurnContext
 from engine.buyer.effects import EffectKind
 from engine.buyer.state import ConcernStatus, FocusKind, HiddenFactStatus
 from engine.buyer.tuning import MIN_TRUST_TO_DISCLOSE
-from engine.labels import Mood
+from engine.labels import Mood, Topic
 from engine.persona import Concern
 
 
@@ -80,3 +80,8 @@ def disclose_hidden_fact(context: TurnContext) -> None:
     context.action.disclosure = context.persona.hidden_fact.disclosure
     context.action.mood = Mood.CONCERNED
     context.set_focus(FocusKind.HIDDEN_FACT)
+
+
+def leads_to_concern(context: TurnContext, topics: list[Topic]) -> bool:
+    concerns = get_concerns(context, ConcernStatus.UNDISCLOSED)
+    return any(topic in concern.topics for concern in concerns for topic in topics[:1])

@@ -9,6 +9,7 @@ from engine.buyer.answering.disclosure import (
     disclose_hidden_fact,
     get_concerns,
     is_willing_to_disclose,
+    leads_to_concern,
 )
 from engine.buyer.answering.follow_ups import (
     BROAD_TOPICS,
@@ -40,6 +41,7 @@ from engine.buyer.answering.unscripted_answers import (
 from engine.buyer.context import TurnContext
 from engine.buyer.effects import EffectKind
 from engine.buyer.state import ConcernStatus, FocusKind
+from engine.buyer.tuning import MIN_SHARED_STEM_COUNT
 from engine.buyer.understanding.question_forms import FACTUAL_FORMS, QuestionForm
 from engine.labels import DialogueAct, Topic
 
@@ -63,7 +65,6 @@ THIRD_PARTY_SUBJECT_PATTERN = re.compile(
 )
 FIRST_PERSON_TOPICS = (Topic.HOBBIES, Topic.WORK, Topic.COMMUTE)
 MAX_QUESTION_COUNT = 3
-MIN_SHARED_STEM_COUNT = 2
 
 
 def answer_question(context: TurnContext) -> None:
@@ -89,7 +90,10 @@ def answer_question(context: TurnContext) -> None:
         and not utterance.has_confident_act(DialogueAct.OPEN_QUESTION)
         and not utterance.has_confident_act(DialogueAct.CLOSED_QUESTION)
     )
-    if not utterance.is_question or is_embedded_question:
+    is_answered_offer = utterance.question.form == QuestionForm.HYPOTHETICAL and (
+        context.action.reaction is not None
+    )
+    if not utterance.is_question or is_embedded_question or is_answered_offer:
         return
     topics = get_question_topics(context)
     if utterance.analysis.text.count("?") > MAX_QUESTION_COUNT:
@@ -125,11 +129,6 @@ def is_problem_question(context: TurnContext, topics: list[Topic]) -> bool:
     """Whether the seller asks what goes wrong, on a topic that leads to no concern by itself."""
     names_problem = PROBLEM_PATTERN.search(context.utterance.question.text) is not None
     return names_problem and not leads_to_concern(context, topics)
-
-
-def leads_to_concern(context: TurnContext, topics: list[Topic]) -> bool:
-    concerns = get_concerns(context, ConcernStatus.UNDISCLOSED)
-    return any(topic in concern.topics for concern in concerns for topic in topics[:1])
 
 
 def is_general_question(context: TurnContext, topic: Topic) -> bool:
@@ -196,7 +195,7 @@ def is_outside_topics(context: TurnContext, topics: list[Topic]) -> bool:
         asks_about_rival_feature(context)
         or is_about_third_party
         or (asks_about_relative(context) and topics[:1] != [Topic.DECISION_MAKERS])
-        or (is_hypothetical and not context.action.has_content)
+        or is_hypothetical
         or (utterance.is_tag_question and not leads_to_concern(context, topics))
     )
 

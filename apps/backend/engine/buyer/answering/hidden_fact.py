@@ -2,6 +2,7 @@
 
 import re
 
+from engine.buyer.answering.details import find_written_detail
 from engine.buyer.answering.disclosure import is_willing_to_disclose
 from engine.buyer.context import TurnContext
 from engine.buyer.rendering.sentences import split_sentences
@@ -31,11 +32,17 @@ def asks_about_hidden_fact(context: TurnContext) -> bool:
     is_on_topic = any(topic in hidden_fact.topics for topic in topics)
     if context.was_focus(FocusKind.HINT):
         is_trusted = context.state.trust >= MIN_TRUST_TO_EXPLAIN_HINT
+        is_follow_up = not topics or Topic.FOLLOW_UP in topics
         return utterance.count_shared_stems(hidden_fact.hint) > 0 or (
-            is_trusted and (not topics or Topic.FOLLOW_UP in topics)
+            is_trusted and is_follow_up and not asks_for_other_detail(context)
         )
     is_topic_unsure = utterance.analysis.question_topic_probability < MIN_CONFIDENT_PROBABILITY
     return (has_cue and is_on_topic) or (is_topic_unsure and utterance.asks_about(hidden_fact.cues))
+
+
+def asks_for_other_detail(context: TurnContext) -> bool:
+    """Whether a question that follows the hint has its own subject: "what part do you sing?"."""
+    return bool(context.utterance.question.stems) and find_written_detail(context, ()) is not None
 
 
 def restate_hidden_fact(context: TurnContext, topics: list[Topic]) -> bool:

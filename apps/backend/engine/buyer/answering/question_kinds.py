@@ -26,8 +26,8 @@ QUESTION_KIND_PATTERNS = compile_patterns(
         "answer_plan": r"^(?:are you (?:going|planning|thinking|hoping)|do you (?:plan|think you)"
         r"|would you (?:ever|raise|keep|rent|change|add|redo))",
         "answer_self_reliance": r"^do you (?:\w+ ){1,4}yourself",
-        "answer_habit": r"^do you (?:ever|often|usually|sometimes|still|drive|go|get|take|use"
-        r"|work|travel|cook|carry|haul|read|play|host|walk|run|ride|see|spend|do|bring)",
+        "answer_habit": r"^(?:do )?you (?:ever|often|usually|sometimes|still|drive|go|get|take"
+        r"|use|work|travel|cook|carry|haul|read|play|host|walk|run|ride|see|spend|do|bring)",
         "answer_open_plan": r"^(?:what|where) (?:would|will|are) you (?:going to )?(?:do with|put)",
         "answer_superlative": r"^what (?:is|was|would be|has been) (?:your |the )?(?:best|favorite"
         r"|most \w+|(?!bigg|hard|tough|wors|high|low|long|heav)\w+est)|^what .* hardest to",

@@ -3,17 +3,17 @@
 import re
 
 from engine.buyer.action import Line, Priority, SharedLine
+from engine.buyer.answering.disclosure import leads_to_concern
 from engine.buyer.context import TurnContext
 from engine.buyer.effects import EffectKind
 from engine.buyer.rendering.line_bank import has_intent
 from engine.buyer.rendering.sentences import is_line_spoken
 from engine.buyer.state import FocusKind
-from engine.buyer.tuning import MIN_TRUST_TO_DISCLOSE
+from engine.buyer.tuning import MIN_SHARED_STEM_COUNT, MIN_TRUST_TO_DISCLOSE
 from engine.buyer.understanding.question_forms import QuestionForm, fits_form
 from engine.buyer.understanding.utterance import get_content_stems
 from engine.labels import Topic
 
-MIN_SHARED_STEM_COUNT = 2
 STANDALONE_FORMS = (QuestionForm.TENURE, QuestionForm.NAME, QuestionForm.AGE)
 THIRD_PARTY_OPINION_PATTERN = re.compile(
     r"^(?:what|how) (?:does|will|would) (?:your )?(?!it|that|this|you)\w+"
@@ -88,6 +88,8 @@ def get_question_topics(context: TurnContext) -> list[Topic]:
         topics += [item for item in candidates if can_answer(context, item)][:1]
     topics = [topic for topic in topics if not is_misplaced_opinion(context, topic)]
     specific_topics = [topic for topic in topics if topic not in GENERAL_TOPICS]
+    if topics[:1] == [Topic.CONCERNS]:
+        specific_topics = [item for item in specific_topics if leads_to_concern(context, [item])]
     return sorted(specific_topics, key=lambda topic: is_exhausted(context, topic)) or topics
 
 

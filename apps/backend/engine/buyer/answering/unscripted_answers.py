@@ -17,7 +17,8 @@ PREFERENCE_PATTERN = re.compile(
 )
 WILLINGNESS_PATTERN = re.compile(r"^(?:would|could|can|will) you\b|\b(?:open|willing) to\b")
 HARDSHIP_PATTERN = re.compile(
-    r"\b(?:worr\w+|bother\w*|stress\w*|scar\w+|frustrat\w+|hard|tough|big deal|main|biggest)\b"
+    r"\b(?:worr\w+|bother\w*|stress\w*|scar\w+|frustrat\w+|hard|tough|big deal|main|biggest"
+    r"|problem|issue)\b"
 )
 RIVAL_PRODUCT_PATTERN = re.compile(
     r"\b(?:does|is|did) (?:theirs|his|hers|that one|the other \w+|the (?:\w+ ){1,2}one)\b"

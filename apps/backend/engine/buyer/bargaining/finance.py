@@ -16,6 +16,8 @@ SAVINGS_PATTERN = re.compile(
 LOAN_TERMS_PATTERN = re.compile(r"\b(?:apr|interest rate|financ\w+|loan|lender|\w+ months)\b")
 # A quote under this fraction of the lowest payment that the fact sheet allows is not believed.
 MIN_PLAUSIBLE_PAYMENT_RATIO = 0.6
+# Under this fraction, a figure is the gap between two prices: "that's only $8 a month".
+MAX_PAYMENT_DIFFERENCE_RATIO = 0.1
 MAX_PLAUSIBLE_TRADE_IN_RATIO = 1.2
 
 
@@ -62,6 +64,10 @@ def check_quoted_figures(context: TurnContext) -> None:
     )
     if payment is not None and not is_about_savings:
         lowest_payment = calculate_monthly_payment(product, product.floor_price)
+        has_bid = context.state.buyer_offer is not None
+        if has_bid and payment < MAX_PAYMENT_DIFFERENCE_RATIO * lowest_payment:
+            action.react(SharedLine("heard_reason"))
+            return
         is_plausible = payment >= MIN_PLAUSIBLE_PAYMENT_RATIO * lowest_payment
         line = SharedLine("monthly_quote", {"amount": payment})
     elif trade_in_value is not None and product.trade_in_value is not None:

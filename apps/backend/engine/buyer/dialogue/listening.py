@@ -18,6 +18,7 @@ from engine.buyer.dialogue.remarks import (
 )
 from engine.buyer.effects import EffectKind
 from engine.buyer.state import ConcernStatus, FocusKind
+from engine.buyer.tuning import MIN_SHARED_STEM_COUNT
 from engine.buyer.understanding.question_forms import QuestionForm
 from engine.labels import DialogueAct, Mood, Topic
 from engine.persona import Concern
@@ -25,7 +26,6 @@ from engine.persona import Concern
 SECOND_PERSON_PATTERN = re.compile(r"\b(?:you|your|so|sounds)\b")
 # Reflecting a plain remark earns this fraction of what reflecting a concern does.
 REMARK_REFLECTION_WEIGHT = 0.4
-MIN_SHARED_STEM_COUNT = 2
 MAX_IGNORED_CONCERN_TURN_COUNT = 2
 
 

@@ -24,6 +24,8 @@ PROPOSAL_PATTERNS = compile_patterns(
         "accept_documents": r"(?:i|me|we)(?: \w+){0,2} (?:send|email|text|print|forward)"
         r"(?! (?:\w+ ){0,2}(?:contract|paperwork|papers))"
         r"|(?:put|get you) (?:\w+ ){1,3}in (?:writing|the contract)",
+        "accept_delay": r"(?:want|like|need) to (?:sleep on|think (?:about|over)) (?:it|this)$",
+        "ask_for_number": r"(?:want|like) to (?:know|hear|talk(?: about)?) (?:the )?price$",
         "allow_explanation": r"(?:can|may|could|let|mind if) (?:i|me) (?:just )?(?:be (?:honest"
         r"|straight|blunt)|make a suggestion|explain|suggest|(?:show|tell) you (?:something|what)"
         r"|(?:walk|run) you through)(?: \w+){0,3}$|(?:want|like) (?:me to (?:explain|go over|run"

@@ -1,6 +1,7 @@
 """Finds the facts that a seller states in their own words, without the fact sheet's keywords."""
 
 from engine.buyer.state import BuyerState, ConcernStatus
+from engine.buyer.tuning import MIN_SHARED_STEM_COUNT
 from engine.buyer.understanding.utterance import Utterance, get_content_stems
 from engine.labels import DialogueAct
 from engine.money import format_dollars
@@ -9,7 +10,6 @@ from engine.scenario import Scenario
 
 # A smaller figure, such as 3 or 5, is too common to identify a fact without its topic.
 MIN_DISTINCTIVE_VALUE = 30
-MIN_SHARED_STEM_COUNT = 2
 COMMON_WORDS = "good great nice easy new low high car home house drive day year time way real sure"
 
 

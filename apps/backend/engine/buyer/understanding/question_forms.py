@@ -75,7 +75,7 @@ _FORM_PATTERNS = {
         QuestionForm.WELLBEING: r"^(?:is|are|was|were|did) (?:\w+ ){1,3}(?:okay|all right|hurt)$"
         r"|^how (?:is|are) (?:\w+ ){1,2}(?:doing|holding up|coping|feeling)(?: now)?$",
         QuestionForm.IMPACT: r"^(?:how|what) (?:\w+ ){1,5}(?:affect\w*|impact\w*|do(?:ing)? to"
-        r"|been like)\b(?! about)|^what (?:is|was) (?:that|it) like"
+        r"|been like)\b(?! about)|^what was (?:that|it) like"
         r"|^what (?:would )?happens? (?:if|when|to (?:you|your)\b)"
         r"|^how (?:does|did) (?:that|it) (?:make you )?feel",
         QuestionForm.REASON: r"^(?:why|how come|what makes you (?:say|think))\b",

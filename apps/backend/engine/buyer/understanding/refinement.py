@@ -2,6 +2,7 @@
 
 import re
 
+from engine.buyer.rendering.sentences import split_sentences
 from engine.buyer.state import LASTING_FOCUS_KINDS, BuyerState, FocusKind
 from engine.buyer.understanding.implied_facts import (
     find_implied_fact_ids,
@@ -57,7 +58,11 @@ OTHER_AMOUNT_PATTERN = re.compile(
     r"|(?:do|did) you (?:\w+ly )?pay|approved for"
     r"|what (?:is|are|did) (?:he|she|they|the \w+) (?:offer|ask|quot)\w*)\b"
 )
-COMPROMISE_PATTERN = re.compile(r"\b(?:split the difference|in the middle$|you (?:to )?come up)\b")
+COMPROMISE_PATTERN = re.compile(
+    r"\b(?:split the difference|in the middle$|you (?:to )?come up"
+    r"|how far (?:apart|off) (?:are we|am i)"
+    r"|(?:are we|am i) (?:\w+ )?close$|is that (?:really )?your (?:best|final|limit|max))\b"
+)
 ACTS_OF_MISSED_LISTENING = {DialogueAct.OTHER, DialogueAct.VALUE_CLAIM, DialogueAct.SMALL_TALK}
 PRODUCT_CLAIM_PATTERN = re.compile(
     r"\b(?:this|these|here|we|our|it (?:has|is got|comes|gets|will|can)|you (?:will|get))\b"
@@ -99,6 +104,9 @@ def refine_utterance(utterance: Utterance, scenario: Scenario, state: BuyerState
     if utterance.matches(VISIT_PATTERN) and DialogueAct.DEMO_OFFER not in acts:
         acts = [*(act for act in acts if act not in ACTS_OF_MISSED_VISIT), DialogueAct.DEMO_OFFER]
     fact_ids = [*analysis.cited_fact_ids, *find_implied_fact_ids(utterance, scenario.product)]
+    claims_nothing = is_plain_reflection(utterance) or is_question_on_past(utterance, state)
+    if claims_nothing:
+        fact_ids = []
     fact_ids = fact_ids or find_recalled_fact_ids(utterance, state)
     is_marked_question = (
         analysis.text.endswith("?")
@@ -107,7 +115,7 @@ def refine_utterance(utterance: Utterance, scenario: Scenario, state: BuyerState
     )
     if not fact_ids and is_marked_question and set(acts) <= ACTS_OF_MISSED_QUESTIONS:
         acts = [DialogueAct.CLOSED_QUESTION, *(act for act in acts if act == DialogueAct.EMPATHY)]
-    elif not fact_ids:
+    elif not fact_ids and not claims_nothing:
         fact_ids = find_responsive_fact_ids(utterance, scenario, state)
     if not fact_ids:
         acts = reread_listening_line(utterance, acts, state)
@@ -149,6 +157,28 @@ def fits_context(utterance: Utterance, act: DialogueAct, state: BuyerState) -> b
             or has_question_syntax(utterance.normalized_text)
         )
     return True
+
+
+def is_plain_reflection(utterance: Utterance) -> bool:
+    """Saying a problem back cites no fact, even when it has the keyword of the fact that helps."""
+    return (
+        utterance.has_act(DialogueAct.REFLECTION)
+        and utterance.matches(REFLECTION_PATTERN)
+        and not utterance.has_confident_act(DialogueAct.VALUE_CLAIM)
+        and not utterance.matches(PRODUCT_CLAIM_PATTERN)
+        and len(split_sentences(utterance.analysis.text)) == 1
+    )
+
+
+def is_question_on_past(utterance: Utterance, state: BuyerState) -> bool:
+    """A question such as "did they give you a loaner?" cites no fact, except about a rival."""
+    is_after_objection = state.focus is not None and state.focus.kind == FocusKind.OBJECTION
+    return (
+        not is_after_objection
+        and utterance.question.text.startswith(("did ", "was ", "were "))
+        and not utterance.has_act(DialogueAct.VALUE_CLAIM)
+        and not utterance.matches(PRODUCT_CLAIM_PATTERN)
+    )
 
 
 def reread_listening_line(

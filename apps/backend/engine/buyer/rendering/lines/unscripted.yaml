@@ -121,3 +121,5 @@ answer_chore:
   any: ["That's mostly me.", "It usually falls to me."]
 confirm_event:
   any: ["I did, yes.", "Yes, I'm afraid I did."]
+accept_delay:
+  any: ["I could, but I'd rather hear your best offer first.", "Not if we can settle it now."]
