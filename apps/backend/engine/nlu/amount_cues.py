@@ -22,6 +22,8 @@ _FRAGMENTS = {
     "object": r"(?: (?:you|me|it|up|this|that|her|to|today|home|in|the|middle|car|house|place))*",
     "offerer": r"(?:can|could|will|would|to|us|we|you|might|may|i|they)",
     "per_month": r"(?:(?:a|per|each|every) (?:month|mo)|monthly)",
+    "day": r"(?:tomorrow|tonight|(?:mon|tues|wednes|thurs|fri|satur|sun)day)",
+    "vehicle": r"(?:car|truck|van|minivan|wagon|pickup|hatchback|suv|sedan|vehicle)",
     "same_clause": r"(?: \w+){0,7}",
     "same_subject": r"(?: (?!(?:i|we|you|so|and|then|how|what|though|however)\b)\w+){0,6}(?! ,)",
     "approval": (
@@ -53,7 +55,9 @@ class NumberContext:
 
 
 class Cue:
-    def __init__(self, before: str, after: str = _NEVER_MATCHING_PATTERN) -> None:
+    def __init__(
+        self, before: str = _NEVER_MATCHING_PATTERN, after: str = _NEVER_MATCHING_PATTERN
+    ) -> None:
         self._before_pattern = re.compile(rf"(?:^| )(?:{_join_patterns(before)}){_HEDGES}$")
         self._after_pattern = re.compile(rf"(?:{_join_patterns(after)})(?: |$)")
 
@@ -81,9 +85,12 @@ def _join_patterns(lines: str) -> str:
 _DEFINITIONS = yaml.safe_load(CUES_PATH.read_text(encoding="utf-8"))
 
 MEASUREMENT = Cue(**_DEFINITIONS["measurement"])
+CLOCK_TIME = Cue(**_DEFINITIONS["clock_time"])
+CONTINUOUS_SERVICE = Cue(**_DEFINITIONS["continuous_service"])
 MONTHLY = Cue(**_DEFINITIONS["monthly_payment"])
 RECURRING_AMOUNT = Cue(**_DEFINITIONS["recurring_amount"])
 TRADE_IN = Cue(**_DEFINITIONS["trade_in"])
+IMPLIED_TRADE_IN = Cue(**_DEFINITIONS["implied_trade_in"])
 DISCOUNT = Cue(**_DEFINITIONS["discount"])
 INCREMENT = Cue(**_DEFINITIONS["increment"])
 DESCRIBED_DIFFERENCE = Cue(**_DEFINITIONS["described_difference"])
@@ -91,6 +98,7 @@ OTHER_MONEY = Cue(**_DEFINITIONS["other_money"])
 RIVAL = Cue(**_DEFINITIONS["rival"])
 BUYER_BID = Cue(**_DEFINITIONS["buyer_bid"])
 REJECTED = Cue(**_DEFINITIONS["rejected"])
+COMPLETE_REFUSAL = Cue(**_DEFINITIONS["complete_refusal"])
 ACCEPTED = Cue(**_DEFINITIONS["accepted"])
 MINIMUM = Cue(**_DEFINITIONS["minimum"])
 FORMER_PRICE = Cue(**_DEFINITIONS["former_price"])

@@ -12,7 +12,10 @@ measurement:
     (?:built|replaced|redone|renovated|remodeled|updated|new|back) in
     every|(?:in|of) (?:late|early|mid)
     january|february|april|june|july|august|september|october|november|december
-    since|until|aged?|unit number|route
+    since|until|aged?|unit number|route|(?:is|in) unit
+    (?:you are|you were) (?:only )?(?:getting|averaging)|(?:old|current|last) \S+ (?:gets|got)
+    (?:son|daughter|kid|wife|husband|mom|dad|he|oldest|youngest) (?:is|was|turns|just turned)
+    been (?:doing this|selling|here)(?: \w+)? for
     (?:come|stop|swing) by(?: at)?|(?:tomorrow|tonight) at|call me at
     warranty (?:to|through|until|up to)
     score(?: \w+){0,2}
@@ -23,6 +26,24 @@ measurement:
     model|edition|series|rpm
     (?:to|or) (?:# |more )(?:miles|years|minutes|mpg|days|months)
     \w+ (?:street|road|avenue|lane)
+
+# Applies only to a number that can be a time of day: "three thirty".
+clock_time:
+  before: |
+    {day}(?: morning| afternoon| evening| night)?(?: at| around| about| say)+
+    (?:come|come over|come out|see you|be here|be there|meet you there) (?:at|by|around)
+    (?:showing|viewing|tour|test drive|open house|appointment|walkthrough)(?: \w+){0,2} at
+  after: |
+    (?:on |this |next )?{day}|(?:this|in the) (?:morning|afternoon|evening)|sharp
+    (?:\w+ ){0,2}for (?:a|the|our) (?:showing|viewing|tour|test drive|look|visit|walkthrough)
+
+# Applies only to "twenty-four seven".
+continuous_service:
+  before: |
+    (?:roadside|assistance|support|open|available|staffed|security|concierge|monitored){same_clause}
+    (?:reach|call|text) (?:me|us)|covered|on call
+  after: |
+    (?:\w+ )?(?:roadside|assistance|support|security|concierge|monitoring|service|access|coverage)
 
 monthly_payment:
   before: |
@@ -47,8 +68,13 @@ trade_in:
     (?<!# )(?:for|on) (?:your|the) trade(?: in)?(?: ,)?(?: \w+){1,4}
   after: |
     (?:more )?(?:for|on) (?:your|the|that) (?:trade|old|current)
-    for yours|for your (?:car|truck|van|suv|sedan|vehicle)
+    for yours|for your {vehicle}|for the old
     (?:on|in) trade|trade in
+
+# Applies only to a sum that is far below the product's price.
+implied_trade_in:
+  after: |
+    for (?:it|(?:the|that) {vehicle})
 
 discount:
   before: |
@@ -100,12 +126,13 @@ other_money:
     (?:i will|we will|i can|if you|and|plus) (?:pay|cover|waive|split) the
     (?:deposit|fees?)(?: (?:will|would|be|to|down|at|is|stays|of))+
     valued (?:it|this|her) at|books (?:for|at)
+    (?:#|bill|week|month|day|up) (?:becomes|turns into)|(?:lender|bank) (?:will|would|can) go(?: up)? to
   after: |
     (?:(?:security|pet|cash|doc|closing|repair) )?(?:deposit|fee|credit|allowance|grant)
     down(?! from| to)|up front|value|worth|towards?|apart|more(?! or)|less than
     in (?:\w+ )?(?:upgrades|repairs|savings|work|gas|fuel|taxes|fees|costs|extras|equity|parts)
     (?:a|per|an) (?:year|week|hour|day|night|gallon|tank|square|foot)
-    (?:gift|gas) card
+    (?:gift|gas) card|(?:after|net of) (?:your|the) (?:trade|down payment|deposit)
     (?:under|below|above|over) (?:the |my )?(?:\w+ )?(?:market|book|kbb|invoice|price|cost|what)
     into (?:it|the|this)|in (?:the |it )?(?:\w+ )?alone
     (?:move in|title|application|cleaning|transfer|admin|registration|delivery) (?:fee|cost|charge)
@@ -122,7 +149,7 @@ rival:
     (?:a new one|new ones|brand new (?:it|these|they|this)){rival_gap}
     (?:turned down|have|had|got|gotten) (?:an? |\w+ )?offers? (?:of|for|at)
     offered me|been offered|turned down|(?:quoted|they offered|they told)(?: you)?
-    (?:these|they|those|most|other)(?: \w+){0,4} (?:go|going|sell|selling|run|rent|list) for
+    (?:these|they(?! (?:might|would|may|will)\b)|those|most|other)(?: \w+){0,4} (?:go|going|sell|selling|run|rent|list) for
     (?:see|seen|saw|found|they have|they \w+ have) (?:it|them|these|one) (?:for|at)
     (?:average|typical|going) (?:rent|price|rate){rival_gap}
     their (?:price|quote)(?: \w+)?|market(?: value)? is
@@ -148,12 +175,13 @@ buyer_bid:
     so you (?:can not|will not|do not want to)(?: \w+){1,3}
     your (?:budget|offer|number|bid|limit|max|ceiling)(?: (?:is|of|was|at))?
     (?<!stretch your )budget(?: (?!i\b|we\b|how\b|what\b|,)\S+){0,4}
-    (?<!manager )(?<!owner )(?<!just )(?:approved|qualified)(?: \w+){0,2}|stay under
+    (?<!manager )(?<!owner )(?<!just )(?<!he )(?<!boss )(?:approved|qualified)(?: \w+){0,2}|stay under
     (?:hoping|trying|planning|looking) to (?:spend|pay)
     where did(?: \w+){0,2}|how did you(?: \w+){1,3}|i hear you (?:on|at)
   after: |
     is (?:your|where you|what you)
     (?:is )?(?:the|a|your) (?:\w+ )?(?:ceiling|limit|budget)
+    (?:really )?all you (?:have|got|can)
     (?:that )?you (?:offered|mentioned|suggested|proposed)
     (?:really |honestly )?(?:the (?:most|best|highest) you|your (?:best|max|final|top|limit))
 
@@ -195,6 +223,11 @@ rejected:
     (?:is|way)(?: \w+){0,2} to (?:low|little)
     is (?:\w+ ){1,3}(?:, )?but (?:i|we) (?:\w+ ){0,3}(?:pass|decline|more|better)
 
+# A complete refusal, so that the number after it is a counteroffer: "can't do it, twenty-four".
+complete_refusal:
+  before: |
+    not (?:do it|get there)(?: (?:my )?(?:friend|sir))?|^no way
+
 # The seller agrees to a number, even one that is also quoted or complained about.
 accepted:
   before: |
@@ -233,7 +266,11 @@ list_price:
 
 offer:
   before: |
-    {offerer}(?: \w+ly| just| even| still)? (?:do|go|take|accept|offer|say|pay|manage|swing)
+    {offerer}(?: \w+ly| just| even| still| maybe| perhaps)? (?:do|go|take|accept|offer|say|pay|manage|swing)
+    (?:get|got|talk|talked|bring) (?:the|my) (?:sellers?|owners?|manager|boss)(?: down)? (?:to|into)
+    (?:i|we|you|they) (?:can|could) (?:\w+ )?stretch to
+    (?:manager|boss|he|she|sellers?|owners?) (?:just )?(?:approved|okayed)
+    (?:they|sellers?|owners?) (?:might|would|may|will) go for
     (?:offer|give) (?:you|me)
     (?:make|made|call) (?:it|that)|(?:how|what) a?bout|live with
     (?:be|are) paying|set you back|say to|counter
@@ -253,7 +290,10 @@ offer:
     (?:, )?and (?:it is yours|we have a deal|we are done|i will|you|we)
     (?:, )?it is(?: then)?(?:$| ,)
     (?:, )?(?:out the door|even$|flat|firm|final|cash|all in|deal|today|take it|if you)
-    works?|get it done|sounds? (?:good|fair)
+    works?|get it done|sounds? (?:good|fair)|tops|any (?:closer|better)
+    be (?:comfortable|doable|okay|all right|fair|better|easier)
+    (?:, )?(?:would you like to|do you want to|shall we) (?:go ahead|sign|write|buy|make an offer)
+    (?:, )?you would (?:be|pay)(?: \w+){0,2} # {per_month}
     is (?:\w+ ){0,2}(?:fair|fine|doable|my|price|bargain|steal|deal)
 
 # The sentence is about the number and does not ask it. Applies only without `offer` wording.
@@ -271,4 +311,4 @@ remark:
 weak_offer:
   before: |
     ^|,|it is|that is|at|for|be
-    okay|so|yes|yeah|no|fine|well|right|but
+    okay|so|yes|yeah|no|fine|well|right|but|today

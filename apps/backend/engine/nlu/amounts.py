@@ -8,18 +8,21 @@ from engine.nlu import amount_cues as cues
 from engine.nlu.amount_cues import NumberContext
 from engine.nlu.analysis import AmountRole, AnalysisContext
 from engine.nlu.cardinals import HOMOPHONE_DIGITS, get_token
-from engine.nlu.numbers import NumberPhrase, find_number_phrases, is_followed_by_unit
+from engine.nlu.measurements import is_fact_figure, is_measurement
+from engine.nlu.numbers import NumberPhrase, find_number_phrases
 from engine.nlu.price_readings import PriceReading, read_discount, read_price, read_trade_in
 from engine.nlu.tokens import SENTENCE_MARKS, Tokens
 
 _CONTEXT_TOKEN_COUNT = 12
-_MODEL_YEARS = range(1900, 2040)
-_YEAR_DETERMINERS = frozenset({"a", "this", "that", "your", "in", "year"})
 _BARE_INCREMENT_PATTERN = re.compile(r"(?:(?:okay|fine|all right|and|,) )*another")
 _MIN_MONEY_DOLLARS = 100
 _MAX_DISCOUNT_PERCENT = 60
 _MIN_RENT_REDUCTION_RATIO = 0.01
 _NEUTRAL_PROBABILITY = 0.3
+# From here up, a compound such as "twenty-four five" is neither a time nor a monthly payment.
+_MIN_UNAMBIGUOUS_CARDINAL = 13
+_MIN_TRADE_IN_DOLLARS = 1_000
+_MAX_TRADE_IN_RATIO = 0.3
 
 
 class OfferEvidence(IntEnum):
@@ -89,7 +92,7 @@ def _classify_number(
     price = read_price(phrase, reference, homophone_digit)
     literal_cents = round(phrase.value * 100)
 
-    if _is_measurement(tokens, phrase, words):
+    if is_measurement(tokens, phrase, words):
         return AmountMention(phrase, AmountRole.NOT_MONEY, literal_cents)
     is_literal_price = reference is not None and price is not None and price.dollars == phrase.value
     is_discount = _is_discount(phrase, words, price if reference else None)
@@ -100,37 +103,72 @@ def _classify_number(
         return AmountMention(phrase, role, round(dollars * 100))
     if is_discount:
         return _classify_discount(phrase, words, reference)
+    if _is_implied_trade_in(phrase, words, context):
+        return AmountMention(phrase, AmountRole.TRADE_IN, literal_cents)
     if price is None:
         role = AmountRole.OTHER_MONEY if _is_money(phrase) else AmountRole.NOT_MONEY
         return AmountMention(phrase, role, literal_cents)
+    return _classify_price(
+        phrase, words, price, context, offer_probability, is_shorthand=not is_literal_price
+    )
+
+
+def _classify_price(
+    phrase: NumberPhrase,
+    words: NumberContext,
+    price: PriceReading,
+    context: AnalysisContext,
+    offer_probability: float,
+    *,
+    is_shorthand: bool,
+) -> AmountMention:
+    """Classify a number that can be a price for the product."""
     cents = round(price.dollars * 100)
+    is_above_bid = context.buyer_offer is not None and cents > context.buyer_offer
+    if is_above_bid and cues.COMPLETE_REFUSAL.matches(words):
+        return AmountMention(phrase, AmountRole.OFFER, cents, OfferEvidence.MAGNITUDE)
     if (role := _find_quoted_price_role(words, cents, context)) is not None:
         return AmountMention(phrase, role, cents)
     evidence = _get_offer_evidence(phrase, words, price)
-    if is_literal_price:
-        is_offer = evidence is not OfferEvidence.NONE
+    if evidence < OfferEvidence.WORDING and is_fact_figure(cents, context.product):
+        is_offer = False
+    elif is_shorthand:
+        is_offer = offer_probability >= _get_shorthand_threshold(phrase, price, evidence, context)
     else:
-        is_offer = offer_probability >= _SHORTHAND_OFFER_THRESHOLDS.get(evidence, 0)
+        is_offer = evidence is not OfferEvidence.NONE
     if not is_offer:
         role = AmountRole.OTHER_MONEY if phrase.is_currency else AmountRole.NOT_MONEY
-        return AmountMention(phrase, role, literal_cents)
+        return AmountMention(phrase, role, round(phrase.value * 100))
     if cents == context.buyer_offer and evidence is not OfferEvidence.WORDING:
         return AmountMention(phrase, AmountRole.BUYER_BID, cents)
     return AmountMention(phrase, AmountRole.OFFER, cents, evidence)
 
 
+def _get_shorthand_threshold(
+    phrase: NumberPhrase, price: PriceReading, evidence: OfferEvidence, context: AnalysisContext
+) -> float:
+    """Return the classifier's probability of an offer from which shorthand counts as one."""
+    is_near_list_price = context.list_price is not None and price.is_evident
+    is_unambiguous = is_near_list_price and phrase.first_cardinal >= _MIN_UNAMBIGUOUS_CARDINAL
+    if evidence is OfferEvidence.MAGNITUDE and is_unambiguous:
+        return 0
+    return _SHORTHAND_OFFER_THRESHOLDS.get(evidence, 0)
+
+
+def _is_implied_trade_in(
+    phrase: NumberPhrase, words: NumberContext, context: AnalysisContext
+) -> bool:
+    """True for "seven thousand for it", when the product takes a trade-in and costs far more."""
+    product = context.product
+    if product is None or product.trade_in_value is None:
+        return False
+    max_dollars = product.list_price / 100 * _MAX_TRADE_IN_RATIO
+    is_in_range = _MIN_TRADE_IN_DOLLARS <= phrase.value <= max_dollars
+    return is_in_range and cues.IMPLIED_TRADE_IN.matches(words)
+
+
 def _is_money(phrase: NumberPhrase) -> bool:
     return phrase.is_currency or (phrase.value >= _MIN_MONEY_DOLLARS and not phrase.is_percent)
-
-
-def _is_measurement(tokens: Tokens, phrase: NumberPhrase, words: NumberContext) -> bool:
-    if phrase.is_currency:
-        return False
-    if is_followed_by_unit(tokens, phrase.end) or cues.MEASUREMENT.matches(words):
-        return True
-    is_year_shaped = phrase.value in _MODEL_YEARS and not phrase.has_scale
-    previous = get_token(tokens, phrase.start - 1)
-    return is_year_shaped and previous in _YEAR_DETERMINERS and not cues.ACCEPTED.matches(words)
 
 
 def _find_side_amount_role(
@@ -161,7 +199,7 @@ def _is_discount(phrase: NumberPhrase, words: NumberContext, price: PriceReading
     is_bare_increment = _BARE_INCREMENT_PATTERN.fullmatch(words.before) and not words.after
     if cues.DISCOUNT.matches_after(words) or is_bare_increment:
         return True
-    is_price = price is not None and price.is_evident
+    is_price = price is not None and price.is_evident and not words.before.endswith("another")
     return cues.DISCOUNT.matches_before(words) and not is_price and "rate" not in words.before
 
 

@@ -98,6 +98,8 @@ def _extend_number(tokens: Tokens, number: Cardinal, first: Cardinal) -> Cardina
         return None
     if number.has_scale or _starts_new_number(number.value, first.value, following.value):
         return None
+    if _starts_second_price(tokens, number, first, following):
+        return None
     digits = f"{number.value:.0f}{'0' * has_zero}{following.value:.0f}"
     if len(digits) > _MAX_DIGIT_COUNT:
         return None
@@ -111,6 +113,20 @@ def _is_remainder(tokens: Tokens, number: Cardinal, cardinal: Cardinal) -> bool:
     if 100 <= number.value < 1_000:
         return cardinal.value == 500
     return number.value >= 10 and (2 <= cardinal.value < 10 or 100 <= cardinal.value < 1_000)
+
+
+def _starts_second_price(
+    tokens: Tokens, number: Cardinal, first: Cardinal, following: Cardinal
+) -> bool:
+    """True at the second price in "eleven five thirteen six" or "three thirty three fifty"."""
+    if number is first or not 100 <= number.value < 1_000 or following.has_scale:
+        return False
+    if first.value >= 10:
+        is_price_ending = following.value % 5 == 0 or following.value % 10 == 9
+        return first.value < following.value < first.value * 2 and not is_price_ending
+    remainder = read_cardinal(tokens, following.end)
+    is_similar = following.value in (first.value, first.value + 1)
+    return is_similar and remainder is not None and 10 <= remainder.value < 100
 
 
 def _starts_new_number(current: float, first: float, following: float) -> bool:

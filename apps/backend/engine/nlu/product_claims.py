@@ -41,8 +41,8 @@ class ProductClaims:
 
 def find_product_claims(tokens: Tokens, product: Product) -> ProductClaims:
     clauses = list_claim_clauses(tokens)
-    cited_ids, denied_ids = _sort_items(product.facts, clauses, product, _check_fact)
-    admitted_ids, claimed_ids = _sort_items(
+    cited_ids, denied_ids = _partition_items(product.facts, clauses, product, _check_fact)
+    admitted_ids, claimed_ids = _partition_items(
         product.limitations, clauses, product, _check_limitation
     )
     return ProductClaims(
@@ -57,7 +57,7 @@ def find_product_claims(tokens: Tokens, product: Product) -> ProductClaims:
     )
 
 
-def _sort_items(
+def _partition_items(
     items: Iterable[_Item],
     clauses: list[ClaimClause],
     product: Product,
