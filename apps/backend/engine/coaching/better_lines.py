@@ -16,7 +16,7 @@ from engine.buyer.state import (
 )
 from engine.buyer.turn import BuyerTurn
 from engine.coaching.timeline import ScoredTurn
-from engine.coaching.wording import lower_first
+from engine.coaching.wording import add_article, lower_first
 from engine.labels import Situation, Topic
 from engine.money import format_dollars
 from engine.persona import Concern, ObjectionKind
@@ -38,10 +38,6 @@ _OBJECTION_REPLIES = {
     ObjectionKind.NEED_TO_THINK: "Would it help to come and see it for yourself first?",
     ObjectionKind.BAD_EXPERIENCE: "I understand. I'll put everything in writing for you to check.",
 }
-_QUESTION_LEAD_INS = {
-    Situation.EARLY_DISCOUNT: "Before we talk numbers, ",
-    Situation.PRESSURE: "Let me slow down. ",
-}
 # A line that responds to the buyer fits even when the price can rise no further.
 _RESPONSE_KINDS = (
     EffectKind.CONCERN_ADDRESSED,
@@ -49,6 +45,8 @@ _RESPONSE_KINDS = (
     EffectKind.OBJECTION_RESOLVED,
     EffectKind.QUESTION_ANSWERED,
 )
+_ANSWER_KINDS = (EffectKind.QUESTION_ANSWERED, EffectKind.LIMITATION_ADMITTED)
+_ADMISSION_LINE = "No, and I'd rather you hear that from me now."
 _FALLBACK_LINE = "Let me slow down. What would help you most right now?"
 
 
@@ -56,16 +54,17 @@ def find_better_line(
     scenario: Scenario, turn: ScoredTurn, situation: Situation, price_impact: int
 ) -> str | None:
     """Return the most fitting line that earns money, or else any that beats `price_impact`."""
-    impacts: dict[str, int] = {}
     # A close earns nothing itself: it keeps what the call has earned.
-    is_time_to_close = situation is Situation.MISSED_CLOSE or turn.follows_agreement
+    if _is_time_to_close(turn, situation):
+        line = _build_closing_line(scenario, turn.before.state)
+        if play_line(scenario, turn, line).price_impact > price_impact:
+            return line
+    impacts: dict[str, int] = {}
     for line in _list_candidates(scenario, turn, situation):
         reply = play_line(scenario, turn, line)
         impacts[line] = reply.price_impact
         is_response = any(effect.kind in _RESPONSE_KINDS for effect in reply.effects)
-        if reply.price_impact > 0 or (
-            reply.price_impact == 0 and (is_time_to_close or is_response)
-        ):
+        if reply.price_impact > 0 or (reply.price_impact == 0 and is_response):
             return line
     best_line = max(impacts, key=impacts.__getitem__)
     return best_line if impacts[best_line] > price_impact else None
@@ -108,24 +107,43 @@ def build_concern_line(scenario: Scenario, concern: Concern) -> str:
     return f"You're worried about {lower_first(concern.description)}. {sentence}"
 
 
+def _is_time_to_close(turn: ScoredTurn, situation: Situation) -> bool:
+    if situation is Situation.MISSED_CLOSE or turn.follows_agreement:
+        return True
+    is_excess_discount = (
+        situation is Situation.EARLY_DISCOUNT
+        and turn.concession_amount > 0
+        and not turn.get_effects(EffectKind.UNEARNED_DISCOUNT)
+    )
+    return is_excess_discount and turn.before.state.is_ready_to_buy
+
+
 def _list_candidates(scenario: Scenario, turn: ScoredTurn, situation: Situation) -> Iterator[str]:
     state = turn.before.state
-    is_excess_discount = turn.concession_amount and not turn.get_effects(
-        EffectKind.UNEARNED_DISCOUNT
-    )
-    is_closable = turn.follows_agreement or (is_excess_discount and state.is_ready_to_buy)
-    if situation is Situation.MISSED_CLOSE or is_closable:
-        yield _build_closing_line(scenario, state)
-    if state.pending_question_turn_number is not None:
-        question = scenario.persona.product_questions[state.asked_question_count - 1]
-        admission = "No, and I'd rather you hear that from me now."
-        yield _get_fact_sentence(scenario, question.answer_ids[0]) or admission
+    selling_lines = _list_selling_lines(scenario, turn, situation)
+    if state.pending_question_turn_number is None:
+        yield from selling_lines
+        return
+    question = scenario.persona.product_questions[state.asked_question_count - 1]
+    answer = next(_list_true_versions(scenario, question.answer_ids[0]), _ADMISSION_LINE)
+    if turn.get_effects(*_ANSWER_KINDS):
+        # The user did answer, so the answer alone would only repeat the good half of their line.
+        yield from (f"{answer} {line}" for line in selling_lines)
+    else:
+        yield answer
+        yield from selling_lines
+
+
+def _list_selling_lines(
+    scenario: Scenario, turn: ScoredTurn, situation: Situation
+) -> Iterator[str]:
+    state = turn.before.state
     for effect in turn.get_effects(EffectKind.FALSE_CLAIM):
         yield from _list_true_versions(scenario, effect.subject)
     is_objection_fresh = turn.follows_focus(FocusKind.OBJECTION)
     if is_objection_fresh:
         yield from _list_objection_lines(scenario, state)
-    value_lines = list_value_lines(scenario, state, _QUESTION_LEAD_INS.get(situation, ""))
+    value_lines = list_value_lines(scenario, state, _get_question_lead_in(state, situation))
     if situation is Situation.EARLY_DISCOUNT and not state.get_concern_ids(ConcernStatus.DISCLOSED):
         yield from _list_bargaining_lines(scenario, state)
         yield from value_lines
@@ -141,15 +159,26 @@ def _list_candidates(scenario: Scenario, turn: ScoredTurn, situation: Situation)
     yield _FALLBACK_LINE
 
 
+def _get_question_lead_in(state: BuyerState, situation: Situation) -> str:
+    if situation is Situation.PRESSURE:
+        return "Let me slow down. "
+    if situation is not Situation.EARLY_DISCOUNT:
+        return ""
+    is_bargaining = state.seller_offer is not None or state.buyer_offer is not None
+    return (
+        "Let's set the price aside for a moment. " if is_bargaining else "Before we talk numbers, "
+    )
+
+
 def _get_fact_sentence(scenario: Scenario, fact_id: str | None) -> str | None:
     return next((fact.sentence for fact in scenario.product.facts if fact.id == fact_id), None)
 
 
-def _list_true_versions(scenario: Scenario, contradicted_id: str | None) -> Iterator[str]:
-    if sentence := _get_fact_sentence(scenario, contradicted_id):
+def _list_true_versions(scenario: Scenario, item_id: str | None) -> Iterator[str]:
+    if sentence := _get_fact_sentence(scenario, item_id):
         yield sentence
     for limitation in scenario.product.limitations:
-        if limitation.id == contradicted_id and limitation.label.startswith("No "):
+        if limitation.id == item_id and limitation.label.startswith("No "):
             yield f"I'll be straight with you: it has {lower_first(limitation.label)}."
 
 
@@ -177,7 +206,7 @@ def _list_bargaining_lines(scenario: Scenario, state: BuyerState) -> Iterator[st
     yield f"I have to stay at {price}, and here's why. {_get_fact_sentence(scenario, reason_id)}"
     for add_on in product.add_ons:
         if add_on.id not in state.add_on_ids and add_on.cost <= product.add_on_allowance:
-            yield f"If I include the {lower_first(add_on.label)}, can we stay at {price}?"
+            yield f"If I include {add_article(add_on.label)}, can we stay at {price}?"
 
 
 def _build_closing_line(scenario: Scenario, state: BuyerState) -> str:

@@ -89,8 +89,8 @@ def _has_missed_close(turns: Sequence[ScoredTurn]) -> bool:
     """The last line is at fault only when it did nothing else and the sale was never asked for."""
     last_turn = turns[-1]
     has_asked = any(turn.is_close_attempt and turn.after.state.is_ready_to_buy for turn in turns)
-    is_idle = last_turn.price_impact == 0 and not last_turn.concession_amount
-    return last_turn.before.state.is_ready_to_buy and is_idle and not has_asked
+    has_no_effect = last_turn.price_impact == 0 and not last_turn.concession_amount
+    return last_turn.before.state.is_ready_to_buy and has_no_effect and not has_asked
 
 
 def _find_early_settlement(scenario: Scenario, turns: Sequence[ScoredTurn]) -> Moment | None:
@@ -115,20 +115,20 @@ def _find_early_settlement(scenario: Scenario, turns: Sequence[ScoredTurn]) -> M
         state = reply.state
     loss = min(gain - turn.price_impact, shortfall, turn.concession_amount)
     if first_effect is not None and loss > 0:
-        note = describe_early_settlement(scenario, turn, first_effect)
+        note = describe_early_settlement(scenario, turn, first_effect, loss)
         return Moment(turn, -loss, note, Situation.MISSED_DISCOVERY, first_line)
-    return _find_undercut(scenario, turns)
+    return _find_excess_concession(scenario, turns)
 
 
-def _find_undercut(scenario: Scenario, turns: Sequence[ScoredTurn]) -> Moment | None:
+def _find_excess_concession(scenario: Scenario, turns: Sequence[ScoredTurn]) -> Moment | None:
     """Find an earned concession that went a little below what the buyer would have paid."""
 
-    def get_change(turn: ScoredTurn) -> int:
+    def get_price_change(turn: ScoredTurn) -> int:
         return turn.after.state.reservation_price - turn.before.state.reservation_price
 
-    turn = min(turns, key=get_change)
-    if get_change(turn) >= 0:
+    turn = min(turns, key=get_price_change)
+    if get_price_change(turn) >= 0:
         return None
     cause = Effect(kind=EffectKind.EXCESS_DISCOUNT, concession_amount=turn.concession_amount)
     note = describe_effect(scenario, turn, cause)
-    return _build_loss(scenario, turn, get_change(turn), note, Situation.EARLY_DISCOUNT)
+    return _build_loss(scenario, turn, get_price_change(turn), note, Situation.EARLY_DISCOUNT)

@@ -4,7 +4,7 @@ from engine.buyer.effects import Effect
 from engine.buyer.effects import EffectKind as Kind
 from engine.buyer.state import ConcernStatus
 from engine.coaching.timeline import ScoredTurn
-from engine.coaching.wording import get_buyer_words, lower_first
+from engine.coaching.wording import add_article, get_buyer_words, lower_first
 from engine.labels import Outcome
 from engine.money import format_dollars
 from engine.scenario import Scenario
@@ -54,10 +54,9 @@ _TEMPLATES = {
     "began to doubt everything else.",
     Kind.EXCESS_PROMISE: "You promised more than your add-on allowance covers ({label}), and "
     "{name} didn't believe it.",
-    Kind.UNEARNED_DISCOUNT: "You gave away {concession} {timing}, and got nothing in return. "
-    "{budget_remark}",
-    Kind.EXCESS_DISCOUNT: "It was the right time to move, but {concession} was more than it took. "
-    "{name} would have paid {reservation_price}.",
+    Kind.UNEARNED_DISCOUNT: "You gave away {concession} {timing}{return_remark}. {budget_remark}",
+    Kind.EXCESS_DISCOUNT: "You came down {concession}, which was more than it took. {name} would "
+    "have paid {reservation_price}.",
     Kind.WITHDRAWN_DISCOUNT: "You had already offered {name} {standing_price}. Going back up made "
     "{them} wonder what else might change.",
     Kind.PRESSURE: "{name} felt pushed, and pushed buyers pay less. {open_need}",
@@ -100,11 +99,16 @@ def describe_missed_close(scenario: Scenario, turn: ScoredTurn, outcome: Outcome
     return _render_note(template, scenario, turn, Effect(kind=Kind.MISSED_CLOSE))
 
 
-def describe_early_settlement(scenario: Scenario, turn: ScoredTurn, missed_effect: Effect) -> str:
-    """`missed_effect` is what a better line would have done in place of the concession."""
+def describe_early_settlement(
+    scenario: Scenario, turn: ScoredTurn, missed_effect: Effect, loss: int
+) -> str:
+    """`missed_effect` is what a better line would have done, and `loss` its worth in cents."""
     reason = _UNUSED_VALUE_TEMPLATES.get(missed_effect.kind, "{name} had more to tell you.")
     amount = format_dollars(turn.concession_amount)
-    template = f"Coming down {amount} helped close the deal, but {reason} That was worth money."
+    template = (
+        f"Coming down {amount} helped close the deal, but {reason} Dealing with that first would "
+        f"have earned you about {format_dollars(loss)} more."
+    )
     return _render_note(template, scenario, turn, missed_effect)
 
 
@@ -129,11 +133,12 @@ def _render_note(template: str, scenario: Scenario, turn: ScoredTurn, effect: Ef
         label=lower_first(label),
         fact_sheet_label=label,
         proof=lower_first(labels.get(_get_proof_id(scenario, turn, subject), "the facts")),
-        concession=f"the {lower_first(label)} ({concession})" if subject else concession,
+        concession=f"{add_article(label)} ({concession})" if subject else concession,
         word_count=len(turn.user_turn.text.split()),
         standing_price=format_dollars(state.seller_offer or product.list_price),
         reservation_price=format_dollars(state.reservation_price),
         timing=_describe_timing(turn).format(**words),
+        return_remark="" if turn.is_close_attempt else ", and got nothing in return",
         budget_remark=_describe_budget(scenario, turn, effect).format(**words),
         open_need=_describe_open_need(turn, concerns).format(**words),
     ).strip()

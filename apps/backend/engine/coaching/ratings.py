@@ -17,6 +17,8 @@ MAX_RATING = 5
 _GOOD_RATING = 3
 _MAX_TALK_SHARE_PERCENT = 65
 _IDEAL_TALK_SHARE_PERCENT = 50
+# Straight answers alone do not rate listening above `_GOOD_RATING`.
+_ACTIVE_LISTENING_KINDS = (Kind.REFLECTION, Kind.EMPATHY)
 
 
 @dataclass(frozen=True)
@@ -113,6 +115,9 @@ def _rate_skill(skill: Skill, turns: Sequence[ScoredTurn], adjustment: float) ->
     if max(map(rank_turn, evidence))[0] <= 0:
         # A good rating needs a good line to quote.
         rating = min(rating, _GOOD_RATING - 1)
+    listens_actively = any(turn.get_effects(*_ACTIVE_LISTENING_KINDS) for turn in turns)
+    if skill is Skill.LISTENING and not listens_actively:
+        rating = min(rating, _GOOD_RATING)
     # Discovery starts low, so a low rating can rest on good questions alone.
     is_praise = rating >= _GOOD_RATING or min(map(rank_turn, evidence))[0] > 0
     quoted_turn = (max if is_praise else min)(evidence, key=rank_turn)

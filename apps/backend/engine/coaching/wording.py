@@ -7,6 +7,7 @@ _PRONOUN_FORMS = {
     "he": ("he", "him", "his", "was"),
     "they": ("they", "them", "their", "were"),
 }
+_DETERMINERS = frozenset({"a", "an", "all", "the", "two"})
 
 
 def get_buyer_words(persona: Persona) -> dict[str, str]:
@@ -27,3 +28,9 @@ def lower_first(text: str) -> str:
     first_word = text.split()[0]
     keeps_case = first_word.startswith("I'") or (first_word.isupper() and first_word != "A")
     return text if keeps_case else text[0].lower() + text[1:]
+
+
+def add_article(label: str) -> str:
+    """Turn an add-on's label into a noun phrase: "the roof rack", but "a year of detailing"."""
+    phrase = lower_first(label)
+    return phrase if phrase.split()[0] in _DETERMINERS else f"the {phrase}"

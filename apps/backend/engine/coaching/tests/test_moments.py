@@ -119,3 +119,16 @@ def test_better_line_for_a_discount_after_agreement_is_a_close():
     turn = list_scored_turns(call.exchanges)[-1]
     better_line = find_better_line(call.scenario, turn, Situation.EARLY_DISCOUNT, turn.price_impact)
     assert better_line == "Shall we go ahead and do the paperwork at $23,500?"
+
+
+def test_discount_tied_to_a_close_is_not_said_to_get_nothing_in_return():
+    note = evaluate_lines(GREETING, f"{DISCOUNT} {CLOSE}").worst_note
+    assert note.startswith("You gave away $3,000 before Dana had even pushed back. ")
+
+
+def test_better_line_sets_the_price_aside_once_a_price_was_named():
+    lines = ("The price is twenty-six thousand.", "What were you comparing it with?", DISCOUNT)
+    report = evaluate_lines(*lines)
+    assert report.better_line == (
+        "Let's set the price aside for a moment. What happened with your last car?"
+    )

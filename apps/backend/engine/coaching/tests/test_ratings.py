@@ -62,3 +62,7 @@ def test_false_claim_is_the_evidence_for_a_low_pitching_rating():
 
 def test_unearned_discount_is_the_evidence_for_a_low_negotiation_rating():
     assert rate_lines("negotiation", GREETING, DISCOUNT) == (2, DISCOUNT)
+
+
+def test_straight_answer_alone_rates_listening_three():
+    assert rate_lines("listening", QUESTION, PITCH, "No, it has no sunroof.")[0] == 3
