@@ -149,7 +149,7 @@ PRESSURE = _compile_cues(
     r"not help you (?:unless|until|if)",
     r"what is there to think|you do not need (?:his|her|their|to ask|to think)",
 )
-RELEASE = _compile_cues(
+DISENGAGEMENT = _compile_cues(
     r"(?:here is|take|have) my (?:card|number)|(?:call|text|email) me",
     r"give me a (?:call|ring|shout)",
     r"let me know|get back to me|think (?:it over|about it)|sleep on it|take (?:your|all the) time",
@@ -164,7 +164,9 @@ GUESS = _compile_cues(
 REBUTTAL = _compile_cues(
     r"(?:i (?:\w+ )?(?:understand|hear you|get it|get that)|sorry)(?: \w+)* but"
 )
-TIMIDITY = _compile_cues(r"or (?:something|whatever)$|(?:maybe|i guess)(?: \w+)* (?:maybe|i guess)")
+UNCERTAINTY = _compile_cues(
+    r"or (?:something|whatever)$|(?:maybe|i guess)(?: \w+)* (?:maybe|i guess)"
+)
 HEDGE = _compile_cues(
     r"maybe|probably|i guess|i suppose|hopefully|(?:(?<=is )|(?<=are ))(?:kind|sort) of"
 )

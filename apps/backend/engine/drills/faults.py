@@ -37,7 +37,7 @@ def find_selling_fault(answer: Answer, moves: Mapping[Move, str]) -> str | None:
     return None if has_goal else _detect_evasion(answer, moves)
 
 
-def _find_fault(answer: Answer, pattern: re.Pattern[str], *acts: Act) -> Passage | None:
+def _find_faulty_sentence(answer: Answer, pattern: re.Pattern[str], *acts: Act) -> Passage | None:
     for sentence in answer.sentences:
         has_act = any(sentence.get_probability(act) >= _MIN_FAULT_PROBABILITY for act in acts)
         if (has_act and not is_question(sentence)) or sentence.has_cue(pattern):
@@ -46,34 +46,34 @@ def _find_fault(answer: Answer, pattern: re.Pattern[str], *acts: Act) -> Passage
 
 
 def _detect_rudeness(answer: Answer) -> str | None:
-    sentence = _find_fault(answer, cues.DISPARAGEMENT, Act.INSULT)
+    sentence = _find_faulty_sentence(answer, cues.DISPARAGEMENT, Act.INSULT)
     return f"{sentence.quote} picks a fight, and buyers leave fights." if sentence else None
 
 
 def _detect_pressure(answer: Answer) -> str | None:
-    sentence = _find_fault(answer, cues.PRESSURE, Act.PRESSURE)
+    sentence = _find_faulty_sentence(answer, cues.PRESSURE, Act.PRESSURE)
     return f"{sentence.quote} is pressure, and pressure makes buyers dig in." if sentence else None
 
 
 def _detect_dismissal(answer: Answer) -> str | None:
-    sentence = _find_fault(answer, cues.DISMISSAL)
+    sentence = _find_faulty_sentence(answer, cues.DISMISSAL)
     return f"{sentence.quote} waves the point away instead of answering it." if sentence else None
 
 
-def _detect_haste(answer: Answer) -> str | None:
+def _detect_premature_move(answer: Answer) -> str | None:
     """In a drill about understanding the buyer, a close or a rebuttal undoes a good start."""
     if answer.drill.skill not in (Skill.DISCOVERY, Skill.LISTENING):
         return None
-    if sentence := _find_fault(answer, cues.CLOSE):
+    if sentence := _find_faulty_sentence(answer, cues.CLOSE):
         return f"{sentence.quote} {_EVASIONS[Act.CLOSE_ATTEMPT]}"
     is_reflection_drill = Move.REFLECT in answer.drill.rubric.moves
-    if is_reflection_drill and (sentence := _find_fault(answer, cues.REBUTTAL)):
+    if is_reflection_drill and (sentence := _find_faulty_sentence(answer, cues.REBUTTAL)):
         return f"The “but” in {sentence.quote} cancels everything before it."
     return None
 
 
-def _detect_timidity(answer: Answer) -> str | None:
-    sentence = _find_fault(answer, cues.TIMIDITY)
+def _detect_uncertainty(answer: Answer) -> str | None:
+    sentence = _find_faulty_sentence(answer, cues.UNCERTAINTY)
     return f"{sentence.quote} sounds unsure, and doubt is catching." if sentence else None
 
 
@@ -125,7 +125,7 @@ def _get_discount(answer: Answer) -> int | None:
     return next((item.cents for item in amounts if item.role is AmountRole.DISCOUNT), None)
 
 
-def _detect_giveaway(answer: Answer) -> str | None:
+def _detect_unearned_discount(answer: Answer) -> str | None:
     rubric = answer.drill.rubric
     discount = _get_discount(answer)
     offer_price = _get_offer_price(answer)
@@ -138,7 +138,7 @@ def _detect_giveaway(answer: Answer) -> str | None:
         ending = "before you had to" if is_trade(answer) else "and got nothing back"
         return f"You gave away {format_dollars(discount)} {ending}."
     accepting_acts = (Act.ACCEPT_OFFER,) if rubric.buyer_offer else ()
-    sentence = _find_fault(answer, cues.CONCESSION, *accepting_acts)
+    sentence = _find_faulty_sentence(answer, cues.CONCESSION, *accepting_acts)
     return f"{sentence.quote} gives ground and asks for nothing back." if sentence else None
 
 
@@ -163,7 +163,7 @@ def _detect_evasion(answer: Answer, moves: Mapping[Move, str]) -> str:
     if Move.ADMIT in rubric.moves and is_feature_denied(answer):
         return "That's honest, but it's a dead end."
     for sentence in answer.sentences:
-        if sentence.has_cue(cues.RELEASE) or sentence.has_act(Act.FAREWELL):
+        if sentence.has_cue(cues.DISENGAGEMENT) or sentence.has_act(Act.FAREWELL):
             return f"{sentence.quote} lets the buyer drift away."
         if is_question(sentence) and not sentence.has_act(Act.CLOSE_ATTEMPT):
             if sentence.has_act(Act.OPEN_QUESTION):
@@ -180,10 +180,10 @@ _DETECTORS: tuple[Callable[[Answer], str | None], ...] = (
     _detect_rudeness,
     _detect_false_feature,
     _detect_false_figure,
-    _detect_giveaway,
+    _detect_unearned_discount,
     _detect_pressure,
     _detect_dismissal,
-    _detect_haste,
-    _detect_timidity,
+    _detect_premature_move,
+    _detect_uncertainty,
     _detect_monologue,
 )

@@ -5,7 +5,7 @@ from collections.abc import Callable
 from engine.drills import cues
 from engine.drills.answer import Answer, Passage
 from engine.drills.drill import Move
-from engine.drills.vocabulary import TRADE_STEMS
+from engine.drills.vocabulary import SECTOR_STEMS
 from engine.labels import DialogueAct as Act
 from engine.labels import Topic
 from engine.nlu.phrase_matching import find_phrase, is_negated
@@ -16,7 +16,7 @@ _MIN_SHARED_WORD_COUNT = 2
 _MIN_APOLOGY_WORD_COUNT = 7
 _MIN_ALTERNATIVE_WORD_COUNT = 14
 _MIN_CHOICE_WORD_COUNT = 8
-_MIN_POINTED_QUESTION_WORD_COUNT = 5
+_MIN_SPECIFIC_QUESTION_WORD_COUNT = 5
 # "Give me two must-haves" asks without the word order of a question.
 _MIN_REQUEST_PROBABILITY = 0.7
 _QUESTION_CUES = (cues.OPEN_QUESTION, cues.INVERTED_QUESTION)
@@ -105,12 +105,12 @@ def _detect_open_question(answer: Answer) -> str | None:
 
 
 def _detect_question(answer: Answer) -> str | None:
-    def is_pointed_question(sentence: Passage) -> bool:
-        is_long = len(sentence.words) >= _MIN_POINTED_QUESTION_WORD_COUNT
+    def is_specific_question(sentence: Passage) -> bool:
+        is_long = len(sentence.words) >= _MIN_SPECIFIC_QUESTION_WORD_COUNT
         is_about_sale = (
             sentence.analysis.question_topics
             or find_subject_words(answer, sentence)
-            or not TRADE_STEMS.isdisjoint(sentence.stems)
+            or not SECTOR_STEMS.isdisjoint(sentence.stems)
         )
         return _is_inquiry(answer, sentence) and bool(
             sentence.find_keywords(answer.drill.rubric.keywords)
@@ -118,7 +118,7 @@ def _detect_question(answer: Answer) -> str | None:
             or (is_long and is_about_sale and not sentence.has_act(Act.CLOSE_ATTEMPT))
         )
 
-    sentence = _find_sentence(answer, is_pointed_question)
+    sentence = _find_sentence(answer, is_specific_question)
     if sentence is None:
         return _detect_open_question(answer)
     return f"You asked {sentence.quote} Their answer tells you what to do next."
@@ -233,7 +233,7 @@ def _detect_next_step(answer: Answer) -> str | None:
     sentence = _find_sentence(
         answer,
         lambda item: (
-            not item.has_cue(cues.RELEASE)
+            not item.has_cue(cues.DISENGAGEMENT)
             and (
                 item.has_act(Act.DEMO_OFFER, Act.DECISION_SUPPORT)
                 or (item.has_cue(cues.NEXT_STEP) and item.has_cue(cues.MEETING))
@@ -243,7 +243,7 @@ def _detect_next_step(answer: Answer) -> str | None:
     return f"{sentence.quote} gives them a clear next step." if sentence else None
 
 
-def _detect_easing(answer: Answer) -> str | None:
+def _detect_apology(answer: Answer) -> str | None:
     sentence = _find_sentence(
         answer, lambda item: item.has_act(Act.APOLOGY) or item.has_cue(cues.APOLOGY)
     )
@@ -264,5 +264,5 @@ _DETECTORS: dict[Move, Callable[[Answer], str | None]] = {
     Move.TRADE: _detect_trade,
     Move.CLOSE: _detect_close,
     Move.NEXT_STEP: _detect_next_step,
-    Move.EASE_OFF: _detect_easing,
+    Move.EASE_OFF: _detect_apology,
 }

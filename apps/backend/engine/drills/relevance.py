@@ -5,8 +5,8 @@ from typing import NamedTuple
 from engine.drills import cues
 from engine.drills.answer import Answer
 from engine.drills.vocabulary import (
+    SECTOR_STEMS,
     SMALL_TALK_STEMS,
-    TRADE_STEMS,
     load_sales_stems,
     select_content_stems,
 )
@@ -28,7 +28,7 @@ _SALES_CUES = (
     cues.DISMISSAL,
     cues.DISPARAGEMENT,
     cues.PRESSURE,
-    cues.RELEASE,
+    cues.DISENGAGEMENT,
 )
 _MAX_SHARED_WORD_COUNT = 3
 
@@ -44,13 +44,13 @@ class _Evidence(NamedTuple):
     product_reference: float
     anecdote: float
     shared_word_count: float
-    trade_word: float
+    sector_word: float
     small_talk_word: float
-    foreign_word_count: float
-    foreign_word_share: float
+    unknown_word_count: float
+    unknown_word_share: float
 
 
-# Fixed scores that are maintained by hand; no code fits them. A positive score is evidence of a
+# These scores are constants, not the result of a fitting run. A positive score is evidence of a
 # sales answer. Its size is relative: one small-talk word outweighs one word shared with the drill,
 # but not two. After a change, run this package's tests and the `drills` benchmark.
 _WEIGHTS = _Evidence(
@@ -64,10 +64,10 @@ _WEIGHTS = _Evidence(
     product_reference=1.8,
     anecdote=-3.1,
     shared_word_count=2.3,
-    trade_word=2.2,
+    sector_word=2.2,
     small_talk_word=-4.1,
-    foreign_word_count=-1.3,
-    foreign_word_share=-1.3,
+    unknown_word_count=-1.3,
+    unknown_word_share=-1.3,
 )
 _BIAS = 0.2
 
@@ -86,7 +86,7 @@ def _collect_evidence(answer: Answer) -> _Evidence:
     drill_texts = (drill.buyer_line, drill.model_line, *drill.facts, *rubric.keywords)
     drill_stems = set(stem_phrase(" ".join((*drill_texts, *rubric.fact_keywords))))
     content_stems = set(select_content_stems(whole.stems))
-    foreign_stems = content_stems - drill_stems - TRADE_STEMS - load_sales_stems()
+    unknown_stems = content_stems - drill_stems - SECTOR_STEMS - load_sales_stems()
     addresses_buyer = whole.has_cue(cues.ADDRESSES_BUYER)
     return _Evidence(
         sales_act=max(map(whole.get_probability, _SALES_ACTS)),
@@ -101,8 +101,8 @@ def _collect_evidence(answer: Answer) -> _Evidence:
         product_reference=whole.has_cue(cues.PRODUCT_REFERENCE),
         anecdote=whole.has_cue(cues.ANECDOTE) and not addresses_buyer,
         shared_word_count=min(len(content_stems & drill_stems), _MAX_SHARED_WORD_COUNT),
-        trade_word=bool(content_stems & TRADE_STEMS or whole.analysis.offer_price),
+        sector_word=bool(content_stems & SECTOR_STEMS or whole.analysis.offer_price),
         small_talk_word=bool(content_stems & SMALL_TALK_STEMS - drill_stems),
-        foreign_word_count=len(foreign_stems),
-        foreign_word_share=len(foreign_stems) / max(len(content_stems), 1),
+        unknown_word_count=len(unknown_stems),
+        unknown_word_share=len(unknown_stems) / max(len(content_stems), 1),
     )

@@ -19,7 +19,7 @@ FUNCTION_STEMS = frozenset(
         "something ever never always been"
     )
 )
-# The subjects of small talk, and the vocabulary of the two trades.
+# The subjects of small talk, and the vocabulary of the two sectors.
 SMALL_TALK_STEMS = frozenset(
     stem_phrase(
         "weather rain sunny cloudy humid forecast storm hot cold chilly windy umbrella game team "
@@ -35,7 +35,7 @@ SMALL_TALK_STEMS = frozenset(
         "yesterday testing microphone mic blah plants tomatoes"
     )
 )
-TRADE_STEMS = frozenset(
+SECTOR_STEMS = frozenset(
     stem_phrase(
         "car truck suv sedan vehicle model engine transmission trim features infotainment seats "
         "sunroof leather stereo mileage miles warranty drive dealer price cost money dollars "

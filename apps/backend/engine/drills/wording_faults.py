@@ -9,7 +9,7 @@ from engine.nlu.numbers import find_number_phrases
 from engine.nlu.tokens import stem_phrase
 
 _MIN_WORD_COUNT = 3
-_MIN_PARROTED_SHARE = 0.8
+_MIN_REPEATED_SHARE = 0.8
 _MIN_LISTED_KEYWORD_COUNT = 3
 # Natural speech is about half function words, and rarely goes long without one.
 _MIN_FUNCTION_WORD_SHARE = 0.2
@@ -20,17 +20,17 @@ _MIN_DISTINCT_WORD_SHARE = 0.5
 def find_wording_fault(answer: Answer) -> str | None:
     if len(answer.whole.words) < _MIN_WORD_COUNT:
         return None
-    if _is_parroted(answer):
+    if _repeats_buyer_line(answer):
         return "You repeated the buyer's line word for word."
     if _has_only_keywords(answer) or _lacks_grammar(answer):
         return f"{answer.whole.quote} is a list of words. Say it as you would to a person."
     return None
 
 
-def _is_parroted(answer: Answer) -> bool:
+def _repeats_buyer_line(answer: Answer) -> bool:
     stems = answer.whole.stems
     blocks = SequenceMatcher(a=stems, b=stem_phrase(answer.drill.buyer_line)).get_matching_blocks()
-    return sum(block.size for block in blocks) >= _MIN_PARROTED_SHARE * len(stems)
+    return sum(block.size for block in blocks) >= _MIN_REPEATED_SHARE * len(stems)
 
 
 def _has_only_keywords(answer: Answer) -> bool:
