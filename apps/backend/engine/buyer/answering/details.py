@@ -177,6 +177,8 @@ def is_chance_overlap(asked: Question, written: Question) -> bool:
     first_words = {item.text.partition(" ")[0] for item in (asked, written)}
     if len(first_words & WH_WORDS) > 1:
         return True
+    if asked.form != written.form and asked.stems - written.stems and written.stems - asked.stems:
+        return True
     is_common_word = asked.stems & written.stems <= get_content_stems(COMMON_QUESTION_WORDS)
     return is_common_word and (asked.form, asked.stems) != (written.form, written.stems)
 

@@ -7,7 +7,11 @@ from engine.buyer.answering.disclosure import is_willing_to_disclose
 from engine.buyer.context import TurnContext
 from engine.buyer.rendering.sentences import split_sentences
 from engine.buyer.state import FocusKind, HiddenFactStatus
-from engine.buyer.tuning import MIN_CONFIDENT_PROBABILITY, MIN_TRUST_TO_EXPLAIN_HINT
+from engine.buyer.tuning import (
+    MIN_CONFIDENT_PROBABILITY,
+    MIN_SHARED_STEM_COUNT,
+    MIN_TRUST_TO_EXPLAIN_HINT,
+)
 from engine.buyer.understanding.utterance import get_content_stems
 from engine.labels import DialogueAct, Topic
 
@@ -36,8 +40,13 @@ def asks_about_hidden_fact(context: TurnContext) -> bool:
         return utterance.count_shared_stems(hidden_fact.hint) > 0 or (
             is_trusted and is_follow_up and not asks_for_other_detail(context)
         )
-    is_topic_unsure = utterance.analysis.question_topic_probability < MIN_CONFIDENT_PROBABILITY
-    return (has_cue and is_on_topic) or (is_topic_unsure and utterance.asks_about(hidden_fact.cues))
+    if has_cue and is_on_topic:
+        return True
+    fact_text = f"{hidden_fact.question} {hidden_fact.disclosure}"
+    return utterance.asks_about(hidden_fact.cues) and (
+        utterance.analysis.question_topic_probability < MIN_CONFIDENT_PROBABILITY
+        or utterance.count_shared_stems(fact_text) >= MIN_SHARED_STEM_COUNT
+    )
 
 
 def asks_for_other_detail(context: TurnContext) -> bool:

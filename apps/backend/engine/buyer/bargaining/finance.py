@@ -78,7 +78,7 @@ def check_quoted_figures(context: TurnContext) -> None:
     if utterance.is_question and utterance.analysis.question_topics:
         return
     if is_plausible:
-        action.react(line)
+        action.react(line, Priority.MAJOR if payment is None else Priority.MINOR)
     else:
         action.react(SharedLine("implausible_figure", line.values), Priority.CRITICAL)
         action.mood = Mood.SKEPTICAL

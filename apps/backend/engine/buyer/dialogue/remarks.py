@@ -5,6 +5,7 @@ import re
 from engine.buyer.action import Priority, SharedLine
 from engine.buyer.context import TurnContext
 from engine.buyer.understanding.patterns import compile_patterns, find_first_match
+from engine.buyer.understanding.refinement import COMPLIMENT_PATTERN
 from engine.labels import DialogueAct
 
 APPOINTMENT_TIME = (
@@ -29,7 +30,8 @@ PROPOSAL_PATTERNS = compile_patterns(
         "allow_explanation": r"(?:can|may|could|let|mind if) (?:i|me) (?:just )?(?:be (?:honest"
         r"|straight|blunt)|make a suggestion|explain|suggest|(?:show|tell) you (?:something|what)"
         r"|(?:walk|run) you through)(?: \w+){0,3}$|(?:want|like) (?:me to (?:explain|go over|run"
-        r"|walk)|to hear)|here is (?:the thing|what i (?:would|will|can) (?:do|suggest))$",
+        r"|walk)|to hear)|i (?:get to the point|cut to the chase)$"
+        r"|here is (?:the thing|what i (?:would|will|can) (?:do|suggest))$",
     }
 )
 SCHEDULING_INTENTS = ("choose_day", "accept_appointment", "confirm_appointment", "suggest_time")
@@ -40,7 +42,8 @@ REMARK_PATTERNS = compile_patterns(
         r"|my (?:wife|husband|sister|brother|mom|mother|dad|father|son|daughter|kids?|uncle|aunt"
         r"|cousin|buddy|grand\w+)",
         "thanks_for_praise": r"congrat\w+|good for you|you (?:should|must) be proud|impressive"
-        r"|admire (?:that|you|what)|thank you for (?:what you do|your service)",
+        rf"|{COMPLIMENT_PATTERN.pattern}|admire (?:that|you|what)"
+        r"|thank you for (?:what you do|your service)",
         "seller_hardship": r"my (?:commission|margin|boss|quota)|(?:make|making) (?:much|a living"
         r"|anything|nothing|money)|help me out|work with me|killing me",
         "hard_bargain": r"hard bargain|tough (?:negotiator|customer|cookie)|good negotiator",

@@ -86,7 +86,8 @@ def respond_to_invitation(context: TurnContext) -> None:
         if not context.is_proposal_accepted:
             action.react(SharedLine("accept_demo" if is_first else "demo_agreed"), Priority.MAJOR)
     elif utterance.has_act(DialogueAct.DECISION_SUPPORT):
-        if Topic.DECISION_MAKERS in utterance.analysis.question_topics:
+        is_paperwork = utterance.has_keyword(["contract", "paperwork", "to sign"])
+        if is_paperwork or Topic.DECISION_MAKERS in utterance.analysis.question_topics:
             return
         action.react(SharedLine("thanks_for_support"))
     else:

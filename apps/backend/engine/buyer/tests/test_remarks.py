@@ -57,3 +57,7 @@ def test_question_on_a_missing_feature_gets_a_direct_answer(dana):
 
 def test_demand_for_a_yes_or_no_does_not_accept_the_bid(bidding_dana):
     assert bidding_dana.say_line("yes or no Dana").seller_offer == 2_600_000
+
+
+def test_compliment_is_not_an_insult(start_call):
+    assert start_call("gloria-stanton").say_line("You're a good mom.").state.hard_push_count == 0

@@ -49,6 +49,10 @@ PRICE_WORD_PATTERN = re.compile(
     r"|discount\w*|negotia\w+|lower|lowest|cheap\w*|worth|afford|range|ballpark|wiggle|haggle"
     r"|in mind|(?:need|want|hoping) to (?:be|land))\b"
 )
+COMPLIMENT_PATTERN = re.compile(
+    r"\byou are (?:clearly |such |obviously )?an? (?:really |very )?"
+    r"(?:good|great|smart|wonderful|careful|kind|sharp|brave) \w+$"
+)
 DENIED_INSULT_PATTERN = re.compile(
     r"\bnot (?:a |an )?(?:wast|stupid|dumb|silly|bother|idiot|cheap)"
 )
@@ -149,7 +153,9 @@ def fits_context(utterance: Utterance, act: DialogueAct, state: BuyerState) -> b
     if act == DialogueAct.ACCEPT_OFFER:
         return is_haggling
     if act == DialogueAct.INSULT:
-        return not utterance.matches(DENIED_INSULT_PATTERN)
+        return not (
+            utterance.matches(DENIED_INSULT_PATTERN) or utterance.matches(COMPLIMENT_PATTERN)
+        )
     if act in (DialogueAct.OPEN_QUESTION, DialogueAct.CLOSED_QUESTION):
         return (
             "?" in analysis.text

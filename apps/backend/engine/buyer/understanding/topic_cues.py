@@ -14,7 +14,7 @@ TOPIC_CUE_PATTERNS = compile_patterns(
         Topic.FINANCING: r"(?:pre ?)?approv(?:al|ed)|lender|why (?:\w+ ){1,5}not (?:buy|afford)",
         Topic.CONCERNS: r"what (?:\w+ ){0,4}(?:worries you|concerns you|scares you|worried about"
         r"|nervous about|(?:stopping|holding) you)|blockers?|(?:keep|stop) you from"
-        r"|what is (?:left|missing|in the way)",
+        r"|what is (?:left|missing|in the way)|what would make you feel",
         Topic.PRIORITIES: r"stand out|worth seeing|success look like|has to have|must haves?",
         Topic.MOTIVATION: r"why (?:do|would) you (?:want|need) (?:it|this|an?)",
         Topic.CURRENT_VEHICLE: r"your (?:current|present) (?:car|van|truck|vehicle|ride)",
