@@ -20,6 +20,7 @@ measurement:
     warranty (?:to|through|until|up to)
     score(?: \w+){0,2}
   after: |
+    (?:of|in) range
     on (?:it|her|the (?:clock|odometer|dash|engine|motor|body|highway|freeway|original))
     in (?:the )?(?:city|town)
     (?:for the )?mil+e?age
@@ -193,6 +194,7 @@ rejected:
     {negation}(?: \w+){0,2} (?:letting|selling|parting|dropping|going){particles}
     (?:would love|wish i could)(?: to)?(?: \w+){1,3}|you keep saying
     {negation}{modal} (?:rent|lower|reduce|offer){particles}
+    {negation}{modal} (?:get|bring|talk|move) (?:them|him|her|(?:the|my|our) \w+){particles}
     not (?:think|sure|believe|know if)(?: that)?(?: \w+ (?:can|could|would|will) \w+{particles})?
     (?<!less )(?<!lower )than|better then|instead of
     you are asking(?: \w+){0,4}|(?:not|no deal) (?:at|for)
@@ -266,6 +268,7 @@ list_price:
 
 offer:
   before: |
+    (?:i|we)(?: can| could)? (?:get|bring) (?:you|them|(?:the|my|our) \w+)(?: down)?(?: to)?
     {offerer}(?: \w+ly| just| even| still| maybe| perhaps)? (?:do|go|take|accept|offer|say|pay|manage|swing)
     (?:get|got|talk|talked|bring) (?:the|my) (?:sellers?|owners?|manager|boss)(?: down)? (?:to|into)
     (?:i|we|you|they) (?:can|could) (?:\w+ )?stretch to

@@ -22,6 +22,8 @@ _OWNERSHIP_PATTERN = re.compile(
 _UNIT_MODIFIERS = frozenset(stem_phrase("full whole big large original good plus great spacious"))
 # After a unit, these words turn the figure into another measure: "40 miles a day".
 _MEASURE_SUFFIXES = frozenset(stem_phrase("a an per each to from of old ago away left more down"))
+# A surplus is not the fact's figure: "1,200 pounds to spare".
+_SURPLUS_SUFFIX = tuple(stem_phrase("to spare"))
 # Anything can be counted in these units, so they do not identify a fact.
 _GENERIC_UNITS = frozenset(stem_phrase("miles years months days minutes feet inches"))
 
@@ -54,6 +56,8 @@ def list_stated_values(sentence: str) -> frozenset[float]:
 
 def _has_unit(clause: ClaimClause, number: NumberPhrase, unit: Tokens) -> bool:
     following = tuple(stem for stem in clause.stems[number.end :] if stem not in _UNIT_MODIFIERS)
+    if following[len(unit) :][: len(_SURPLUS_SUFFIX)] == _SURPLUS_SUFFIX:
+        return False
     if len(unit) > 1 and following[: len(unit)] == unit:
         return True
     is_other_measure = unit[0] in _GENERIC_UNITS and not _MEASURE_SUFFIXES.isdisjoint(

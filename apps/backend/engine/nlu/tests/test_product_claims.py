@@ -140,3 +140,7 @@ def test_admission_does_not_negate_the_next_clause():
     assert find_claims("It has no sunroof, but it does have heated seats.") == ProductClaims(
         cited_fact_ids=("seats",), admitted_limitation_ids=("sunroof",)
     )
+
+
+def test_surplus_does_not_contradict_a_fact():
+    assert find_claims("It gets 41 mpg, so you have 10 mpg to spare.").contradicted_ids == ()

@@ -1,6 +1,6 @@
 import pytest
 
-from engine.nlu.tests.test_amounts import HOME, read_amounts, read_offer_dollars
+from engine.nlu.tests.test_amounts import HAGGLING, HOME, read_amounts, read_offer_dollars
 
 
 @pytest.mark.parametrize(
@@ -53,3 +53,17 @@ def test_amount_after_a_loan_term_is_the_monthly_payment():
     amounts = read_amounts("over seventy two months you're right around five eighty")
 
     assert amounts[-1] == ("monthly_payment", 580)
+
+
+def test_price_that_the_owners_refuse_gives_way_to_the_counteroffer():
+    text = "I can't get the owners to four ten. I can get them to four twenty-five."
+
+    assert read_offer_dollars(text, HOME) == 425_000
+
+
+def test_conditional_offer_of_the_buyers_own_bid_is_an_offer():
+    assert read_offer_dollars("If I get you twenty-one, will you sign?", HAGGLING) == 21_000
+
+
+def test_driving_range_is_no_offer():
+    assert read_offer_dollars("you get two forty of range so that's once a week") is None
