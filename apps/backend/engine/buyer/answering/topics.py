@@ -28,7 +28,7 @@ MIN_SUBJECT_CHANGE_PROBABILITY = 0.6
 MIN_NARROW_QUESTION_STEM_COUNT = 3
 PAST_TENSE_PATTERN = re.compile(r"\b(?:did|was|were|have you tried)\b")
 GENERAL_TOPICS = (Topic.FOLLOW_UP, Topic.CONCERNS, Topic.IMPRESSION)
-# The classifier knows no sector, so a topic of the other sector maps to its nearest equivalent.
+# The classifier can return a topic of the other sector, which maps to its nearest equivalent.
 EQUIVALENT_TOPICS = {
     Topic.CURRENT_VEHICLE: Topic.PARKING,
     Topic.CURRENT_HOME: Topic.CURRENT_VEHICLE,
